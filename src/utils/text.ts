@@ -1,0 +1,34 @@
+/** The form in which text is measured and stored. */
+export function cleanText(text: string): string {
+  return text.normalize('NFC').trim();
+}
+
+/** Length in code points, so that an emoji counts once and padding not at all. */
+export function textLength(text: string): number {
+  return Array.from(cleanText(text)).length;
+}
+
+/** Drops case and accents, for searching. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+const readingOrder = new Intl.Collator('en', { sensitivity: 'base', numeric: true });
+
+/** Orders text as a person reads it: apple, Émile, H2, H10, Zebra. */
+export function compareText(a: string, b: string): number {
+  return readingOrder.compare(a, b);
+}
+
+/** 10000 becomes "10,000". */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "1 board", "2 boards". */
+export function plural(count: number, one: string, many: string = `${one}s`): string {
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
+}
