@@ -1,0 +1,43 @@
+const android = require('jest-expo/android/jest-preset');
+const ios = require('jest-expo/ios/jest-preset');
+
+const shared = {
+  roots: ['src', 'test', 'eval', 'plugins', 'scripts']
+    .filter((folder) => require('node:fs').existsSync(`${__dirname}/${folder}`))
+    .map((folder) => `<rootDir>/${folder}`),
+  cacheDirectory: '<rootDir>/.cache/jest',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  setupFilesAfterEnv: ['<rootDir>/test/setup/fastCheck.ts'],
+};
+
+/** Plain TypeScript, without the cost of loading React Native. */
+const node = {
+  ...shared,
+  displayName: 'node',
+  testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
+};
+
+/** Components, routes and phone adapters, resolved as that platform's bundler would. */
+function phone(displayName, { watchPlugins, ...preset }) {
+  return {
+    ...preset,
+    ...shared,
+    displayName,
+    testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      ...shared.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/test/setup/phone.ts'],
+  };
+}
+
+module.exports = {
+  projects: [node, phone('ios', ios), phone('android', android)],
+  // A route test compiles the whole app on its first render.
+  testTimeout: 120_000,
+};
