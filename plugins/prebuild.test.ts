@@ -1,0 +1,97 @@
+import { execFileSync } from 'node:child_process';
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
+
+const root = resolve(__dirname, '..');
+const scratch = fs.mkdtempSync(join(tmpdir(), 'prebuild-'));
+afterAll(() => fs.rmSync(scratch, { recursive: true }));
+
+/** Generates the native projects in a copy of this one. It needs neither SDK. */
+async function prebuild(platform: string, variant?: string) {
+  const project = join(scratch, variant ?? 'plain');
+  for (const name of ['package.json', 'app.config.ts', 'assets', 'plugins']) {
+    fs.cpSync(join(root, name), join(project, name), { recursive: true });
+  }
+  fs.symlinkSync(join(root, 'node_modules'), join(project, 'node_modules'), 'junction');
+  const expo = require.resolve('expo/bin/cli');
+  execFileSync(process.execPath, [expo, 'prebuild', '--no-install', '--platform', platform], {
+    cwd: project,
+    env: { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'pipe',
+  });
+  const android = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(project, 'android/app/src/main/AndroidManifest.xml'),
+  );
+  const permissions = (removed: boolean) =>
+    (android.manifest['uses-permission'] ?? [])
+      .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
+      .map(({ $ }) => $['android:name'].split('.').pop());
+  return {
+    read: (path: string) => fs.readFileSync(join(project, path), 'utf8'),
+    application: AndroidConfig.Manifest.getMainApplicationOrThrow(android),
+    granted: permissions(false),
+    removed: permissions(true),
+  };
+}
+
+describe('a release build', () => {
+  let release: Awaited<ReturnType<typeof prebuild>>;
+  beforeAll(async () => {
+    release = await prebuild('all');
+  });
+
+  it('has no network, storage or overlay permission on Android, even through a library', () => {
+    expect(release.granted).toEqual(['VIBRATE']);
+    expect(release.removed).toEqual(
+      expect.arrayContaining([
+        'INTERNET',
+        'RECEIVE',
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+      ]),
+    );
+  });
+
+  it('stays out of Android cloud backup and device transfer', () => {
+    expect(release.application.$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+    const rules = release.read('android/app/src/main/res/xml/data_extraction_rules.xml');
+    expect(rules).toMatch(/<cloud-backup>\s*<exclude domain="root" path="."/);
+    expect(rules).toMatch(/<device-transfer>\s*<exclude domain="root" path="."/);
+  });
+
+  it('never starts Firebase messaging', () => {
+    expect(release.application['meta-data']).toContainEqual({
+      $: { 'android:name': 'firebase_messaging_auto_init_enabled', 'android:value': 'false' },
+    });
+  });
+
+  it('has no push or iCloud entitlement on iOS', () => {
+    const entitlements = release.read(
+      'ios/HypothesisDecisionLog/HypothesisDecisionLog.entitlements',
+    );
+    expect(entitlements).not.toMatch(/aps-environment|icloud/i);
+  });
+
+  it('keeps the journal out of iCloud backup', () => {
+    expect(release.read('ios/HypothesisDecisionLog/Info.plist')).toMatch(
+      /<key>disableMMKVBackup<\/key>\s*<true\/>/,
+    );
+  });
+});
+
+test('a development build can reach Metro, and installs beside the real app', async () => {
+  const development = await prebuild('android', 'development');
+  expect(development.granted).toContain('INTERNET');
+  expect(development.removed).not.toContain('INTERNET');
+  expect(development.application.$['android:allowBackup']).toBe('false');
+  expect(development.read('android/app/build.gradle')).toContain(
+    "applicationId 'app.hypothesisdecisionlog.dev'",
+  );
+});
