@@ -1,0 +1,59 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { useFieldStyles } from './fieldStyles';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Input } from './platform/Input';
+import { size, space, useTheme } from './theme';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+  const field = useFieldStyles();
+  const { colors } = useTheme();
+  const input = useRef<TextInput>(null);
+  const clear = (): void => {
+    onChangeText('');
+    input.current?.focus();
+  };
+  return (
+    <View style={styles.frame}>
+      <Input
+        ref={input}
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        value={value}
+        onChangeText={onChangeText}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        style={[field.box, field.text, styles.input]}
+      />
+      <View style={styles.glass}>
+        <Icon icon={Search} tone="muted" size={18} />
+      </View>
+      {value !== '' && (
+        <View style={styles.clear}>
+          <IconButton icon={X} tone="muted" label="Clear search" onPress={clear} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  input: { paddingLeft: 38, paddingRight: size.target, paddingVertical: space.sm },
+  glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: space.xxs },
+});

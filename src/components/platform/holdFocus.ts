@@ -1,0 +1,56 @@
+const dialogs: HTMLElement[] = [];
+/** Where focus returns when a dialog's own opener was in a dialog that it replaced. */
+let openerOnPage: Element | null = null;
+
+function disableAllButTop(): void {
+  const layers = [document.getElementById('root'), ...dialogs];
+  layers.forEach((layer, index) => {
+    if (!layer) return;
+    const covered = index < layers.length - 1;
+    layer.inert = covered;
+    layer.ariaHidden = covered ? 'true' : null;
+  });
+}
+
+function wrapTab(dialog: HTMLElement, event: KeyboardEvent): void {
+  const stops = Array.from(dialog.querySelectorAll<HTMLElement>('*')).filter(
+    (element) => element.tabIndex >= 0 && !element.matches(':disabled'),
+  );
+  const [first, last] = [stops.at(0), stops.at(-1)];
+  const focused = document.activeElement;
+  const leaving = event.shiftKey ? focused === first || focused === dialog : focused === last;
+  if (!leaving) return;
+  event.preventDefault();
+  (event.shiftKey ? last : first)?.focus();
+}
+
+/** Keeps keyboard and screen reader inside a browser dialog until the returned function is called. */
+export function holdFocus(
+  dialog: HTMLElement,
+  opener: Element | null,
+  onEscape: () => void,
+): () => void {
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (dialogs.at(-1) !== dialog || event.isComposing) return;
+    if (event.key === 'Tab') wrapTab(dialog, event);
+    if (event.key !== 'Escape') return;
+    event.stopImmediatePropagation();
+    if (!event.repeat) onEscape();
+  };
+
+  if (opener?.closest('#root')) openerOnPage = opener;
+  dialogs.push(dialog);
+  disableAllButTop();
+  if (!dialog.contains(document.activeElement)) dialog.focus({ preventScroll: true });
+  // Captured, because text fields stop their keys from bubbling.
+  document.addEventListener('keydown', onKeyDown, true);
+
+  return () => {
+    document.removeEventListener('keydown', onKeyDown, true);
+    dialogs.splice(dialogs.indexOf(dialog), 1);
+    disableAllButTop();
+    const below = dialogs.at(-1);
+    const target = below ? (below.contains(opener) ? opener : below) : openerOnPage;
+    if (target instanceof HTMLElement) target.focus({ preventScroll: true });
+  };
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import type { AboveKeyboardProps, KeyboardScrollProps } from './types';
+
+export function KeyboardScroll({ clearance, ...rest }: KeyboardScrollProps): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={clearance}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      {...rest}
+    />
+  );
+}
+
+export function AboveKeyboard({ enabled, inset, children }: AboveKeyboardProps): ReactNode {
+  return (
+    <KeyboardStickyView enabled={enabled} offset={{ opened: inset }}>
+      {children}
+    </KeyboardStickyView>
+  );
+}

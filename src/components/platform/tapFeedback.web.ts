@@ -1,0 +1,2 @@
+/** A browser has no light haptic, only a buzz. */
+export function tapFeedback(): void {}

@@ -1,0 +1,99 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { use, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DRAG_BY_CONTENT } from '../platform/SheetLayer';
+import { makeStyles, radius, size, space } from '../theme';
+import { SheetContext } from './context';
+
+// Reanimated skips the motion by itself under Reduce Motion.
+const MOTION = { duration: 180 };
+
+interface SheetFrameProps {
+  swipeToClose: boolean;
+  onSwipedAway: () => void;
+}
+
+/** The sliding panel. Content comes by context, so a change to it does not re-render the panel. */
+export function SheetFrame({ swipeToClose, onSwipedAway }: SheetFrameProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={MOTION}
+      enablePanDownToClose={swipeToClose}
+      enableContentPanningGesture={DRAG_BY_CONTENT}
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + space.lg}
+      containerStyle={{ marginHorizontal: Math.max(0, (width - size.column) / 2) }}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onClose={onSwipedAway}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.content, { paddingBottom: space.lg + insets.bottom }]}>
+          <Content />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+function Content(): ReactNode {
+  return use(SheetContext)?.content;
+}
+
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
+  const styles = useStyles();
+  const sheet = use(SheetContext);
+  const fade = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 0.55], 'clamp'),
+  }));
+  const closeOnceOpen = (): void => {
+    // The second half of a double tap lands here while the sheet is still rising.
+    if (animatedIndex.get() > -0.01) sheet?.requestClose();
+  };
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fade]}>
+      <Pressable accessible={false} tabIndex={-1} onPress={closeOnceOpen} style={styles.scrim} />
+    </Animated.View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  content: { gap: space.md, paddingHorizontal: space.lg },
+  scrim: { flex: 1, backgroundColor: colors.scrim, cursor: 'auto' },
+  background: {
+    pointerEvents: 'none',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
+}));
