@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { isDay } from '@/utils/days';
+import { cleanText } from '@/utils/text';
+
+import { TEXT_RULES, textProblem, type TextRule } from './limits';
+
+// Zod compiles its checks with `new Function`, which the content security policy forbids.
+z.config({ jitless: true });
+
+export const idField = z.guid();
+
+export const dayField = z.string().refine(isDay, 'Expected a real date, written YYYY-MM-DD.');
+
+/** Kept in UTC with milliseconds, so that instants compare correctly as strings. */
+export const instantField = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString());
+
+export function textField(rule: TextRule): z.ZodString {
+  return z
+    .string()
+    .overwrite(cleanText)
+    .superRefine((text, context) => {
+      const message = textProblem(rule, text);
+      if (message) context.addIssue({ code: 'custom', message });
+    });
+}
+
+/** Absent, null and blank all read as absent. */
+export function optional<T>(field: z.ZodType<T>): z.ZodOptional<z.ZodType<T | undefined>> {
+  return field
+    .nullable()
+    .transform((value) => (value === null || value === '' ? undefined : value))
+    .optional();
+}
+
+export const noteField = optional(textField(TEXT_RULES.note));

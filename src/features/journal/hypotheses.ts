@@ -1,0 +1,79 @@
+import { hypothesisOf, requireOpen, type NewId } from './board';
+import { MAX_HYPOTHESES, TEXT_RULES } from './limits';
+import { rebalancePriors } from './priors';
+import { UNRATED } from './ratings';
+import { checkedNote, checkedText, refuseIf } from './refusal';
+import type { Board, Hypothesis } from './schema';
+
+export type HypothesisText = Pick<Hypothesis, 'title' | 'notes' | 'falsifier'>;
+
+function checked({ title, notes, falsifier }: HypothesisText): HypothesisText {
+  return {
+    title: checkedText(TEXT_RULES.hypothesisTitle, title),
+    notes: checkedNote(notes),
+    falsifier: checkedNote(falsifier),
+  };
+}
+
+export function changeHypothesis(
+  board: Board,
+  id: string,
+  change: (hypothesis: Hypothesis) => Partial<Hypothesis>,
+): Board {
+  requireOpen(board);
+  const before = hypothesisOf(board, id);
+  const after = { ...before, ...change(before) };
+  return { ...board, hypotheses: board.hypotheses.map((each) => (each === before ? after : each)) };
+}
+
+export function hypothesisRoomProblem(board: Board, adding: number): string | undefined {
+  const room = MAX_HYPOTHESES - board.hypotheses.length;
+  if (adding <= room) return undefined;
+  return `A board holds at most ${MAX_HYPOTHESES} {hypotheses}. There is room for ${room || 'no'} more.`;
+}
+
+export function addHypotheses(board: Board, texts: HypothesisText[], newId: NewId): Board {
+  requireOpen(board);
+  refuseIf(hypothesisRoomProblem(board, texts.length));
+  const nextOrder = Math.max(-1, ...board.hypotheses.map(({ order }) => order)) + 1;
+  const added = texts.map((text, index): Hypothesis => ({
+    id: newId(),
+    ...checked(text),
+    status: 'active',
+    order: nextOrder + index,
+    ratings: UNRATED.repeat(board.evidence.length),
+  }));
+  return { ...board, hypotheses: rebalancePriors([...board.hypotheses, ...added]) };
+}
+
+/** Fields left out keep their text. */
+export function editHypothesis(board: Board, id: string, text: Partial<HypothesisText>): Board {
+  return changeHypothesis(board, id, (hypothesis) => checked({ ...hypothesis, ...text }));
+}
+
+export function deleteHypothesis(board: Board, id: string): Board {
+  requireOpen(board);
+  const deleted = hypothesisOf(board, id);
+  return {
+    ...board,
+    hypotheses: rebalancePriors(board.hypotheses.filter((each) => each !== deleted)),
+    evidence: board.evidence.map((item) =>
+      item.falsifiesHypothesisIds.includes(id)
+        ? { ...item, falsifiesHypothesisIds: item.falsifiesHypothesisIds.filter((x) => x !== id) }
+        : item,
+    ),
+  };
+}
+
+export function ruleOut(board: Board, id: string, steelMan: string, now: Date): Board {
+  return changeHypothesis(board, id, () => ({
+    status: 'ruledOut',
+    steelMan: checkedText(TEXT_RULES.argument, steelMan),
+    ruledOutAt: now.toISOString(),
+  }));
+}
+
+/** The steel-man stays, as the starting text should it be ruled out again. */
+export function reinstate(board: Board, id: string): Board {
+  return changeHypothesis(board, id, () => ({ status: 'active', ruledOutAt: undefined }));
+}

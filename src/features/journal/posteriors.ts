@@ -1,0 +1,26 @@
+import { isActive } from './board';
+import { priorsOf } from './priors';
+import type { Board } from './schema';
+import { tallyOf } from './scores';
+
+/** The posterior of each active hypothesis, by id. */
+export function posteriorsOf({ hypotheses }: Board): Map<string, number> {
+  const priors = priorsOf(hypotheses);
+  // The likelihood ratios ¼, ½, 1, 2 and 4 are 2 to the power of a rating's support minus its
+  // refutation, so the scores already hold the logarithm of a row's product.
+  const rows = hypotheses.flatMap((hypothesis, index) => {
+    if (!isActive(hypothesis)) return [];
+    const { support, refutation } = tallyOf(hypothesis);
+    return { id: hypothesis.id, log: Math.log2(priors[index] ?? 0) + support - refutation };
+  });
+  const largest = Math.max(...rows.map(({ log }) => log));
+  const total = rows.reduce((sum, { log }) => sum + 2 ** (log - largest), 0);
+  return new Map(rows.map(({ id, log }) => [id, 2 ** (log - largest) / total]));
+}
+
+/** One decimal, and never certain while there is a rival. */
+export function formatPosterior(posterior: number, activeCount: number): string {
+  const percent = (posterior * 100).toFixed(1);
+  if (activeCount > 1 && percent === '100.0') return '>99.9%';
+  return percent === '0.0' ? '<0.1%' : `${percent}%`;
+}

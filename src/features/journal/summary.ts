@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import type { Day } from '@/utils/days';
+import { foldText } from '@/utils/text';
+
+import { BOARD_STATUSES, hypothesisOf, statusOf } from './board';
+import { isDue } from './checkInDates';
+import { leadersOf } from './rank';
+import { outcomeSchema, type Board } from './schema';
+
+// Summaries come from checked boards and thousands are read at launch, so only types are checked.
+export const boardSummarySchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  status: z.enum(BOARD_STATUSES),
+  updatedAt: z.string(),
+  /** The title of the concluded hypothesis, or of an open board's sole leader. */
+  leader: z.string().optional(),
+  tied: z.boolean(),
+  /** The title, question and hypotheses, folded for search. */
+  searchText: z.string(),
+  forecast: z
+    .object({
+      confidence: z.number(),
+      checkInDate: z.string(),
+      postponed: z.boolean(),
+      concludedAt: z.string(),
+      outcome: outcomeSchema.optional(),
+      resolvedAt: z.string().optional(),
+    })
+    .optional(),
+});
+
+/** All that home, search, reminders and calibration need, so that none of them reads a matrix. */
+export type BoardSummary = z.infer<typeof boardSummarySchema>;
+export type ForecastSummary = BoardSummary & Required<Pick<BoardSummary, 'forecast'>>;
+
+export function summarise(board: Board): BoardSummary {
+  const { id, title, question, updatedAt, hypotheses, conclusion } = board;
+  const leaders = conclusion ? [hypothesisOf(board, conclusion.hypothesisId)] : leadersOf(board);
+  return {
+    id,
+    title,
+    status: statusOf(board),
+    updatedAt,
+    leader: leaders.length === 1 ? leaders[0]?.title : undefined,
+    tied: leaders.length > 1,
+    searchText: foldText([title, question, ...hypotheses.map((each) => each.title)].join('\n')),
+    forecast: conclusion && {
+      confidence: conclusion.confidence,
+      checkInDate: conclusion.checkInDate,
+      postponed: conclusion.firstCheckInDate !== undefined,
+      concludedAt: conclusion.concludedAt,
+      outcome: conclusion.outcome,
+      resolvedAt: conclusion.resolvedAt,
+    },
+  };
+}
+
+/** Boards that hold every word of the query. */
+export function searchBoards(summaries: BoardSummary[], query: string): BoardSummary[] {
+  const words = foldText(query).split(/\s+/);
+  return summaries.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+}
+
+/** Concluded boards with no outcome yet, the soonest check-in first. */
+export function awaitingCheckIn(summaries: BoardSummary[]): ForecastSummary[] {
+  return summaries
+    .filter((summary): summary is ForecastSummary => summary.status === 'concluded')
+    .sort((a, b) => Date.parse(a.forecast.checkInDate) - Date.parse(b.forecast.checkInDate));
+}
+
+export function dueBoards(summaries: BoardSummary[], today: Day): ForecastSummary[] {
+  return awaitingCheckIn(summaries).filter(({ forecast }) => isDue(forecast, today));
+}
