@@ -1,0 +1,79 @@
+import { copyBoard } from '@/features/journal/copy';
+import { MAX_BOARDS } from '@/features/journal/limits';
+import { Refusal } from '@/features/journal/refusal';
+import type { Board } from '@/features/journal/schema';
+import { boardFromSeed, type BoardSeed, type NewBoardContext } from '@/features/journal/seed';
+import { inBatches } from '@/utils/batches';
+import { newId } from '@/utils/ids';
+import { formatCount } from '@/utils/text';
+
+import { attempt } from './failures';
+import { startHistory } from './history';
+import { journal } from './journal';
+import { forgetBoard, keepBoard } from './loadedBoards';
+import { publishSummaries } from './summaries';
+
+type OnProgress = (fraction: number) => void;
+
+function addBoard(make: (context: NewBoardContext) => Promise<Board>): Promise<string | undefined> {
+  return attempt<string | undefined>(async () => {
+    const { boards, settings } = journal();
+    if (boards.count >= MAX_BOARDS) {
+      throw new Refusal(`A journal holds at most ${formatCount(MAX_BOARDS)} boards.`);
+    }
+    const board = await make({ now: new Date(), newId, bayesMode: settings.latest.strictBayes });
+    await boards.save(board);
+    keepBoard(board);
+    await publishSummaries();
+    return board.id;
+  }, undefined);
+}
+
+/** Resolves to the new board's id once it is saved, or to nothing after a toast. */
+export function createBoard(seed: BoardSeed, origin: Board['origin']): Promise<string | undefined> {
+  return addBoard(async (context) => boardFromSeed(seed, origin, context));
+}
+
+export function duplicateBoard(id: string): Promise<string | undefined> {
+  return addBoard(async (context) => {
+    const board = await journal().boards.read(id);
+    if (!board) throw new Refusal('That board is no longer in the journal.');
+    return copyBoard(board, context);
+  });
+}
+
+export function deleteBoard(id: string): Promise<boolean> {
+  return attempt(async () => {
+    const { boards, drafts } = journal();
+    await boards.delete(id);
+    forgetBoard(id);
+    drafts.discardAbout(id);
+    await publishSummaries();
+    // The stored index still holds the board's title.
+    await boards.saveIndex();
+    return true;
+  }, false);
+}
+
+/** Leaves out a board that turns out to be unreadable, which `troubles` then lists. */
+export async function readBoards(ids: string[], onProgress?: OnProgress): Promise<Board[]> {
+  const { boards } = journal();
+  const found = await inBatches(ids, (id) => boards.read(id), onProgress);
+  await publishSummaries();
+  return found.filter((board) => board !== undefined);
+}
+
+/** Stores boards as they are, over any with the same id. It can be repeated after a failure. */
+export async function putBoards(incoming: Board[], onProgress?: OnProgress): Promise<boolean> {
+  const { boards, loaded } = journal();
+  const put = (board: Board): Promise<boolean> =>
+    loaded.get(board.id)?.set(startHistory(board), 'onceSaved') ??
+    boards.save(board).then(() => true);
+  const saved = await attempt(
+    async () => (await inBatches(incoming, put, onProgress)).every(Boolean),
+    false,
+  );
+  await publishSummaries();
+  await boards.saveIndex();
+  return saved;
+}

@@ -1,0 +1,27 @@
+import { Refusal } from '@/features/journal/refusal';
+
+const STORAGE_FAILED =
+  "Couldn't save that change. The device may be out of space. Everything saved before is safe.";
+
+const listeners = new Set<(message: string) => void>();
+
+/** Hears why an action was refused or not saved. The message still needs the vocabulary. */
+export function onFailure(listener: (message: string) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function reportFailure(error: unknown): void {
+  const message = error instanceof Refusal ? error.message : STORAGE_FAILED;
+  for (const listener of listeners) listener(message);
+}
+
+/** Runs an action. A failure is reported to the user and gives `otherwise`. */
+export async function attempt<T>(action: () => Promise<T>, otherwise: T): Promise<T> {
+  try {
+    return await action();
+  } catch (error) {
+    reportFailure(error);
+    return otherwise;
+  }
+}

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import { templateSchema, type Template } from '@/features/journal/template';
+
+import { attempt } from './failures';
+import type { History } from './history';
+import { Boards } from './repository/boards';
+import { Drafts } from './repository/drafts';
+import { SETTINGS_KEY, TEMPLATES_KEY } from './repository/keys';
+import { Records, type Trouble } from './repository/records';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from './repository/settingsSchema';
+import { SavedValue } from './savedValue';
+import { useJournalState } from './state';
+import type { DeviceStorage } from './storage/keyValue';
+
+interface OpenJournal {
+  storage: DeviceStorage;
+  boards: Boards;
+  drafts: Drafts;
+  settings: SavedValue<Settings>;
+  templates: SavedValue<Template[]>;
+  loaded: Map<string, SavedValue<History>>;
+}
+
+let current: OpenJournal | undefined;
+
+/** For the store's own actions. No screen is mounted before the journal is open. */
+export function journal(): OpenJournal {
+  if (!current) throw new Error('The journal is not open');
+  return current;
+}
+
+export async function openJournal(storage: DeviceStorage): Promise<void> {
+  const { setState } = useJournalState;
+  const keys = await storage.store.keys();
+  const records = new Records(storage.store, keys, (troubles) => setState({ troubles }));
+  const [boards, drafts, settings, templates] = await Promise.all([
+    Boards.open(records, keys),
+    Drafts.open(storage.store, keys),
+    records.read(SETTINGS_KEY, settingsSchema),
+    records.read(TEMPLATES_KEY, z.array(templateSchema)),
+  ]);
+  current = {
+    storage,
+    boards,
+    drafts,
+    settings: new SavedValue(
+      settings ?? DEFAULT_SETTINGS,
+      (value) => records.write(SETTINGS_KEY, value),
+      (value) => setState({ settings: value }),
+    ),
+    templates: new SavedValue(
+      templates ?? [],
+      (value) => records.write(TEMPLATES_KEY, value),
+      (value) => setState({ templates: value }),
+    ),
+    loaded: new Map(),
+  };
+  setState({ summaries: boards.summaries(), loaded: {}, restored: storage.restored });
+  void storage.persistent?.then((granted) => setState({ evictable: !granted }));
+}
+
+/** Does the work that taps put off. Call it when the app goes to the background. */
+export async function checkpoint(): Promise<void> {
+  const { boards, storage } = journal();
+  await boards.saveIndex();
+  // The main store has everything, and the next checkpoint tries again.
+  await storage.checkpoint?.().catch(() => undefined);
+}
+
+/** Clears every record, draft and undo step, the safety copy and whatever was set aside. */
+export function deleteEverything(): Promise<boolean> {
+  return attempt(async () => {
+    const { boards, storage, settings } = journal();
+    const { aiAvailable } = settings.latest;
+    await boards.whenSettled(() => storage.store.clear());
+    await openJournal({ ...storage, restored: 0 });
+    // This describes the device, not the user.
+    if (aiAvailable) await journal().settings.set({ ...DEFAULT_SETTINGS, aiAvailable }, 'atOnce');
+    return true;
+  }, false);
+}
+
+/** A troubled record exactly as it was stored. */
+export function readRaw({ key }: Trouble): Promise<string | undefined> {
+  return journal().storage.store.get(key);
+}

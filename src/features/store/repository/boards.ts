@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import { boardSchema, type Board } from '@/features/journal/schema';
+import { boardSummarySchema, summarise, type BoardSummary } from '@/features/journal/summary';
+import { inBatches } from '@/utils/batches';
+
+import type { Change } from '../storage/keyValue';
+import { decode, encode } from './format';
+import { BOARD, DIRTY, INDEX_KEY, namesUnder } from './keys';
+import type { Records } from './records';
+
+const indexSchema = z.array(boardSummarySchema);
+
+/**
+ * Boards and their index. The index is too large to rewrite on a tap, so a write marks its board
+ * as dirty first, `saveIndex` catches up later, and a launch repairs whatever is still marked.
+ */
+export class Boards {
+  private readonly index = new Map<string, BoardSummary>();
+  private sorted: BoardSummary[] | undefined;
+  /** Boards whose summary is right in memory but not yet in the stored index. */
+  private readonly unindexed = new Set<string>();
+  private readonly writes = new Set<Promise<unknown>>();
+
+  private constructor(private readonly records: Records) {}
+
+  static async open(records: Records, keys: string[]): Promise<Boards> {
+    const boards = new Boards(records);
+    const stored = new Set(namesUnder(BOARD, keys));
+    const dirty = new Set(namesUnder(DIRTY, keys));
+    // The index holds nothing of its own, so a damaged one is rebuilt, not set aside.
+    const summaries = decode((await records.store.get(INDEX_KEY)) ?? '', indexSchema).value ?? [];
+    for (const summary of summaries) {
+      if (stored.has(summary.id) && !dirty.has(summary.id)) boards.index.set(summary.id, summary);
+      else dirty.add(summary.id);
+    }
+    for (const id of stored) if (!boards.index.has(id)) dirty.add(id);
+    await inBatches([...dirty], async (id) => boards.list(id, await boards.read(id)));
+    return boards;
+  }
+
+  get count(): number {
+    return this.index.size;
+  }
+
+  /** The latest updated first. It is the same array until a board changes. */
+  summaries(): BoardSummary[] {
+    return (this.sorted ??= [...this.index.values()].sort(latestFirst));
+  }
+
+  async read(id: string): Promise<Board | undefined> {
+    const schema = boardSchema.refine((board) => board.id === id);
+    const board = await this.records.read(BOARD + id, schema);
+    if (!board && this.index.has(id)) this.list(id, undefined);
+    return board;
+  }
+
+  save(board: Board): Promise<void> {
+    const write = this.records.write(BOARD + board.id, board, [[DIRTY + board.id, '1']]);
+    return this.track(write.then(() => this.list(board.id, board)));
+  }
+
+  delete(id: string): Promise<void> {
+    const write = this.records.store.write([[BOARD + id, null]]);
+    return this.track(write.then(() => this.list(id, undefined)));
+  }
+
+  /** Runs `task` at a moment when no write is under way. */
+  async whenSettled<T>(task: () => T): Promise<Awaited<T>> {
+    while (this.writes.size > 0) await Promise.all(this.writes);
+    return await task();
+  }
+
+  /** A failure is harmless: the marks stay, and the next launch repairs from them. */
+  saveIndex(): Promise<void> {
+    return this.whenSettled(async () => {
+      const ids = [...this.unindexed];
+      if (ids.length === 0) return;
+      this.unindexed.clear();
+      const unmark = ids.map((id): Change => [DIRTY + id, null]);
+      await this.records.store
+        .write([[INDEX_KEY, encode(this.summaries())], ...unmark])
+        .catch(() => ids.forEach((id) => this.unindexed.add(id)));
+    });
+  }
+
+  private list(id: string, board: Board | undefined): void {
+    if (board) this.index.set(id, summarise(board));
+    else this.index.delete(id);
+    this.unindexed.add(id);
+    this.sorted = undefined;
+  }
+
+  private track(write: Promise<void>): Promise<void> {
+    const settled: Promise<unknown> = write
+      .catch(() => undefined)
+      .then(() => this.writes.delete(settled));
+    this.writes.add(settled);
+    return write;
+  }
+}
+
+function latestFirst(a: BoardSummary, b: BoardSummary): number {
+  if (a.updatedAt === b.updatedAt) return a.id < b.id ? -1 : 1;
+  return a.updatedAt > b.updatedAt ? -1 : 1;
+}

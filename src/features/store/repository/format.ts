@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+/** Raising this needs a migration in `decode`, and a stored journal among the test fixtures. */
+const FORMAT_VERSION = 1;
+
+const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().optional() });
+
+export type Fault = 'unreadable' | 'newer';
+export type Decoded<T> = { value: T; fault?: undefined } | { value?: undefined; fault: Fault };
+
+export function encode(data: unknown): string {
+  return JSON.stringify({ version: FORMAT_VERSION, data });
+}
+
+export function decode<T>(text: string, schema: z.ZodType<T>): Decoded<T> {
+  try {
+    const { version, data } = envelopeSchema.parse(JSON.parse(text));
+    return version > FORMAT_VERSION ? { fault: 'newer' } : { value: schema.parse(data) };
+  } catch {
+    return { fault: 'unreadable' };
+  }
+}

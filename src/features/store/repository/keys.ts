@@ -1,0 +1,25 @@
+import type { CopyPolicy } from '../storage/safetyCopy';
+
+export const INDEX_KEY = 'boards';
+export const TEMPLATES_KEY = 'templates';
+export const SETTINGS_KEY = 'settings';
+
+/** Followed by a board's id: the whole board. */
+export const BOARD = 'hypotheses:';
+/** Followed by a board's id: the index may be behind that board. */
+export const DIRTY = 'dirty:';
+/** Followed by a scope and a name: text typed but not saved. */
+export const DRAFT = 'draft:';
+/** Followed by a time and the original key: a record that could not be read. */
+export const SET_ASIDE = 'setAside:';
+
+/** What follows `prefix` in each key that has it. */
+export function namesUnder(prefix: string, keys: string[]): string[] {
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}
+
+export const SAFETY_COPY_POLICY: CopyPolicy = {
+  isCopied: (key) =>
+    [BOARD, SET_ASIDE, TEMPLATES_KEY, SETTINGS_KEY].some((prefix) => key.startsWith(prefix)),
+  derivedKey: INDEX_KEY,
+};

@@ -1,0 +1,71 @@
+import type { z } from 'zod';
+
+import { Refusal } from '@/features/journal/refusal';
+
+import type { Change, KeyValueStore } from '../storage/keyValue';
+import { decode, encode, type Fault } from './format';
+import { SET_ASIDE } from './keys';
+
+export interface Trouble {
+  /** Where the record's untouched text is now. */
+  key: string;
+  fault: Fault;
+}
+
+/** Checked reads and versioned writes. What can't be read is reported and never written over. */
+export class Records {
+  private found: Trouble[];
+
+  constructor(
+    readonly store: KeyValueStore,
+    keys: string[],
+    private readonly onTroubles: (troubles: Trouble[]) => void,
+  ) {
+    this.found = keys
+      .filter((key) => key.startsWith(SET_ASIDE))
+      .map((key) => ({ key, fault: 'unreadable' }));
+    onTroubles(this.found);
+  }
+
+  async read<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> {
+    const text = await this.store.get(key);
+    if (text === undefined || this.isTroubled(key)) return undefined;
+    const { value, fault } = decode(text, schema);
+    if (fault) this.report([...this.found, { key, fault }]);
+    if (fault === 'unreadable') await this.setAside(key, text);
+    return value;
+  }
+
+  /** `first` is written before the record, in the same call. */
+  async write(key: string, value: unknown, first: Change[] = []): Promise<void> {
+    if (this.isTroubled(key)) {
+      throw new Refusal(
+        "Not saved: it would replace data that this version of the app can't read.",
+      );
+    }
+    await this.store.write([...first, [key, encode(value)]]);
+  }
+
+  private async setAside(key: string, text: string): Promise<void> {
+    const place = `${SET_ASIDE}${Date.now()}:${key}`;
+    try {
+      await this.store.write([
+        [place, text],
+        [key, null],
+      ]);
+    } catch {
+      // It stays where it is, guarded from writes, and the next launch tries again.
+      return;
+    }
+    this.report(this.found.map((each) => (each.key === key ? { ...each, key: place } : each)));
+  }
+
+  private isTroubled(key: string): boolean {
+    return this.found.some((trouble) => trouble.key === key);
+  }
+
+  private report(troubles: Trouble[]): void {
+    this.found = troubles;
+    this.onTroubles(troubles);
+  }
+}

@@ -1,0 +1,28 @@
+/** A key with its new value, or with null to remove it. */
+export type Change = readonly [key: string, value: string | null];
+
+/** Calls take effect in the order in which they are made, whether or not they are awaited. */
+export interface KeyValueStore {
+  get(key: string): Promise<string | undefined>;
+  keys(): Promise<string[]>;
+  /** Applies the changes in order. One that fails stops the rest, so put what matters last. */
+  write(changes: readonly Change[]): Promise<void>;
+  /** Removes everything, leaving no text behind. */
+  clear(): Promise<void>;
+}
+
+export interface DeviceStorage {
+  store: KeyValueStore;
+  /** How many records were brought back from the safety copy while opening. */
+  restored: number;
+  /** Brings the safety copy up to date, where there is one. */
+  checkpoint?: () => Promise<void>;
+  /** Whether a browser agrees not to evict the data. The user may be asked, so it can be slow. */
+  persistent?: Promise<boolean>;
+}
+
+/** Waits while another browser tab has the journal, and gives `onInUse` a way to take it over. */
+export type OpenDeviceStorage = (onInUse: (takeOver: () => void) => void) => Promise<DeviceStorage>;
+
+/** Storage can't work here at all. The message tells the user what would. */
+export class UnsupportedHost extends Error {}

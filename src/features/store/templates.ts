@@ -1,0 +1,30 @@
+import type { Board } from '@/features/journal/schema';
+import { templateFromBoard, withName, type Template } from '@/features/journal/template';
+import { newId } from '@/utils/ids';
+
+import { attempt } from './failures';
+import { journal } from './journal';
+import { useJournalState } from './state';
+
+export function useTemplates(): Template[] {
+  return useJournalState((state) => state.templates);
+}
+
+export function changeTemplates(change: (templates: Template[]) => Template[]): Promise<boolean> {
+  const { templates } = journal();
+  return attempt(() => templates.set(change(templates.latest), 'onceSaved'), false);
+}
+
+export function saveAsTemplate(board: Board, name: string): Promise<boolean> {
+  return changeTemplates((all) => [...all, templateFromBoard(board, name, newId(), new Date())]);
+}
+
+export function renameTemplate(id: string, name: string): Promise<boolean> {
+  return changeTemplates((all) =>
+    all.map((each) => (each.id === id ? withName(each, name) : each)),
+  );
+}
+
+export function deleteTemplate(id: string): Promise<boolean> {
+  return changeTemplates((all) => all.filter((each) => each.id !== id));
+}

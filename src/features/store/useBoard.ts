@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+
+import type { Board } from '@/features/journal/schema';
+
+import { holdBoard, loadBoard } from './loadedBoards';
+import { useJournalState } from './state';
+
+export type BoardLookup = 'loading' | 'missing' | 'failed' | Board;
+
+/** Loads a board and follows its edits. */
+export function useBoard(id: string): BoardLookup {
+  const board = useJournalState((state) => state.loaded[id]?.board);
+  const [read, setRead] = useState<{ id: string; absence: 'missing' | 'failed' }>();
+  useEffect(() => {
+    const release = holdBoard(id);
+    loadBoard(id).then(
+      () => setRead({ id, absence: 'missing' }),
+      () => setRead({ id, absence: 'failed' }),
+    );
+    return release;
+  }, [id]);
+  return board ?? (read?.id === id ? read.absence : 'loading');
+}
+
+export function useCanStep(id: string, direction: 'past' | 'future'): boolean {
+  return useJournalState((state) => Boolean(state.loaded[id]?.[direction].length));
+}
