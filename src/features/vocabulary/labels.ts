@@ -1,0 +1,30 @@
+import type { BoardStatus, FalsifierState } from '@/features/journal/board';
+import type { RatingValue } from '@/features/journal/ratings';
+import type { Outcome } from '@/features/journal/schema';
+
+export const RATING_LABELS: Record<RatingValue, string> = {
+  strongAgainst: 'Strongly against',
+  against: 'Against',
+  neutral: 'Neutral',
+  for: 'For',
+  strongFor: 'Strongly for',
+  na: 'Not applicable',
+};
+
+export const STATUS_LABELS: Record<BoardStatus, string> = {
+  open: 'Open',
+  concluded: 'Concluded',
+  resolved: 'Resolved',
+};
+
+export const OUTCOME_LABELS: Record<Outcome, string> = {
+  right: 'Right',
+  wrong: 'Wrong',
+  unclear: 'Unclear',
+};
+
+export const FALSIFIER_LABELS: Record<FalsifierState, string> = {
+  notSet: 'No falsifier set',
+  notObserved: 'Falsifier not observed',
+  observed: 'Falsifier observed',
+};

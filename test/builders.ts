@@ -1,0 +1,91 @@
+import { conclude, resolve } from '@/features/journal/conclusion';
+import type { RatingValue } from '@/features/journal/ratings';
+import type { Board, Outcome } from '@/features/journal/schema';
+import { boardFromSeed, type BoardSeed } from '@/features/journal/seed';
+import { summarise } from '@/features/journal/summary';
+import type { Template } from '@/features/journal/template';
+import { encode } from '@/features/store/repository/format';
+import { BOARD, INDEX_KEY, SETTINGS_KEY, TEMPLATES_KEY } from '@/features/store/repository/keys';
+import type { Settings } from '@/features/store/repository/settingsSchema';
+import { addDays, dayOf } from '@/utils/days';
+
+export const NOW = new Date('2026-06-01T12:00:00.000Z');
+export const ARGUMENT = 'I leaned on what was easiest to find out.';
+
+let lastId = 0;
+export function testId(): string {
+  return `00000000-0000-4000-8000-${String(++lastId).padStart(12, '0')}`;
+}
+
+const SIGNS: Record<string, RatingValue | null> = {
+  '--': 'strongAgainst',
+  '-': 'against',
+  '0': 'neutral',
+  '+': 'for',
+  '++': 'strongFor',
+  na: 'na',
+  '.': null,
+};
+
+/** `boardOf({ H1: '+ . --', H2: '0 na ++' })`: a row for each title, with evidence E1, E2, … */
+export function boardOf(rows: Record<string, string>, seed: Partial<BoardSeed> = {}): Board {
+  const ratings = Object.values(rows).map((row) =>
+    (row.match(/\S+/g) ?? []).map((sign) => SIGNS[sign] ?? null),
+  );
+  const columns = Math.max(0, ...ratings.map((row) => row.length));
+  return boardFromSeed(
+    {
+      title: 'A hard call',
+      hypotheses: Object.keys(rows).map((title) => ({ title })),
+      evidence: Array.from({ length: columns }, (_, column) => ({ title: `E${column + 1}` })),
+      ratings,
+      ...seed,
+    },
+    'blank',
+    { now: NOW, newId: testId, bayesMode: false },
+  );
+}
+
+interface Forecast {
+  confidence?: number;
+  /** When it was concluded. The check-in, and the outcome if given, follow 30 days later. */
+  at?: Date;
+  outcome?: Outcome;
+}
+
+/** Concludes on the board's first hypothesis. */
+export function concluded(
+  board: Board,
+  { confidence = 80, at = NOW, outcome }: Forecast = {},
+): Board {
+  const input = {
+    hypothesisId: board.hypotheses[0]?.id ?? '',
+    preMortem: ARGUMENT,
+    confidence,
+    checkInDate: addDays(dayOf(at), 30),
+    despiteFalsifier: true,
+  };
+  const awaiting = conclude(board, input, at);
+  if (!outcome) return awaiting;
+  return resolve(awaiting, { outcome }, new Date(at.getTime() + 30 * 86_400_000));
+}
+
+export interface JournalContents {
+  boards?: Board[];
+  templates?: Template[];
+  settings?: Partial<Settings>;
+}
+
+/** The keys and values that the app would have stored for this journal. */
+export function storedRecords({
+  boards = [],
+  templates = [],
+  settings = {},
+}: JournalContents): [string, string][] {
+  return [
+    ...boards.map((board): [string, string] => [BOARD + board.id, encode(board)]),
+    [INDEX_KEY, encode(boards.map(summarise))],
+    [TEMPLATES_KEY, encode(templates)],
+    [SETTINGS_KEY, encode(settings)],
+  ];
+}
