@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 import type { Board } from '@/features/journal/schema';
 
 import { holdBoard, loadBoard } from './loadedBoards';
+import { BOARD } from './repository/keys';
 import { useJournalState } from './state';
 
-export type BoardLookup = 'loading' | 'missing' | 'failed' | Board;
+export type BoardLookup = 'loading' | 'missing' | 'unreadable' | 'failed' | Board;
 
 /** Loads a board and follows its edits. */
 export function useBoard(id: string): BoardLookup {
@@ -19,7 +20,12 @@ export function useBoard(id: string): BoardLookup {
     );
     return release;
   }, [id]);
-  return board ?? (read?.id === id ? read.absence : 'loading');
+  const unreadable = useJournalState((state) =>
+    state.troubles.some(({ key }) => key.endsWith(BOARD + id)),
+  );
+  if (board) return board;
+  if (unreadable) return 'unreadable';
+  return read?.id === id ? read.absence : 'loading';
 }
 
 export function useCanStep(id: string, direction: 'past' | 'future'): boolean {

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import type { Board } from '@/features/journal/schema';
+import { useBoard } from '@/features/store/useBoard';
+
+const ABSENCES = {
+  missing: {
+    title: "This board isn't here",
+    message: 'It may have been deleted, or the link may come from another device.',
+  },
+  unreadable: {
+    title: "This board can't be read",
+    message: 'Its data has been kept untouched, and your other boards are not affected.',
+  },
+  failed: {
+    title: "Couldn't open this board",
+    message: "The device's storage didn't answer. Nothing has changed, so try again.",
+  },
+};
+
+interface WithBoardProps {
+  id: string;
+  children: (board: Board) => ReactNode;
+}
+
+/** Renders a board's screen, or a way home when there is no such board. */
+export function WithBoard({ id, children }: WithBoardProps): ReactNode {
+  const board = useBoard(id);
+  if (board === 'loading') return null;
+  if (typeof board === 'object') return children(board);
+  return (
+    <Screen title="Board">
+      <EmptyState icon={SearchX} {...ABSENCES[board]}>
+        <Button label="Go to your boards" variant="primary" onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}
