@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { Tappable } from './Tappable';
-import { makeStyles, radius, space } from './theme';
+import { makeStyles, radius } from './theme';
 import type { PressHandler } from './useSinglePress';
 
 interface CardProps extends Pick<ViewProps, 'children' | 'style' | 'testID' | 'aria-label'> {
