@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+
+import { renameBoard, setQuestion } from '@/features/journal/board';
+import { clearCell, rateCell } from '@/features/journal/cells';
+import { addEvidence, deleteEvidence, editEvidence } from '@/features/journal/evidence';
+import {
+  addHypotheses,
+  deleteHypothesis,
+  editHypothesis,
+  reinstate,
+  ruleOut,
+} from '@/features/journal/hypotheses';
+import { setPriors } from '@/features/journal/priors';
+import { RATING_VALUES } from '@/features/journal/ratings';
+import type { Board } from '@/features/journal/schema';
+import type { Edit } from '@/features/store/edits';
+
+import { ARGUMENT, testId } from './builders';
+import { generateBoard, pick, seededRandom, type Random } from './generate';
+
+const TEXTS = ['Émile', 'H10', 'H2', 'apple', '👍 שלום', '<b>bold</b>', 'a "quoted" \\ line'];
+
+/** One of the edits of an open board. It may be one that the rules refuse. */
+export function randomEdit(random: Random, board: Board): Edit {
+  const hypothesisId = pick(random, board.hypotheses)?.id;
+  const evidenceId = pick(random, board.evidence)?.id;
+  const cell = { hypothesisId, evidenceId };
+  const [title, value] = [pick(random, TEXTS), pick(random, RATING_VALUES)];
+  const priors = board.hypotheses.map(() => 0.05 + random() * 0.9);
+  const id = testId();
+  return pick<Edit>(random, [
+    (b) => rateCell(b, cell, value),
+    (b) => rateCell(b, cell, value, title),
+    (b) => clearCell(b, cell),
+    (b) => addHypotheses(b, [{ title }], () => id),
+    (b) => editHypothesis(b, hypothesisId, { falsifier: title }),
+    (b) => deleteHypothesis(b, hypothesisId),
+    (b, now) => ruleOut(b, hypothesisId, ARGUMENT, now),
+    (b) => reinstate(b, hypothesisId),
+    (b) => addEvidence(b, [{ title, observedAt: '2026-02-28' }], () => id),
+    (b) => editEvidence(b, evidenceId, { falsifiesHypothesisIds: [hypothesisId] }),
+    (b) => deleteEvidence(b, evidenceId),
+    (b) => setPriors(b, priors),
+    (b) => renameBoard(b, title),
+    (b) => setQuestion(b, title),
+  ]);
+}
+
+export const anyRandom = fc.integer().map(seededRandom);
+
+/** Few columns, so that ties are common. */
+export const anyBoard = fc
+  .tuple(anyRandom, fc.integer({ min: 1, max: 8 }), fc.integer({ min: 0, max: 5 }))
+  .map(([random, rows, columns]) => generateBoard(random, rows, columns, 0.8));
