@@ -1,0 +1,183 @@
+import { anyBoard, anyRandom, randomEdit } from '@test/arbitraries';
+import { boardOf, concluded } from '@test/builders';
+import { generateJournal, seededRandom } from '@test/generate';
+import { PhoneDisk } from '@test/phoneDisk';
+import fc from 'fast-check';
+
+import { renameBoard } from '@/features/journal/board';
+import { rateCell } from '@/features/journal/cells';
+import { reopen } from '@/features/journal/conclusion';
+
+import { createBoard, deleteBoard, putBoards, readBoards } from './boards';
+import { commitBoard, editBoard, redo, undo } from './edits';
+import { onFailure } from './failures';
+import { checkpoint, deleteEverything, journal } from './journal';
+import { loadBoard } from './loadedBoards';
+import { setStrictBayes, updateSettings } from './settings';
+import { useJournalState } from './state';
+import { saveAsTemplate } from './templates';
+
+jest.mock('@/utils/ids', () => ({ newId: jest.requireActual('@test/builders').testId }));
+
+const state = useJournalState.getState;
+const board = boardOf({ Secret: '. .', Rival: '+ .' }, { title: 'Secret plan' });
+const { id } = board;
+const shown = (boardId = id) => state().loaded[boardId].board;
+const stored = async () => (await readBoards([id]))[0];
+const rating = (column) => (each) =>
+  rateCell(
+    each,
+    { hypothesisId: board.hypotheses[0].id, evidenceId: board.evidence[column].id },
+    'for',
+  );
+
+const failures = jest.fn();
+onFailure(failures);
+
+let disk;
+async function start(boards = [board]) {
+  failures.mockClear();
+  disk = new PhoneDisk({ boards });
+  await disk.launch();
+  await loadBoard(boards[0].id);
+}
+beforeEach(() => start());
+
+describe('an edit', () => {
+  test('shows before its write, and is there after a kill', async () => {
+    const saved = editBoard(id, rating(0));
+    const atOnce = shown();
+    expect(atOnce.hypotheses[0].ratings).toBe('d.');
+    expect(await saved).toBe(true);
+    await disk.launch();
+    expect(await stored()).toEqual(atOnce);
+    expect(state().summaries).toMatchObject([{ tied: true, updatedAt: atOnce.updatedAt }]);
+  });
+
+  test('on a full disk is reported once and leaves the previous state', async () => {
+    disk.fill();
+    expect(await Promise.all([editBoard(id, rating(0)), editBoard(id, rating(1))])).toEqual([
+      false,
+      false,
+    ]);
+    expect(failures.mock.calls).toEqual([[expect.stringMatching("Couldn't save")]]);
+    expect(state().loaded[id]).toEqual({ board, past: [], future: [] });
+    disk.free();
+    expect(await editBoard(id, rating(1))).toBe(true);
+    expect((await stored()).hypotheses[0].ratings).toBe('.d');
+  });
+
+  test('whose write fails is saved by the next, which carries it', async () => {
+    disk.beforeChange = jest.fn().mockImplementationOnce(() => {
+      throw new Error('Busy');
+    });
+    expect(await Promise.all([editBoard(id, rating(0)), editBoard(id, rating(1))])).toEqual([
+      true,
+      true,
+    ]);
+    expect((await stored()).hypotheses[0].ratings).toBe('dd');
+    expect(failures).not.toHaveBeenCalled();
+  });
+
+  test('writes no more in a large journal than in a small one', async () => {
+    const written = [];
+    for (const others of [20, 500]) {
+      await start([board, ...generateJournal(seededRandom(1), others)]);
+      let size = 0;
+      disk.beforeChange = (key, value) => (size += key.length + value.length);
+      await editBoard(id, rating(0));
+      written.push(size);
+    }
+    expect(written[0]).toBeGreaterThan(0);
+    expect(written[1]).toBe(written[0]);
+  });
+});
+
+test('a conclusion shows only once saved, and a second tap adds nothing', async () => {
+  const taps = [
+    commitBoard(id, (each) => concluded(each)),
+    commitBoard(id, (each) => concluded(each)),
+  ];
+  expect(shown().conclusion).toBeUndefined();
+  expect(await Promise.all(taps)).toEqual([true, false]);
+  expect(state().summaries[0].status).toBe('concluded');
+});
+
+describe('undo', () => {
+  test('gives back the first board after any run of edits, and redo the last', async () => {
+    const run = fc.asyncProperty(anyBoard, anyRandom, fc.nat(60), async (first, random, edits) => {
+      await start([first]);
+      for (let step = 0; step < edits; step++)
+        await editBoard(first.id, randomEdit(random, shown(first.id)));
+      const last = shown(first.id);
+      for (let step = 0; step < edits; step++) await undo(first.id);
+      expect(await readBoards([first.id])).toEqual([first]);
+      for (let step = 0; step < edits; step++) await redo(first.id);
+      expect(await readBoards([first.id])).toEqual([last]);
+    });
+    await fc.assert(run, { numRuns: 40 });
+  });
+
+  test('keeps a bounded number of steps, and a new edit ends redo', async () => {
+    for (let step = 0; step < 120; step++)
+      await editBoard(id, (each) => renameBoard(each, `Name ${step}`));
+    await undo(id);
+    await editBoard(id, rating(0));
+    expect(state().loaded[id].past).toHaveLength(100);
+    expect(state().loaded[id].future).toEqual([]);
+  });
+
+  test('crosses neither Conclude nor Reopen', async () => {
+    await editBoard(id, rating(0));
+    await commitBoard(id, (each) => concluded(each));
+    await undo(id);
+    expect(shown().conclusion).toBeDefined();
+    await commitBoard(id, (each) => reopen(each, false));
+    await undo(id);
+    expect(shown().conclusion).toBeUndefined();
+  });
+});
+
+test('strict Bayes reaches open and new boards, and leaves concluded ones and dates alone', async () => {
+  const closed = concluded(boardOf({ A: '+', B: '-' }));
+  await putBoards([closed]);
+  expect(await setStrictBayes(true)).toBe(true);
+  expect(shown()).toEqual({ ...board, bayesMode: true });
+  const created = await createBoard({ title: 'New', hypotheses: [], evidence: [] }, 'blank');
+  const all = await readBoards([id, closed.id, created]);
+  expect(all.map(({ bayesMode }) => bayesMode)).toEqual([true, false, true]);
+});
+
+test('the 10,001st board is refused', async () => {
+  jest.spyOn(journal().boards, 'count', 'get').mockReturnValue(10_000);
+  expect(
+    await createBoard({ title: 'New', hypotheses: [], evidence: [] }, 'blank'),
+  ).toBeUndefined();
+  expect(failures).toHaveBeenCalledWith('A journal holds at most 10,000 boards.');
+});
+
+describe('deleting', () => {
+  const everything = () => JSON.stringify([[...disk.main], [...disk.copy], state()]);
+
+  beforeEach(async () => {
+    journal().drafts.set(`conclude:${id}`, 'Secret fear');
+    await editBoard(id, rating(0));
+    await checkpoint();
+    expect(JSON.stringify([...disk.copy])).toMatch('Secret');
+  });
+
+  test('a board takes its drafts, its summary and its safety copy', async () => {
+    expect(await deleteBoard(id)).toBe(true);
+    expect(everything()).not.toMatch(/secret/i);
+  });
+
+  test('everything leaves only what describes the device', async () => {
+    await saveAsTemplate(board, 'Secret template');
+    await updateSettings({ plainEnglish: true, aiAvailable: true });
+    disk.main.set('setAside:1:templates', 'Secret');
+    expect(await deleteEverything()).toBe(true);
+    await disk.launch();
+    expect(everything()).not.toMatch(/secret/i);
+    expect(state().settings).toMatchObject({ plainEnglish: false, aiAvailable: true });
+  });
+});

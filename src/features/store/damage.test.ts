@@ -1,0 +1,139 @@
+import { boardOf } from '@test/builders';
+import { PhoneDisk } from '@test/phoneDisk';
+
+import { renameBoard } from '@/features/journal/board';
+
+import { deleteBoard, putBoards, readBoards } from './boards';
+import { commitBoard } from './edits';
+import { checkpoint, readRaw } from './journal';
+import { updateSettings } from './settings';
+import { useJournalState } from './state';
+import { saveAsTemplate } from './templates';
+
+jest.mock('@/utils/ids', () => ({ newId: jest.requireActual('@test/builders').testId }));
+
+const state = useJournalState.getState;
+const titles = () =>
+  state()
+    .summaries.map(({ title }) => title)
+    .sort();
+const [first, second, third] = ['First', 'Second', 'Third'].map((title) =>
+  boardOf({ A: '+' }, { title }),
+);
+const firstKey = `hypotheses:${first.id}`;
+const rename = (board, title) => commitBoard(board.id, (each) => renameBoard(each, title));
+
+let disk;
+beforeEach(() => {
+  disk = new PhoneDisk({ boards: [first, second] });
+});
+
+test.each(['{"version":1,"da', '{"version":1,"data":[{"id":7}]}', '{"version":1,"data":[]}'])(
+  'the index %s is rebuilt from the boards',
+  async (index) => {
+    disk.main.set('boards', index);
+    await disk.launch();
+    expect([titles(), state().troubles]).toEqual([['First', 'Second'], []]);
+  },
+);
+
+describe('an unreadable record', () => {
+  test.each([
+    ['cut off', (text) => text.slice(0, 90)],
+    ['short of a cell', (text) => text.replace('"ratings":"d"', '"ratings":""')],
+    ["under another board's key", (text) => text.replace(first.id, third.id)],
+  ])('%s is set aside untouched, and the other boards open', async (_, damage) => {
+    const damaged = damage(disk.main.get(firstKey));
+    disk.main.set(firstKey, damaged);
+    await disk.launch();
+    expect(await readBoards([first.id, second.id])).toEqual([second]);
+    expect(titles()).toEqual(['Second']);
+
+    expect(await putBoards([first])).toBe(true);
+    await disk.launch();
+    expect(titles()).toEqual(['First', 'Second']);
+    expect(await Promise.all(state().troubles.map(readRaw))).toEqual([damaged]);
+  });
+
+  test('that cannot be moved is not written over', async () => {
+    disk.main.set('templates', 'garbled');
+    disk.fill();
+    await disk.launch();
+    disk.free();
+    expect(await saveAsTemplate(first, 'New')).toBe(false);
+    expect(await Promise.all(state().troubles.map(readRaw))).toEqual(['garbled']);
+  });
+});
+
+test("a newer version's records are reported and left alone", async () => {
+  const newer = '{"version":2,"data":{}}';
+  for (const key of [firstKey, 'settings', 'boards']) disk.main.set(key, newer);
+  await disk.launch();
+  expect(titles()).toEqual(['Second']);
+  expect(state().troubles.map(({ fault }) => fault)).toEqual(['newer', 'newer']);
+  expect([await putBoards([first]), await updateSettings({ plainEnglish: true })]).toEqual([
+    false,
+    false,
+  ]);
+  expect([disk.main.get(firstKey), disk.main.get('settings')]).toEqual([newer, newer]);
+});
+
+describe('the safety copy', () => {
+  beforeEach(async () => {
+    await disk.launch();
+    await checkpoint();
+  });
+
+  test('restores a wiped store, once', async () => {
+    await updateSettings({ plainEnglish: true });
+    await checkpoint();
+    disk.main.clear();
+    await disk.launch();
+    expect(await readBoards([first.id, second.id])).toEqual([first, second]);
+    expect(state()).toMatchObject({ restored: 4, settings: { plainEnglish: true } });
+    await rename(first, 'Renamed');
+    await disk.launch();
+    expect([titles(), state().restored]).toEqual([['Renamed', 'Second'], 0]);
+  });
+
+  test('makes good a rollback to any earlier write', async () => {
+    const earlier = [];
+    disk.beforeChange = () => earlier.push(new Map(disk.main));
+    await rename(first, 'Renamed');
+    await putBoards([third]);
+    await deleteBoard(second.id);
+    await checkpoint();
+    disk.free();
+    expect(earlier.length).toBeGreaterThan(8);
+    for (const main of earlier) {
+      disk.main = main;
+      await disk.launch();
+      expect(titles()).toEqual(['Renamed', 'Third']);
+    }
+  });
+
+  test('keeps a board that vanished with no deletion on record', async () => {
+    disk.main.delete(firstKey);
+    await checkpoint();
+    await disk.launch();
+    expect([titles(), state().restored]).toEqual([['First', 'Second'], 1]);
+  });
+
+  test('catches up on edits from a run that was killed', async () => {
+    await rename(first, 'Renamed');
+    await disk.launch();
+    await checkpoint();
+    disk.main.clear();
+    await disk.launch();
+    expect(titles()).toEqual(['Renamed', 'Second']);
+  });
+
+  test('is filled again after its own loss', async () => {
+    disk.copy.clear();
+    await disk.launch();
+    await checkpoint();
+    disk.main.clear();
+    await disk.launch();
+    expect(titles()).toEqual(['First', 'Second']);
+  });
+});

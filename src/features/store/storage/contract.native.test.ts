@@ -1,0 +1,82 @@
+import 'fake-indexeddb/auto';
+
+import { testId } from '@test/builders';
+import { memoryStore } from '@test/memoryStore';
+
+import { openIndexedDb } from './indexedDb';
+import { openMmkv } from './mmkv';
+import { withSafetyCopy } from './safetyCopy';
+
+const policy = { isCopied: () => true, derivedKey: 'index' };
+
+describe.each([
+  ['memory', async () => memoryStore()],
+  ['IndexedDB', () => openIndexedDb(testId())],
+  ['MMKV', async () => openMmkv(testId())],
+  [
+    'MMKV with its safety copy',
+    async () => (await withSafetyCopy(openMmkv(testId()), openMmkv(testId()), policy)).store,
+  ],
+])('%s', (_, open) => {
+  test('starts empty', async () => {
+    const store = await open();
+    expect([await store.keys(), await store.get('a')]).toEqual([[], undefined]);
+  });
+
+  test('keeps, replaces and removes any text', async () => {
+    const store = await open();
+    const text = `👍 שלום "quoted"\n${'x'.repeat(100_000)}`;
+    await store.write([
+      ['a', '1'],
+      ['b', '2'],
+      ['a', text],
+      ['b', null],
+      ['never', null],
+    ]);
+    expect([await store.keys(), await store.get('a'), await store.get('b')]).toEqual([
+      ['a'],
+      text,
+      undefined,
+    ]);
+  });
+
+  test('keeps the order of calls that are not awaited', async () => {
+    const store = await open();
+    const calls = [
+      store.write([['a', '1']]),
+      store.get('a'),
+      store.clear(),
+      store.get('a'),
+      store.write([['b', '2']]),
+      store.keys(),
+    ];
+    expect(await Promise.all(calls)).toEqual([
+      undefined,
+      '1',
+      undefined,
+      undefined,
+      undefined,
+      ['b'],
+    ]);
+  });
+});
+
+describe('MMKV', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('fails a write that the library only claims to have made', async () => {
+    const store = openMmkv(testId());
+    jest.spyOn(global, 'setStringMMKV').mockReturnValue(true);
+    await expect(store.write([['a', '1']])).rejects.toThrow('Could not write a');
+  });
+
+  test('writes over the page that clearing leaves behind', async () => {
+    const store = openMmkv(testId());
+    const clears = jest.spyOn(global, 'clearMMKV').mock;
+    const writes = jest.spyOn(global, 'setStringMMKV').mock;
+    await store.clear();
+    expect(writes.calls[0][1].length).toBeGreaterThan(16 * 1024);
+    expect(writes.invocationCallOrder[0]).toBeGreaterThan(clears.invocationCallOrder[0]);
+    expect(writes.invocationCallOrder[0]).toBeLessThan(clears.invocationCallOrder.at(-1));
+  });
+});

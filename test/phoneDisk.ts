@@ -1,0 +1,40 @@
+import { openJournal } from '@/features/store/journal';
+import { SAFETY_COPY_POLICY } from '@/features/store/repository/keys';
+import { withSafetyCopy } from '@/features/store/storage/safetyCopy';
+
+import { storedRecords, type JournalContents } from './builders';
+import { memoryStore } from './memoryStore';
+
+/** A phone's two stores, which outlive any number of launches. */
+export class PhoneDisk {
+  main: Map<string, string>;
+  copy = new Map<string, string>();
+  /** Sees each change to either store before it is made, and may throw to fail it. */
+  beforeChange: (key: string, value: string | null) => void = () => undefined;
+  private launches = 0;
+
+  constructor(contents?: JournalContents) {
+    this.main = new Map(contents && storedRecords(contents));
+  }
+
+  /** Kills the running app, if any, and starts it again. */
+  async launch(): Promise<void> {
+    const launch = ++this.launches;
+    const guard = (key: string, value: string | null): void => {
+      if (launch !== this.launches) throw new Error('Killed');
+      this.beforeChange(key, value);
+    };
+    const [main, copy] = [memoryStore(this.main, guard), memoryStore(this.copy, guard)];
+    await openJournal(await withSafetyCopy(main, copy, SAFETY_COPY_POLICY));
+  }
+
+  fill(): void {
+    this.beforeChange = (_, value) => {
+      if (value !== null) throw new Error('No space left');
+    };
+  }
+
+  free(): void {
+    this.beforeChange = () => undefined;
+  }
+}
