@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { showToast } from '@/components/toast';
+import { deleteEverything } from '@/features/store/journal';
+import { useJournalState } from '@/features/store/state';
+import { plural } from '@/utils/text';
+
+import { deviceFiles } from './files/deviceFiles';
+
+/** Resolves to whether the journal is gone. Reminders follow the journal, so they go with it. */
+async function deleteAll(): Promise<boolean> {
+  if (!(await deleteEverything())) return false;
+  try {
+    deviceFiles.clearCache();
+    showToast('All data deleted.');
+  } catch {
+    showToast("The journal is deleted, but a cached export couldn't be. Try again.", 'error');
+  }
+  return true;
+}
+
+interface DeleteAllSheetProps {
+  onDeleted: () => void;
+  onClose: () => void;
+}
+
+export function DeleteAllSheet({ onDeleted, onClose }: DeleteAllSheetProps): ReactNode {
+  const boards = useJournalState((state) => state.summaries.length);
+  return (
+    <ConfirmSheet
+      title="Delete all data?"
+      message={`This removes ${plural(boards, 'board')}, your calibration record, templates, unsaved drafts, reminders and settings from this device. Only a backup that you exported can bring them back.`}
+      confirmLabel="Delete everything"
+      confirmTestID="delete-all-confirm"
+      danger
+      onConfirm={async () => {
+        if (await deleteAll()) onDeleted();
+        onClose();
+      }}
+      onClose={onClose}
+    />
+  );
+}

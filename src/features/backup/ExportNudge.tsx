@@ -1,0 +1,36 @@
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { dismissNotice, useSetting } from '@/features/store/settings';
+import { useJournalState } from '@/features/store/state';
+import { useToday } from '@/utils/useToday';
+
+import { isExportDue } from './exportDue';
+import { startExport } from './startExport';
+
+const NOTICE = 'export';
+
+export const EVICTION_NOTE =
+  "This browser hasn't agreed to keep your journal, and may clear it when space runs low.";
+
+/** Offers an export when one is due, and once in a browser that may evict the journal. */
+export function ExportNudge(): ReactNode {
+  const summaries = useJournalState((state) => state.summaries);
+  const evictable = useJournalState((state) => state.evictable);
+  const exportedAt = useSetting('lastExportAt');
+  const dismissedAt = useSetting('dismissed')[NOTICE];
+  const today = useToday();
+
+  const neverWarned = evictable && summaries.length > 0 && !exportedAt && !dismissedAt;
+  if (!neverWarned && !isExportDue(summaries, { exportedAt, dismissedAt }, today)) return null;
+  return (
+    <Notice
+      testID="export-nudge"
+      icon={HardDriveDownload}
+      message={evictable ? EVICTION_NOTE : 'Your latest changes exist only on this device.'}
+      action={{ label: 'Export a backup', onPress: startExport }}
+      onDismiss={() => dismissNotice(NOTICE)}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { statusOf } from '@/features/journal/board';
+import { ratingAt } from '@/features/journal/ratings';
+import type { Board, Hypothesis } from '@/features/journal/schema';
+
+import type { Lists, RecordOf } from './records';
+
+function ratingsOf(board: Board, hypothesis: Hypothesis): RecordOf<'ratings'>[] {
+  return board.evidence.flatMap(({ id: evidenceId }, column) => {
+    const rating = ratingAt(hypothesis.ratings, column);
+    if (!rating) return [];
+    return {
+      boardId: board.id,
+      hypothesisId: hypothesis.id,
+      evidenceId,
+      value: rating.value,
+      note: hypothesis.ratingNotes?.[evidenceId],
+      suggested: rating.suggested || undefined,
+    };
+  });
+}
+
+/** A board as the records of a backup. */
+export function flatten(board: Board): Lists {
+  const { hypotheses, evidence, conclusion, ...fields } = board;
+  const boardId = board.id;
+  return {
+    boards: [{ ...fields, status: statusOf(board) }],
+    hypotheses: hypotheses.map(({ ratings, ratingNotes, ...kept }) => ({ boardId, ...kept })),
+    evidence: evidence.map((item) => ({ boardId, ...item })),
+    ratings: hypotheses.flatMap((hypothesis) => ratingsOf(board, hypothesis)),
+    conclusions: (conclusion ? [conclusion] : []).map(({ reminderId, ...kept }) => ({
+      boardId,
+      ...kept,
+    })),
+  };
+}

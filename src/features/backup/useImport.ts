@@ -1,0 +1,85 @@
+import { useRef, useState } from 'react';
+
+import { announceOnPhone } from '@/components/platform/announce';
+
+import { deviceFiles } from './files/deviceFiles';
+import { BadBackup } from './format/problems';
+import { readBackup } from './format/readBackup';
+import { applyImport, planImport, type ImportPlan, type Preference } from './importPlan';
+import { resultMessage } from './importWords';
+
+export type ImportUnderWay =
+  { stage: 'checking' | 'writing'; progress: number } | { stage: 'preview'; plan: ImportPlan };
+
+export type ImportResult = { stage: 'done' | 'error'; message: string };
+
+type ImportState = ImportUnderWay | ImportResult | undefined;
+
+const UNREADABLE = "Couldn't read that file. Check that it is on this device, and is UTF-8 text.";
+const INTERRUPTED =
+  'The import stopped part-way, perhaps for lack of space. What was saved is safe. Import the same file again to finish.';
+
+async function checkPickedFile(onProgress: (fraction: number) => void): Promise<ImportState> {
+  try {
+    const file = await deviceFiles.pick();
+    if (!file) return undefined;
+    onProgress(0);
+    const backup = await readBackup(file, (done) => onProgress(done / 2)).finally(file.release);
+    return {
+      stage: 'preview',
+      plan: await planImport(backup, (done) => onProgress((1 + done) / 2)),
+    };
+  } catch (error) {
+    const cause = error instanceof BadBackup ? error.message : UNREADABLE;
+    return { stage: 'error', message: `${cause} Nothing was changed.` };
+  }
+}
+
+interface Import {
+  state: ImportState;
+  start: () => void;
+  confirm: (plan: ImportPlan, prefer: Preference) => Promise<void>;
+  /** Drops a check, a preview or a result. Writing can't be stopped. */
+  close: () => void;
+}
+
+export function useImport(): Import {
+  const [state, setState] = useState<ImportState>();
+  // A check that was closed or superseded runs on, and must then show nothing.
+  const latestCheck = useRef(0);
+
+  const show = (next: ImportState): void => {
+    if (next && 'message' in next) announceOnPhone(next.message);
+    setState(next);
+  };
+
+  return {
+    state,
+    // Not awaited by the button: some browsers never report a cancelled picker.
+    start() {
+      const check = (latestCheck.current += 1);
+      const showIfCurrent = (next: ImportState): void => {
+        if (latestCheck.current === check) show(next);
+      };
+      setState(undefined);
+      void checkPickedFile((progress) => showIfCurrent({ stage: 'checking', progress })).then(
+        showIfCurrent,
+      );
+    },
+    async confirm(plan, prefer) {
+      const onProgress = (progress: number): void => setState({ stage: 'writing', progress });
+      onProgress(0);
+      const saved = await applyImport(plan, prefer, onProgress);
+      show(
+        saved
+          ? { stage: 'done', message: resultMessage(plan, prefer) }
+          : { stage: 'error', message: INTERRUPTED },
+      );
+    },
+    close() {
+      if (state?.stage === 'writing') return;
+      latestCheck.current += 1;
+      setState(undefined);
+    },
+  };
+}
