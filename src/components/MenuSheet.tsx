@@ -12,10 +12,12 @@ interface MenuSheetProps {
   actions: readonly MenuAction[];
   /** Also called just before the chosen action, which may then open another sheet. */
   onClose: () => void;
+  /** Leaves closing to the actions. */
+  staysOpen?: boolean;
   testID?: string;
 }
 
-export function MenuSheet({ actions, ...sheet }: MenuSheetProps): ReactNode {
+export function MenuSheet({ actions, staysOpen, ...sheet }: MenuSheetProps): ReactNode {
   return (
     <BaseSheet {...sheet}>
       <View>
@@ -25,7 +27,7 @@ export function MenuSheet({ actions, ...sheet }: MenuSheetProps): ReactNode {
             {...action}
             trailing={null}
             onPress={() => {
-              sheet.onClose();
+              if (!staysOpen) sheet.onClose();
               return action.onPress();
             }}
           />

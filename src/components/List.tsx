@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { space } from './theme';
+
+interface ListProps<Item> {
+  items: readonly Item[];
+  /** A row is reused for whichever item takes its place, so it must keep no state. */
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls away with the rows. */
+  header?: ReactElement;
+  empty?: ReactElement;
+}
+
+/**
+ * Cards for a `Screen` that does not scroll, mounted only near the viewport. FlashList would leave
+ * recycled rows out of order for a browser's keyboard and screen reader.
+ */
+export function List<Item>({ items, renderItem, header, empty }: ListProps<Item>): ReactNode {
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={(_item, index) => String(index)}
+      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.row}
+      ListEmptyComponent={empty}
+      initialNumToRender={7}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.xs },
+  row: { paddingBottom: 10 },
+});

@@ -1,0 +1,38 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from './Card';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { space } from './theme';
+
+interface MenuCardProps {
+  title: string;
+  onPress: () => void;
+  onMenu: () => void;
+  children: ReactNode;
+  testID?: string;
+}
+
+/** A card that opens, with a menu button in its corner. The two are siblings, as buttons can't nest. */
+export function MenuCard({ title, onMenu, children, ...card }: MenuCardProps): ReactNode {
+  return (
+    <View>
+      <Card {...card}>
+        <Text strong style={styles.title}>
+          {title}
+        </Text>
+        {children}
+      </Card>
+      <View style={styles.menu}>
+        <IconButton icon={Ellipsis} tone="muted" label={`Options for ${title}`} onPress={onMenu} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginRight: space.xxl },
+  menu: { position: 'absolute', top: space.xs, right: space.xs },
+});

@@ -1,0 +1,34 @@
+import { boardOf, concluded } from '@test/builders';
+
+import { summarise } from '@/features/journal/summary';
+
+import { leaderText, statusText, updatedText } from './cardText';
+
+const board = boardOf({ Chosen: '-', Leader: '+' });
+
+test.each([
+  ['Leader', board],
+  ['No leader yet', boardOf({ A: '.', B: '.' })],
+  ['Tied', boardOf({ A: '+', B: '+' })],
+  ['Chosen', concluded(board)],
+])('the leading line reads "%s"', (text, each) => {
+  expect(leaderText(summarise(each))).toBe(text);
+});
+
+test.each([
+  ['Open', board, '2026-06-02'],
+  ['Concluded · 0%', concluded(board, { confidence: 0 }), '2026-06-02'],
+  ['Concluded · 80% · due', concluded(board), '2026-08-01'],
+  ['Resolved · Wrong', concluded(board, { outcome: 'wrong' }), '2026-08-01'],
+])('the status reads "%s"', (text, each, today) => {
+  expect(statusText(summarise(each), today)).toBe(text);
+});
+
+test.each([
+  ['2026-12-31', 'Updated today'],
+  ['2027-01-01', 'Updated yesterday'],
+  ['2027-01-02', 'Updated 31 Dec 2026'],
+])('on %s, a change late on New Year’s Eve reads "%s"', (today, text) => {
+  const updatedAt = new Date(2026, 11, 31, 23, 30).toISOString();
+  expect(updatedText(summarise({ ...board, updatedAt }), today)).toBe(text);
+});

@@ -1,0 +1,19 @@
+import { exampleSchema, type Example } from '@/features/journal/example';
+import type { Board } from '@/features/journal/schema';
+import { boardFromSeed } from '@/features/journal/seed';
+
+import bundled from './examples.json';
+
+let examples: Example[] | undefined;
+
+/** Checked on first use, so that a launch does not pay for it. */
+export function starterExamples(): Example[] {
+  return (examples ??= exampleSchema.array().parse(bundled));
+}
+
+/** The board that Use would make, for scoring and showing. It is never stored. */
+export function previewBoard({ seed }: Example): Board {
+  let count = 0;
+  const context = { now: new Date(0), newId: (): string => String(count++), bayesMode: false };
+  return boardFromSeed(seed, 'library', context);
+}

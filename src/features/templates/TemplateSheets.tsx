@@ -1,0 +1,89 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { startFromHome } from '@/components/goBack';
+import { MenuSheet } from '@/components/MenuSheet';
+import { PromptSheet } from '@/components/PromptSheet';
+import { TEXT_RULES, textProblem } from '@/features/journal/limits';
+import type { Template } from '@/features/journal/template';
+import { seedFromTemplate } from '@/features/journal/templateSeed';
+import { createBoard } from '@/features/store/boards';
+import { deleteTemplate, renameTemplate } from '@/features/store/templates';
+
+export type TemplateStep = 'menu' | 'use' | 'rename' | 'delete';
+
+interface TemplateSheetsProps {
+  template: Template;
+  step: TemplateStep;
+  /** Moves to another sheet, or to none. */
+  onStep: (step: TemplateStep | undefined) => void;
+}
+
+export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps): ReactNode {
+  const { id, name } = template;
+  const close = (): void => onStep(undefined);
+  const closeIfSaved = (saved: boolean): void => {
+    if (saved) close();
+  };
+
+  const start = async (title: string): Promise<void> => {
+    const boardId = await createBoard({ ...seedFromTemplate(template), title }, 'template');
+    if (!boardId) return;
+    close();
+    startFromHome(`/board/${boardId}`);
+  };
+
+  switch (step) {
+    case 'menu':
+      return (
+        <MenuSheet
+          title={name}
+          onClose={close}
+          actions={[
+            { label: 'Start a board', icon: Plus, onPress: () => onStep('use') },
+            { label: 'Rename', icon: Pencil, onPress: () => onStep('rename') },
+            { label: 'Delete', icon: Trash, danger: true, onPress: () => onStep('delete') },
+          ]}
+        />
+      );
+    case 'use':
+      return (
+        <PromptSheet
+          title="New board from template"
+          label="Title"
+          initialValue={name}
+          maxLength={TEXT_RULES.boardTitle.max}
+          submitLabel="Create board"
+          validate={(text) => textProblem(TEXT_RULES.boardTitle, text)}
+          onSubmit={start}
+          onClose={close}
+        />
+      );
+    case 'rename':
+      return (
+        <PromptSheet
+          title="Rename template"
+          label="Name"
+          initialValue={name}
+          maxLength={TEXT_RULES.templateName.max}
+          validate={(text) => textProblem(TEXT_RULES.templateName, text)}
+          onSubmit={(text) => renameTemplate(id, text).then(closeIfSaved)}
+          onClose={close}
+        />
+      );
+    case 'delete':
+      return (
+        <ConfirmSheet
+          title="Delete this template?"
+          message={`“${name}” will be deleted for good. Boards made from it stay as they are.`}
+          confirmLabel="Delete template"
+          danger
+          onConfirm={() => deleteTemplate(id).then(closeIfSaved)}
+          onClose={close}
+        />
+      );
+  }
+}
