@@ -1,0 +1,45 @@
+import type { Call } from '@/features/journal/calibration';
+import type { Board } from '@/features/journal/schema';
+
+import { boardOf, concluded, NOW } from './builders';
+
+/** `count` calls at one confidence, of which the first `hits` came true. */
+export function callsAt(confidence: number, count: number, hits: number): Call[] {
+  return Array.from({ length: count }, (_, index) => ({ confidence, hit: index < hits }));
+}
+
+/**
+ * FiveThirtyEight's forecasts of 450 WNBA games, from its checking-our-work-data repository
+ * (https://github.com/fivethirtyeight/checking-our-work-data), licensed CC BY 4.0. Changed here by
+ * rounding each forecast to a step of 5 and counting them.
+ */
+export const WNBA_FORECASTS: Call[] = [
+  callsAt(15, 4, 0),
+  callsAt(20, 6, 2),
+  callsAt(25, 8, 2),
+  callsAt(30, 14, 1),
+  callsAt(35, 20, 3),
+  callsAt(40, 20, 6),
+  callsAt(45, 33, 15),
+  callsAt(50, 30, 14),
+  callsAt(55, 40, 21),
+  callsAt(60, 48, 26),
+  callsAt(65, 50, 34),
+  callsAt(70, 61, 30),
+  callsAt(75, 30, 20),
+  callsAt(80, 40, 30),
+  callsAt(85, 31, 25),
+  callsAt(90, 13, 13),
+  callsAt(95, 2, 2),
+].flat();
+
+/** A resolved board for each call, "Call 1" onward, a day apart and the last resolved at `NOW`. */
+export function resolvedBoards(calls: Call[]): Board[] {
+  return calls.map(({ confidence, hit }, index) =>
+    concluded(boardOf({ Yes: '+', No: '-' }, { title: `Call ${index + 1}` }), {
+      confidence,
+      outcome: hit ? 'right' : 'wrong',
+      at: new Date(NOW.getTime() - (29 + calls.length - index) * 86_400_000),
+    }),
+  );
+}
