@@ -1,0 +1,181 @@
+import type { Page } from '@playwright/test';
+
+import { boardOf, concluded, NOW } from '@test/builders';
+import { generateJournal, seededRandom } from '@test/generate';
+
+import { expectAccessible } from './support/accessibility';
+import { seedJournal } from './support/journal';
+import { button, expectFitsSmallPhone } from './support/page';
+import { screenshots } from './support/screenshots';
+import { expect, test } from './support/test';
+
+const cards = (page: Page) => page.getByTestId(/^board-[0-9a-f-]{36}$/);
+const daysAgo = (days: number) => new Date(NOW.getTime() - days * 86_400_000);
+
+const boards = [
+  boardOf(
+    { 'Search got slower after the migration': '+ ++', 'The price rise': '- +' },
+    { title: 'Why did churn double in June?', question: 'Is the café segment leaving?' },
+  ),
+  concluded(
+    boardOf(
+      { 'I will be happier there': '-', 'I will miss home': '+' },
+      { title: 'Take the Lisbon offer?' },
+    ),
+    { confidence: 70, at: daysAgo(31) },
+  ),
+  concluded(
+    boardOf(
+      { 'The gutter is blocked': '+', 'Rising damp': '-' },
+      { title: 'Damp patch in the back room' },
+    ),
+    { outcome: 'right', at: daysAgo(90) },
+  ),
+  boardOf({ Reagent: '.', Heat: '.' }, { title: 'Why the assay drifts' }),
+].map((board, index) => ({ ...board, updatedAt: daysAgo(index * 31).toISOString() }));
+
+async function openHome(page: Page): Promise<void> {
+  await page.clock.setSystemTime(NOW);
+  await seedJournal(page, { boards });
+  await page.goto('/');
+}
+
+test('Acceptance 1: Empty start', async ({ page }) => {
+  await page.goto('/');
+  for (const name of ['New board', 'Start from library', 'Describe my situation']) {
+    await expect(button(page, name)).toBeVisible();
+  }
+  await expect(cards(page)).toHaveCount(0);
+  await expect(page.getByTestId('due-banner')).toHaveCount(0);
+  await expect(page.getByText('A Star is a possible answer. An Observation is')).toBeVisible();
+  await expectAccessible(page);
+  await screenshots(page, 'home-empty');
+
+  await button(page, 'Use plain English').click();
+  await expect(page.getByText('A Hypothesis is a possible answer. Evidence is')).toBeVisible();
+  await expectFitsSmallPhone(page);
+});
+
+test('a new board needs a title, keeps what was typed, and is made once', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'New board').click();
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await expect(title).toBeFocused();
+  await title.press('Enter');
+  await expect(title).toHaveAccessibleDescription("This can't be empty.");
+  await title.fill('x'.repeat(81));
+  await button(page, 'Create board').click();
+  await expect(page.getByRole('alert')).toHaveText('1 character too long. The limit is 80.');
+  await expect(title).toHaveValue('x'.repeat(81));
+  await title.clear();
+  await title.pressSequentially('<b>Why</b> is it damp?');
+
+  await page.getByLabel('Start from', { exact: true }).selectOption('Template');
+  await expect(button(page, 'Create board')).toBeDisabled();
+  await page.getByLabel('Start from', { exact: true }).selectOption('Library');
+  await page.getByLabel('Example', { exact: true }).selectOption('Founder');
+  await expectAccessible(page);
+  await screenshots(page, 'new-board');
+
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'New board')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(title).toHaveValue('<b>Why</b> is it damp?');
+  await button(page, 'Create board').evaluate((element: HTMLElement) => {
+    element.click();
+    element.click();
+  });
+  await expect(page).toHaveURL(/\/board\//);
+  await page.goBack();
+  await expect(cards(page)).toHaveText([/^<b>Why<\/b> is it damp\?People give up/]);
+  await button(page, 'New board').click();
+  await expect(title).toHaveValue('');
+});
+
+test('home lists the latest first, searches, and leads to a due check-in', async ({ page }) => {
+  await openHome(page);
+  await expect(cards(page)).toHaveText([
+    /churn.*Search got slower.*OpenUpdated today/,
+    /Lisbon.*I will be happier there.*Concluded · 70% · dueUpdated 1 May/,
+    /Damp.*The gutter is blocked.*Resolved · Right/,
+    /assay.*No leader yet.*Open/,
+  ]);
+  await expectAccessible(page);
+  await screenshots(page, 'home');
+
+  const search = page.getByRole('searchbox');
+  await search.fill('CAFE');
+  await expect(cards(page)).toHaveText([/churn/]);
+  await search.fill('miss lisbon');
+  await expect(cards(page)).toHaveText([/Lisbon/]);
+  await search.pressSequentially(' zebra');
+  await expect(page.getByText('No boards match')).toBeVisible();
+  await button(page, 'Clear search').click();
+  await expect(cards(page)).toHaveCount(4);
+
+  await expectFitsSmallPhone(page);
+  await screenshots(page, 'home-large-text');
+  await page
+    .getByTestId('due-banner')
+    .getByRole('button', { name: /Lisbon/ })
+    .click();
+  await expect(page).toHaveURL(`/board/${boards[1]?.id}/check-in`);
+});
+
+test('a board is renamed, duplicated and deleted from its menu', async ({ page }) => {
+  await openHome(page);
+  await button(page, 'Options for Damp patch in the back room').click();
+  await expectAccessible(page);
+  await button(page, 'Rename').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('The damp');
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await page.keyboard.press('Enter');
+  await expect(cards(page).first()).toHaveText(/^The damp.*Resolved/);
+
+  await button(page, 'Options for The damp').click();
+  await button(page, 'Duplicate').click();
+  await expect(cards(page).first()).toHaveText(/^The damp \(copy\).*Open/);
+
+  await button(page, 'Options for The damp').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toContainText('leaves your calibration record');
+  await expectAccessible(page);
+  await screenshots(page, 'delete-board');
+  await page.keyboard.press('Shift+Tab');
+  await expect(button(page, 'Cancel')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Close')).toBeFocused();
+  await button(page, 'Delete board').click();
+  await expect(page.getByTestId('toast')).toHaveText('Board deleted');
+  await page.reload();
+  await expect(cards(page)).toHaveText([/\(copy\)/, /churn/, /Lisbon/, /assay/]);
+});
+
+test('a long journal mounts few cards, and all of it can be reached', async ({ page }) => {
+  const many = generateJournal(seededRandom(1), 60, 0);
+  const oldest = many.reduce((a, b) => (a.updatedAt < b.updatedAt ? a : b));
+  await seedJournal(page, { boards: many });
+  await page.goto('/');
+  const dueRows = page.getByTestId('due-banner').getByRole('button', { name: /You said/ });
+  await expect(dueRows).toHaveCount(3);
+  await screenshots(page, 'home-many');
+  expect(await cards(page).count()).toBeLessThan(20);
+  await page.getByRole('button', { name: /more due/ }).click();
+  await expect(dueRows).toHaveCount(23);
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByTestId(`board-${oldest.id}`)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+});
+
+test('an unknown address has a way home', async ({ page }) => {
+  await page.goto('/nowhere/at/all');
+  await expect(page).toHaveTitle(/^Not found/);
+  await expectAccessible(page);
+  await button(page, 'Go to your boards').click();
+  await expect(button(page, 'New board')).toBeVisible();
+});

@@ -1,0 +1,91 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import { MenuSheet } from './MenuSheet';
+import { Shell } from './platform/Shell';
+import { PromptSheet } from './PromptSheet';
+
+function Owner({ onSubmit }: { onSubmit: (text: string) => unknown }) {
+  const [open, setOpen] = useState<'menu' | 'rename'>();
+  const close = () => setOpen(undefined);
+  return (
+    <>
+      <Button label="Options" onPress={() => setOpen('menu')} />
+      {open === 'menu' && (
+        <MenuSheet
+          title="Menu"
+          onClose={close}
+          actions={[{ label: 'Rename', onPress: () => setOpen('rename') }]}
+        />
+      )}
+      {open === 'rename' && (
+        <PromptSheet
+          title="New name"
+          label="Name"
+          validate={(text) => (text ? undefined : 'Give a name')}
+          onSubmit={onSubmit}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const type = (text: string) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText('Name'), text));
+
+function openRename(onSubmit = jest.fn()) {
+  const frame = { x: 0, y: 0, width: 390, height: 844 };
+  render(
+    <SafeAreaProvider
+      initialMetrics={{ frame, insets: { top: 47, right: 0, bottom: 34, left: 0 } }}
+    >
+      <Shell>
+        <Owner onSubmit={onSubmit} />
+      </Shell>
+    </SafeAreaProvider>,
+  );
+  press('Options');
+  press('Rename');
+}
+
+test('one sheet replaces another, and hides the screen from screen readers until it closes', () => {
+  openRename();
+  expect(screen.queryByText('Menu', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Options' })).toBeNull();
+  press('Close');
+  expect(screen.getByRole('button', { name: 'Options' })).toBeOnTheScreen();
+});
+
+test('Back asks before dropping typed text, and Back again returns to it', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const back = () => act(() => void listen.mock.lastCall?.[1]({} as never));
+  openRename();
+  await type('hello');
+  back();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  back();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('hello');
+  press('Close');
+  press('Discard');
+  expect(screen.getByRole('button', { name: 'Options' })).toBeOnTheScreen();
+});
+
+test('bad text is explained, and a second tap is ignored until the first has settled', async () => {
+  let settle = () => {};
+  const onSubmit = jest.fn(() => new Promise<void>((resolve) => (settle = resolve)));
+  openRename(onSubmit);
+  press('Save');
+  expect(screen.getByText('Give a name')).toBeOnTheScreen();
+  await type('hello');
+  press('Save');
+  press('Save');
+  expect(onSubmit.mock.calls).toEqual([['hello']]);
+  await act(async () => settle());
+  press('Save');
+  expect(onSubmit).toHaveBeenCalledTimes(2);
+});
