@@ -67,6 +67,7 @@ export function Button({
         style={[
           styles.button,
           compact && styles.compact,
+          inRow && styles.snug,
           styles[variant],
           off && variant !== 'quiet' && styles.off,
         ]}
@@ -89,7 +90,7 @@ export function Button({
 const useStyles = makeStyles(({ colors }) => ({
   slot: { gap: space.xs, maxWidth: '100%' },
   wide: { flexGrow: 1 },
-  widest: { flexGrow: 4 },
+  widest: { flexGrow: 2 },
   // Takes the button's width instead of widening it, so the row keeps its shape.
   reasonInRow: { width: 0, minWidth: '100%' },
   button: {
@@ -106,6 +107,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: 'transparent',
   },
   compact: { minHeight: size.target, paddingVertical: space.xs },
+  snug: { paddingHorizontal: space.sm },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderColor: colors.line },
   quiet: { paddingHorizontal: space.sm },

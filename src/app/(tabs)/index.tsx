@@ -1,8 +1,20 @@
 import type { ReactNode } from 'react';
 
+import { ExportNudge } from '@/features/backup/ExportNudge';
+import { StoreTrouble } from '@/features/backup/StoreTrouble';
 import { HomeScreen } from '@/features/boards/HomeScreen';
 import { starterExamples } from '@/features/library/examples';
 
 export default function HomeRoute(): ReactNode {
-  return <HomeScreen examples={starterExamples} />;
+  return (
+    <HomeScreen
+      examples={starterExamples}
+      notices={
+        <>
+          <StoreTrouble />
+          <ExportNudge />
+        </>
+      }
+    />
+  );
 }
