@@ -7,7 +7,7 @@ const shared = {
     .map((folder) => `<rootDir>/${folder}`),
   cacheDirectory: '<rootDir>/.cache/jest',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
-  setupFilesAfterEnv: ['<rootDir>/test/setup/fastCheck.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/fastCheck.ts', '<rootDir>/test/setup/ids.ts'],
 };
 
 /** Plain TypeScript, without the cost of loading React Native. */

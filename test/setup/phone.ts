@@ -7,7 +7,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// renderRouter installs Reanimated's mock, which lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  __esModule: true,
+  useReducedMotion: () => false,
+}));
 
 // The real MMKV library runs on its own in-memory native side, which lasts for one test file.
 jest.requireActual('react-native-mmkv-storage/jest/dist/jest/memoryStore.js').mock();

@@ -1,0 +1,118 @@
+import { backupText } from '@test/backups';
+import { boardOf, concluded, storedRecords } from '@test/builders';
+
+import { expectAccessible } from './support/accessibility';
+import { chooseBackup, downloadFrom } from './support/backups';
+import { seedRecords, storedValues } from './support/journal';
+import { screenshots } from './support/screenshots';
+import { expect, test } from './support/test';
+
+const contentOf = (text: string) => ({ ...JSON.parse(text), exportedAt: undefined });
+
+test('A backup imports, exports the same, and Delete all leaves no text behind', async ({
+  page,
+}) => {
+  await page.goto('/settings');
+  await expect(page.getByTestId('export-backup')).toContainText('Never exported');
+  await screenshots(page, 'settings');
+
+  await test.step('a wrong file is named and changes nothing', async () => {
+    await chooseBackup(
+      page,
+      backupText((b) => (b.conclusions[1].confidence = 170)),
+    );
+    await expect(page.getByTestId('import-error')).toContainText(
+      'Record 2 of "conclusions": "confidence" is “170”',
+    );
+    await expect(page.getByTestId('import-error')).toBeInViewport({ ratio: 1 });
+    expect((await storedValues(page)).join()).not.toContain('sourdough');
+    await expectAccessible(page);
+    await screenshots(page, 'import-error');
+  });
+
+  await test.step('a file that Windows saved as UTF-16 text imports', async () => {
+    const text = `\uFEFF${backupText().replaceAll('\n', '\r\n')}`;
+    await chooseBackup(page, Buffer.from(text, 'utf16le'), 'Copy of backup.txt');
+    await expect(page.getByRole('dialog')).toContainText('To add: 3 boards and 1 template');
+    await page.getByTestId('import-confirm').click();
+    await expect(page.getByTestId('import-done')).toContainText('Added 3 boards and 1 template.');
+    await screenshots(page, 'import-done');
+  });
+
+  await test.step("a differing board keeps the device's copy by default", async () => {
+    await chooseBackup(
+      page,
+      backupText((b) => (b.boards[0].title = 'Changed elsewhere')),
+    );
+    await expect(page.getByRole('radio', { name: "Keep this device's" })).toBeChecked();
+    await expectAccessible(page);
+    await screenshots(page, 'import-conflict');
+    await page.getByTestId('import-confirm').click();
+    await expect(page.getByTestId('import-done')).toContainText(
+      "Kept this device's copy of 1 board",
+    );
+  });
+
+  await test.step('after a reload, the export is the same data', async () => {
+    await page.reload();
+    const exported = await downloadFrom(page.getByTestId('export-backup'));
+    expect(contentOf(exported)).toEqual(contentOf(backupText()));
+    await expect(page.getByTestId('export-backup')).toContainText('Last started');
+  });
+
+  await test.step('Delete all asks first, then clears every store', async () => {
+    await seedRecords(page, [
+      ['draft:describe', '{"version":1,"data":"typed but never saved"}'],
+      ['setAside:1:templates', 'typed, then damaged'],
+    ]);
+    await page.goto('/settings');
+    await page.getByTestId('delete-all').click();
+    await expect(page.getByRole('dialog')).toContainText('3 boards');
+    await expectAccessible(page);
+    await screenshots(page, 'delete-all');
+    await page.getByTestId('delete-all-confirm').click();
+    await expect(page.getByTestId('toast')).toContainText('All data deleted');
+
+    // Only the device's own settings may be written again.
+    const left = (await storedValues(page)).filter((text) => !text.includes('"aiAvailable"'));
+    expect(left).toEqual([]);
+    const elsewhere = await page.evaluate(async () => ({
+      databases: (await indexedDB.databases()).length,
+      webStorage: localStorage.length + sessionStorage.length,
+      caches: await caches.keys(),
+      cookies: document.cookie,
+    }));
+    expect(elsewhere).toEqual({ databases: 1, webStorage: 0, caches: [], cookies: '' });
+    await page.getByRole('tab', { name: 'Boards' }).click();
+    await expect(page.getByTestId(/^board-/)).toHaveCount(0);
+  });
+});
+
+test('Home reports a damaged board, and offers an export after the first conclusion', async ({
+  page,
+}) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => false));
+  const board = concluded(boardOf({ H1: '+', H2: '-' }));
+  const damaged = '{"version":1,"data":{"title":"Half a bo';
+  await seedRecords(page, [...storedRecords({ boards: [board] }), ['hypotheses:damaged', damaged]]);
+  await page.goto('/');
+
+  const [trouble, nudge] = [page.getByTestId('store-trouble'), page.getByTestId('export-nudge')];
+  await expect(trouble).toContainText('1 damaged record');
+  await expect(nudge).toContainText("This browser hasn't agreed to keep your journal");
+  await expectAccessible(page);
+  await screenshots(page, 'home-notices');
+
+  const raw = await downloadFrom(trouble.getByRole('button', { name: 'Export the raw data' }));
+  expect(JSON.parse(raw).records).toMatchObject([{ text: damaged }]);
+  await trouble.getByRole('button', { name: 'Dismiss' }).click();
+  const backup = await downloadFrom(nudge.getByRole('button', { name: 'Export a backup' }));
+  expect(JSON.parse(backup).boards).toMatchObject([{ id: board.id }]);
+  await expect(page.getByTestId('toast')).toContainText('leaves out 1 record');
+
+  await page.reload();
+  await expect(page.getByTestId(`board-${board.id}`)).toBeVisible();
+  await expect(trouble.or(nudge)).toHaveCount(0);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(trouble).toBeVisible();
+});

@@ -1,0 +1,192 @@
+import fc from 'fast-check';
+
+import { renameBoard } from '@/features/journal/board';
+import { Refusal } from '@/features/journal/refusal';
+import type { Board } from '@/features/journal/schema';
+import { templateFromBoard } from '@/features/journal/template';
+import { readBoards } from '@/features/store/boards';
+import { commitBoard } from '@/features/store/edits';
+import { deleteEverything, openJournal } from '@/features/store/journal';
+import { updateSettings } from '@/features/store/settings';
+import { useJournalState } from '@/features/store/state';
+import { renameTemplate } from '@/features/store/templates';
+import { anyRandom, randomEdit } from '@test/arbitraries';
+import { backupText, textFile } from '@test/backups';
+import { boardOf, NOW, storedRecords, testId, type JournalContents } from '@test/builders';
+import fixture from '@test/fixtures/backup-v1.json';
+import { generateJournal, type Random } from '@test/generate';
+import { memoryStore } from '@test/memoryStore';
+
+import { exportJournal, exportTroubles } from './exportJournal';
+import { readBackup } from './format/readBackup';
+import { applyImport, planImport, type Preference } from './importPlan';
+import { previewLines, resultMessage } from './importWords';
+
+const state = useJournalState.getState;
+
+async function open(contents: JournalContents = {}, beforeChange?: () => void) {
+  const data = new Map(storedRecords(contents));
+  await openJournal({ store: memoryStore(data, beforeChange), restored: 0 });
+  return data;
+}
+
+function fakeFiles() {
+  return { offer: jest.fn(async (_name: string, _text: string) => {}), clearCache: jest.fn() };
+}
+
+async function exported() {
+  const files = fakeFiles();
+  await exportJournal(files);
+  return files.offer.mock.calls[0][1];
+}
+
+const contentOf = (text: string) => ({ ...JSON.parse(text), exportedAt: undefined });
+const planFor = async (text: string) => planImport(await readBackup(textFile(text)));
+const importText = async (text: string, prefer: Preference = 'device') =>
+  applyImport(await planFor(text), prefer);
+
+function edited(random: Random, board: Board) {
+  for (let step = 0; step < 25; step++) {
+    try {
+      board = randomEdit(random, board)(board, NOW);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  return board;
+}
+
+test('export, wipe and import leave any journal as it was', async () => {
+  const anyText = fc.string({ unit: 'binary', maxLength: 20 });
+  const anySettings = fc.record({ plainEnglish: fc.boolean(), strictBayes: fc.boolean() });
+  await fc.assert(
+    fc.asyncProperty(
+      anyRandom,
+      fc.nat(8),
+      anyText,
+      anySettings,
+      async (random, count, text, settings) => {
+        const titled = renameBoard(boardOf({ H1: '+' }), `Is it ${text}`);
+        const boards = [
+          titled,
+          ...generateJournal(random, count, 0.3).map((b) => edited(random, b)),
+        ];
+        const templates = [templateFromBoard(titled, `${text}!`, testId(), NOW)];
+        await open({ boards, templates, settings });
+        const before = await exported();
+
+        await deleteEverything();
+        expect(state().summaries).toEqual([]);
+        expect(await importText(before)).toBe(true);
+
+        expect(await readBoards(boards.map(({ id }) => id))).toEqual(boards);
+        expect(state()).toMatchObject({ settings });
+        expect(state().templates).toEqual(templates);
+        expect(contentOf(await exported())).toEqual(contentOf(before));
+      },
+    ),
+    { numRuns: 50 },
+  );
+});
+
+test('the version 1 fixture exports again as it came', async () => {
+  await open();
+  await importText(backupText());
+  expect(contentOf(await exported())).toEqual(contentOf(backupText()));
+});
+
+test('a preview changes nothing, and importing twice adds nothing', async () => {
+  const data = await open();
+  const empty = new Map(data);
+  expect(previewLines(await planFor(backupText()))).toEqual([
+    'To add: 3 boards and 1 template',
+    "The backup's settings will apply",
+  ]);
+  expect(data).toEqual(empty);
+
+  await importText(backupText());
+  const once = new Map(data);
+  expect(previewLines(await planFor(backupText()))).toContain(
+    'Already here: 3 boards and 1 template',
+  );
+  await importText(backupText(), 'backup');
+  expect(data).toEqual(once);
+});
+
+test.each<[Preference, string, string, string]>([
+  ['device', 'Mine', 'Mine', "Kept this device's copy of 1 board and 1 template."],
+  [
+    'backup',
+    fixture.boards[0].title,
+    fixture.templates[0].name,
+    'Replaced 1 board and 1 template.',
+  ],
+])("where copies differ, the %s's stays when chosen", async (prefer, title, name, message) => {
+  const { id } = fixture.boards[0];
+  await open();
+  await importText(backupText());
+  await commitBoard(id, (board) => renameBoard(board, 'Mine'));
+  await renameTemplate(fixture.templates[0].id, 'Mine');
+  await updateSettings({ plainEnglish: false });
+
+  const plan = await planFor(backupText());
+  await applyImport(plan, prefer);
+
+  expect(resultMessage(plan, prefer)).toContain(message);
+  expect((await readBoards([id]))[0].title).toBe(title);
+  expect(state().loaded[id]?.board.title).toBe(title);
+  expect(state().templates.map((each) => each.name)).toEqual([name]);
+  expect(state().settings.plainEnglish).toBe(false);
+});
+
+test('an import interrupted at any write is finished by running it again', async () => {
+  let interruptions = 0;
+  for (let allowed = 0; ; allowed++) {
+    let left = allowed;
+    const data = await open({}, () => {
+      if (left-- <= 0) throw new Error('Disk full');
+    });
+    if (await importText(backupText())) break;
+    interruptions++;
+    await openJournal({ store: memoryStore(data), restored: 0 });
+    expect(await importText(backupText())).toBe(true);
+    expect(contentOf(await exported())).toEqual(contentOf(backupText()));
+  }
+  expect(interruptions).toBeGreaterThanOrEqual(5);
+});
+
+test('an import that would pass 10,000 boards is refused', async () => {
+  const board = boardOf({});
+  await open({ boards: Array.from({ length: 9_998 }, () => ({ ...board, id: testId() })) });
+  await expect(planFor(backupText())).rejects.toThrow('Delete 1 board to make room');
+});
+
+test("a newer version's board is not overwritten, is missed by an export, and comes out raw", async () => {
+  const key = `hypotheses:${fixture.boards[0].id}`;
+  const text = '{"version":2,"data":"from the future"}';
+  const data = new Map([[key, text]]);
+  await openJournal({ store: memoryStore(data), restored: 0 });
+
+  const plan = await planFor(backupText());
+  expect(plan.blocked).toBe(1);
+  expect(await applyImport(plan, 'backup')).toBe(true);
+  expect(state().summaries).toHaveLength(2);
+  expect(data.get(key)).toBe(text);
+
+  const files = fakeFiles();
+  expect(await exportJournal(files)).toEqual({ files: 1, leftOut: 1 });
+  await exportTroubles(files);
+  expect(JSON.parse(files.offer.mock.calls[1][1])).toEqual({
+    records: [{ key, fault: 'newer', text }],
+  });
+});
+
+test('only an export that was handed over is dated', async () => {
+  await open();
+  const files = fakeFiles();
+  files.offer.mockRejectedValueOnce(new Error('Disk full'));
+  await expect(exportJournal(files)).rejects.toThrow('Disk full');
+  expect(state().settings.lastExportAt).toBeUndefined();
+  await exportJournal(files);
+  expect(state().settings.lastExportAt).toBe(JSON.parse(files.offer.mock.calls[1][1]).exportedAt);
+});

@@ -1,0 +1,20 @@
+import type { TextFile } from '@/features/backup/format/fileText';
+
+import fixture from './fixtures/backup-v1.json';
+
+type Fields = Record<string, unknown>;
+type ListName = 'boards' | 'hypotheses' | 'evidence' | 'ratings' | 'conclusions' | 'templates';
+export type EditableBackup = Fields & Record<ListName, Fields[]>;
+
+/** The version 1 fixture as text, after an optional edit. */
+export function backupText(edit: (backup: EditableBackup) => unknown = () => undefined): string {
+  const backup = JSON.parse(JSON.stringify(fixture));
+  edit(backup);
+  return JSON.stringify(backup, null, 2);
+}
+
+/** A file as a phone reads it: as UTF-8, whatever the bytes are. */
+export function textFile(content: string | Buffer): TextFile {
+  const bytes = Buffer.from(content);
+  return { bytes: bytes.length, read: async () => bytes.toString('utf8') };
+}
