@@ -16,3 +16,6 @@ jest.mock('react-native-reanimated/mock', () => ({
 
 // The real MMKV library runs on its own in-memory native side, which lasts for one test file.
 jest.requireActual('react-native-mmkv-storage/jest/dist/jest/memoryStore.js').mock();
+
+// The preset stands in for Expo Go's native module too, and the app refuses to run there.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
