@@ -153,6 +153,35 @@ test('a board is renamed, duplicated and deleted from its menu', async ({ page }
   await expect(cards(page)).toHaveText([/\(copy\)/, /churn/, /Lisbon/, /assay/]);
 });
 
+test('a sheet closes on a swipe or a tap outside, but not over unsaved text', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openHome(page);
+  const swipeDown = async () => {
+    // Hovering waits for the sheet to come to rest. Its handle is just above Close.
+    await button(page, 'Close').hover();
+    const top = (await button(page, 'Close').boundingBox())?.y ?? NaN;
+    await page.mouse.move(512, top - 12);
+    await page.mouse.down();
+    await page.mouse.move(512, 767, { steps: 8 });
+    await page.mouse.up();
+  };
+  const options = button(page, 'Options for Why the assay drifts');
+  await options.click();
+  await screenshots(page, 'home-wide');
+  await swipeDown();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await options.click();
+  await button(page, 'Rename').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Unsaved');
+  await swipeDown();
+  await button(page, 'Close').hover();
+  await page.mouse.click(20, 20);
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(options).toBeFocused();
+});
+
 test('a long journal mounts few cards, and all of it can be reached', async ({ page }) => {
   const many = generateJournal(seededRandom(1), 60, 0);
   const oldest = many.reduce((a, b) => (a.updatedAt < b.updatedAt ? a : b));

@@ -10,13 +10,21 @@ interface ListProps<Item> {
   /** Scrolls away with the rows. */
   header?: ReactElement;
   empty?: ReactElement;
+  /** The items change with each keystroke, so fewer rows are kept ready below the fold. */
+  filtering?: boolean;
 }
 
 /**
  * Cards for a `Screen` that does not scroll, mounted only near the viewport. FlashList would leave
  * recycled rows out of order for a browser's keyboard and screen reader.
  */
-export function List<Item>({ items, renderItem, header, empty }: ListProps<Item>): ReactNode {
+export function List<Item>({
+  items,
+  renderItem,
+  header,
+  empty,
+  filtering,
+}: ListProps<Item>): ReactNode {
   return (
     <FlatList
       data={items}
@@ -26,7 +34,7 @@ export function List<Item>({ items, renderItem, header, empty }: ListProps<Item>
       ListHeaderComponentStyle={styles.row}
       ListEmptyComponent={empty}
       initialNumToRender={7}
-      windowSize={3}
+      windowSize={filtering ? 1.5 : 3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

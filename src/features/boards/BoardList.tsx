@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
@@ -27,21 +27,22 @@ export function BoardList({ summaries, notices }: BoardListProps): ReactNode {
   const [managed, setManaged] = useState<BoardSummary>();
   const found = query === '' ? summaries : searchBoards(summaries, query);
 
-  const search = (text: string): void => {
-    setQuery(text);
-    announce(`${plural(searchBoards(summaries, text).length, 'board')} found`);
-  };
+  const result = query === '' ? undefined : `${plural(found.length, 'board')} found`;
+  useEffect(() => {
+    if (result) announce(result);
+  }, [result]);
 
   return (
     <>
       <List
         items={found}
+        filtering={query !== ''}
         renderItem={(summary) => <BoardCard summary={summary} today={today} onMenu={setManaged} />}
         header={
           <Column>
             <DueBanner summaries={summaries} today={today} />
             {notices}
-            <SearchField label="Search boards" value={query} onChangeText={search} />
+            <SearchField label="Search boards" value={query} onChangeText={setQuery} />
           </Column>
         }
         empty={
