@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { Circle, Line, Polyline } from 'react-native-svg';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/components/theme';
+import { formatBrier, runningBrier } from '@/features/journal/brier';
+import type { Decision } from '@/features/journal/calibration';
+import { dayOf, formatDay } from '@/utils/days';
+
+import { Canvas, ChartLabel, useChartWidth, useStrokes } from './chartParts';
+
+const HEIGHT = 132;
+const MARGIN = { left: 44, right: 16, top: 8, bottom: 26 };
+const COIN_TOSS = 0.25;
+/** More points than this can't be told apart on a phone. */
+const MOST_POINTS = 120;
+
+function dateAt(decisions: Decision[], index: number): string {
+  return formatDay(dayOf(new Date(decisions[index]?.resolvedAt ?? 0)));
+}
+
+/** The score as it stood after each check-in, evenly spaced. It needs two decisions or more. */
+export function BrierTrend({ decisions }: { decisions: Decision[] }): ReactNode {
+  const { colors } = useTheme();
+  const strokes = useStrokes();
+  const width = useChartWidth();
+  const scores = runningBrier(decisions);
+  const last = scores.length - 1;
+  const steps = Math.min(last, MOST_POINTS);
+  const shown = Array.from(
+    { length: steps + 1 },
+    (_, step) => scores[Math.round((step * last) / steps)] ?? 0,
+  );
+  const top = Math.max(...shown) > 0.5 ? 1 : 0.5;
+  const x = (step: number): number =>
+    MARGIN.left + ((width - MARGIN.left - MARGIN.right) * step) / steps;
+  const y = (score: number): number =>
+    MARGIN.top + (HEIGHT - MARGIN.top - MARGIN.bottom) * (1 - score / top);
+  const half = Math.ceil(decisions.length / 2);
+  const description =
+    `Chart of your running Brier score: ${formatBrier(decisions.slice(0, half))} on ` +
+    `${dateAt(decisions, half - 1)}, half way, and ${formatBrier(decisions)} on ${dateAt(decisions, last)}.`;
+
+  return (
+    <Card>
+      <Text variant="small" strong level={2}>
+        Brier score over time
+      </Text>
+      <Canvas width={width} height={HEIGHT} description={description} testID="brier-trend">
+        {[0, COIN_TOSS, top].map((tick) => [
+          <Line
+            key={`line ${tick}`}
+            x1={x(0)}
+            x2={x(steps)}
+            y1={y(tick)}
+            y2={y(tick)}
+            {...(tick === COIN_TOSS ? strokes.reference : strokes.grid)}
+          />,
+          <ChartLabel key={tick} x={x(0) - 11} y={y(tick) + 4} textAnchor="end">
+            {tick.toFixed(2)}
+          </ChartLabel>,
+        ])}
+        <Polyline
+          points={shown.map((score, step) => `${x(step)},${y(score)}`).join(' ')}
+          {...strokes.curve}
+        />
+        <Circle cx={x(steps)} cy={y(scores[last] ?? 0)} r={3.5} fill={colors.accent} />
+        <ChartLabel x={x(0)} y={HEIGHT - 4} textAnchor="start">
+          {dateAt(decisions, 0)}
+        </ChartLabel>
+        <ChartLabel x={x(steps)} y={HEIGHT - 4} textAnchor="end">
+          {dateAt(decisions, last)}
+        </ChartLabel>
+      </Canvas>
+      <Text variant="caption" tone="muted">
+        After each check-in. Below the dashed line, you beat always saying 50%.
+      </Text>
+    </Card>
+  );
+}

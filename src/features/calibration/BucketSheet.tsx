@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { Segmented } from '@/components/Segmented';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import {
+  bucketLabel,
+  hitRateInterval,
+  type Bucket,
+  type Decision,
+} from '@/features/journal/calibration';
+import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
+import { formatCount } from '@/utils/text';
+
+import { percent } from './sentences';
+
+const PAGE = 20;
+
+type Filter = 'all' | 'right' | 'wrong';
+
+function outcomeOf({ hit }: Decision): Exclude<Filter, 'all'> {
+  return hit ? 'right' : 'wrong';
+}
+
+function summary(bucket: Bucket): string {
+  const { low, high } = hitRateInterval(bucket);
+  return (
+    `Right ${formatCount(bucket.hits)} of ${formatCount(bucket.count)}, at ` +
+    `${percent(bucket.meanConfidence)} sure on average. Your true rate here is likely ` +
+    `${Math.round(low)}–${percent(high)}.`
+  );
+}
+
+interface BucketSheetProps {
+  bucket: Bucket<Decision>;
+  onClose: () => void;
+}
+
+/** The decisions behind one dot, the latest first. */
+export function BucketSheet({ bucket, onClose }: BucketSheetProps): ReactNode {
+  const [filter, setFilter] = useState<Filter>('all');
+  const [limit, setLimit] = useState(PAGE);
+  const { index, count, hits, calls } = bucket;
+  const matching = calls.filter((call) => filter === 'all' || outcomeOf(call) === filter).reverse();
+  const openBoard = (id: string): void => {
+    onClose();
+    router.navigate({ pathname: '/board/[id]', params: { id } });
+  };
+
+  return (
+    <Sheet title={`When you said ${bucketLabel(index)}`} onClose={onClose}>
+      <Text tone="muted">{summary(bucket)}</Text>
+      {hits > 0 && hits < count && (
+        <Segmented
+          label="Outcome"
+          options={[
+            { value: 'all', label: 'All' },
+            { value: 'right', label: OUTCOME_LABELS.right },
+            { value: 'wrong', label: OUTCOME_LABELS.wrong },
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
+      <View>
+        {matching.slice(0, limit).map((call) => (
+          <ListRow
+            key={call.board.id}
+            icon={call.hit ? Check : X}
+            label={call.board.title}
+            detail={`${OUTCOME_LABELS[outcomeOf(call)]} at ${call.confidence}% · ${call.board.leader}`}
+            onPress={() => openBoard(call.board.id)}
+          />
+        ))}
+      </View>
+      {matching.length > limit && (
+        <Button
+          label={`Show more (${formatCount(matching.length - limit)} left)`}
+          onPress={() => setLimit(2 * limit)}
+        />
+      )}
+    </Sheet>
+  );
+}

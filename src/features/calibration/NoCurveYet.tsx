@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { isDue } from '@/features/journal/checkInDates';
+import { awaitingCheckIn, type BoardSummary } from '@/features/journal/summary';
+import { formatDay, type Day } from '@/utils/days';
+
+import { leftOut } from './sentences';
+
+interface NoCurveYetProps {
+  summaries: BoardSummary[];
+  today: Day;
+}
+
+export function NoCurveYet({ summaries, today }: NoCurveYetProps): ReactNode {
+  const [next] = awaitingCheckIn(summaries);
+  const due = isDue(next?.forecast, today);
+  const advice = next
+    ? `Your next check-in ${due ? 'came due' : 'is'} on ${formatDay(next.forecast.checkInDate, today)}.`
+    : 'Conclude a board with a confidence, then check in to say how it turned out.';
+  return (
+    <EmptyState
+      icon={ChartLine}
+      title="Resolve at least one decision to see your curve"
+      message={[advice, leftOut(summaries, today)].filter(Boolean).join(' ')}
+    >
+      {next && due ? (
+        <Button
+          label="Check in"
+          variant="primary"
+          onPress={() =>
+            router.navigate({ pathname: '/board/[id]/check-in', params: { id: next.id } })
+          }
+        />
+      ) : (
+        <Button label="Go to your boards" onPress={() => router.navigate('/')} />
+      )}
+    </EmptyState>
+  );
+}

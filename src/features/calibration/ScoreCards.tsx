@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { formatBrier } from '@/features/journal/brier';
+import { totalsOf, type Call } from '@/features/journal/calibration';
+import { plural } from '@/utils/text';
+
+import { percent } from './sentences';
+
+export function BrierCard({ calls, leftOut }: { calls: Call[]; leftOut?: string }): ReactNode {
+  return (
+    <Card>
+      <Row wrap gap="md">
+        <Text variant="display" testID="brier">
+          {formatBrier(calls)}
+        </Text>
+        <Column gap="xxs" style={styles.words}>
+          <Text strong>Brier score</Text>
+          <Text variant="small" tone="muted">
+            0 is perfect; always 50% gives 0.25
+          </Text>
+        </Column>
+      </Row>
+      {leftOut ? (
+        <Text variant="small" tone="muted" testID="left-out">
+          {leftOut}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+function MeanConfidence({ calls, when }: { calls: Call[]; when: string }): ReactNode {
+  return (
+    <Column gap="xxs" accessible style={styles.half}>
+      <Text variant="title" tone={calls.length > 0 ? 'text' : 'muted'}>
+        {calls.length > 0 ? percent(totalsOf(calls).meanConfidence) : 'None yet'}
+      </Text>
+      <Text variant="small" tone="muted">
+        {`when ${when} · ${plural(calls.length, 'time')}`}
+      </Text>
+    </Column>
+  );
+}
+
+/** Whether the user's confidence tells their hits from their misses. */
+export function ConfidenceSplit({ calls }: { calls: Call[] }): ReactNode {
+  return (
+    <Card testID="confidence-split">
+      <Text variant="small" strong level={2}>
+        Average confidence
+      </Text>
+      <Row wrap>
+        <MeanConfidence when="right" calls={calls.filter(({ hit }) => hit)} />
+        <MeanConfidence when="wrong" calls={calls.filter(({ hit }) => !hit)} />
+      </Row>
+      <Text variant="caption" tone="muted">
+        The further the first is above the second, the more your confidence tells you.
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexBasis: 160 },
+  half: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,52 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Text as SvgText, type FillProps, type StrokeProps } from 'react-native-svg';
+
+import { fonts, size, space, useTheme } from '@/components/theme';
+
+/** The screen's gutter, and a card's padding and edge. */
+const INSET = space.lg + 15;
+
+/** The room inside a card. It is worked out, not measured, so that a chart is drawn only once. */
+export function useChartWidth(): number {
+  return Math.min(useWindowDimensions().width, size.column) - 2 * INSET;
+}
+
+export function useStrokes(): Record<
+  'grid' | 'reference' | 'interval' | 'curve',
+  StrokeProps & FillProps
+> {
+  const { line, outline, accent } = useTheme().colors;
+  return {
+    grid: { stroke: line },
+    reference: { stroke: outline, strokeDasharray: '4 4' },
+    interval: { stroke: accent, strokeOpacity: 0.3, strokeWidth: 6, strokeLinecap: 'round' },
+    curve: { stroke: accent, strokeWidth: 1.5, strokeLinejoin: 'round', fill: 'none' },
+  };
+}
+
+interface CanvasProps {
+  width: number;
+  height: number;
+  /** Read out in place of the drawing. */
+  description: string;
+  children: ReactNode;
+  testID: string;
+}
+
+export function Canvas({ width, height, description, children, testID }: CanvasProps): ReactNode {
+  return (
+    <View accessible role="img" aria-label={description} testID={testID}>
+      <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`}>
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+export function ChartLabel(props: ComponentProps<typeof SvgText>): ReactNode {
+  const { muted } = useTheme().colors;
+  return (
+    <SvgText fill={muted} fontFamily={fonts.regular} fontSize={12} textAnchor="middle" {...props} />
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { goBack } from '@/components/goBack';
+import { Labelled } from '@/components/Labelled';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { scoredDecisions } from '@/features/journal/calibration';
+import { isDue } from '@/features/journal/checkInDates';
+import type { Outcome } from '@/features/journal/schema';
+import { awaitingCheckIn } from '@/features/journal/summary';
+import { useSummaries } from '@/features/store/useSummaries';
+import { formatDay } from '@/utils/days';
+import { useToday } from '@/utils/useToday';
+
+import { ForecastRecord, OutcomeRecord, type ConcludedProps } from './ConclusionRecord';
+import { Question } from './Question';
+import { perspective, scoreEffect } from './scoreEffect';
+
+const HEADLINES: Record<Outcome, string> = {
+  right: 'It turned out true',
+  wrong: 'It turned out false',
+  unclear: 'There was no way to tell',
+};
+
+interface CheckInResultProps extends ConcludedProps {
+  outcome: Outcome;
+  onCorrect: () => void;
+}
+
+export function CheckInResult({
+  board,
+  conclusion,
+  outcome,
+  onCorrect,
+}: CheckInResultProps): ReactNode {
+  const today = useToday();
+  // This board's own summary lags a moment behind its save.
+  const others = useSummaries().filter(({ id }) => id !== board.id);
+  const { confidence } = conclusion;
+  const call = outcome === 'unclear' ? undefined : { confidence, hit: outcome === 'right' };
+  const { score, effect } = scoreEffect(scoredDecisions(others), call);
+  const [next] = awaitingCheckIn(others);
+
+  return (
+    <Screen title="Check-in" footer={<Button label="Done" variant="primary" onPress={goBack} />}>
+      <Question main title={HEADLINES[outcome]} help={call && perspective(call)} />
+      <Card testID="score-effect">
+        <Row gap="md">
+          {score ? <Text variant="display">{score}</Text> : null}
+          <Labelled label={score ? 'Your Brier score' : 'No score yet'} detail={effect} />
+        </Row>
+        <ListRow
+          icon={ChartLine}
+          label="See your calibration"
+          onPress={() => router.dismissTo('/calibration')}
+        />
+      </Card>
+      {next && (
+        <Card tone={isDue(next.forecast, today) ? 'accent' : 'plain'} style={{ paddingVertical: 2 }}>
+          <ListRow
+            icon={Bell}
+            label={
+              isDue(next.forecast, today)
+                ? 'Next check-in is due now'
+                : `Next check-in on ${formatDay(next.forecast.checkInDate, today)}`
+            }
+            detail={next.title}
+            onPress={() =>
+              router.replace({ pathname: '/board/[id]/check-in', params: { id: next.id } })
+            }
+            testID="next-check-in"
+          />
+        </Card>
+      )}
+      <Question title="On the record" />
+      <ForecastRecord board={board} conclusion={conclusion} />
+      <OutcomeRecord board={board} conclusion={conclusion} />
+      <Button label="Correct outcome" icon={Pencil} onPress={onCorrect} />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Stack';
+import { Span, Text } from '@/components/Text';
+import { falsifierState, falsifyingEvidence, isActive } from '@/features/journal/board';
+import type { Board, Hypothesis } from '@/features/journal/schema';
+import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
+import { useWords } from '@/features/vocabulary/useWords';
+
+interface FalsifierCardProps {
+  board: Board;
+  hypothesis: Hypothesis;
+  chosen?: boolean;
+}
+
+/** What would prove a hypothesis wrong, and the evidence that the user linked as just that. */
+export function FalsifierCard({ board, hypothesis, chosen }: FalsifierCardProps): ReactNode {
+  const words = useWords();
+  const state = falsifierState(board, hypothesis);
+  return (
+    <Card testID={`review-${hypothesis.id}`}>
+      <Text strong>{hypothesis.title}</Text>
+      {hypothesis.falsifier ? (
+        <Text variant="small">
+          <Span tone="muted">Wrong if: </Span>
+          {hypothesis.falsifier}
+        </Text>
+      ) : null}
+      {falsifyingEvidence(board, hypothesis.id).map(({ id, title }) => (
+        <Row key={id} style={styles.evidence}>
+          <Icon icon={CornerDownRight} tone="danger" size={16} />
+          <Text variant="small">
+            <Span tone="muted">{`Linked ${words.evidence}: `}</Span>
+            {title}
+          </Text>
+        </Row>
+      ))}
+      <Row wrap gap="xs">
+        {chosen && <Badge label="Your choice" tone="accent" />}
+        <Badge label={FALSIFIER_LABELS[state]} tone={state === 'observed' ? 'danger' : 'muted'} />
+        {!isActive(hypothesis) && <Badge label="Ruled out" />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ evidence: { alignItems: 'flex-start' } });

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { reopen } from '@/features/journal/conclusion';
+import { commitBoard } from '@/features/store/edits';
+import { useSetting } from '@/features/store/settings';
+
+const EFFECT =
+  'Reopening deletes the conclusion, its confidence and its reminder. Your pre-mortem is kept for next time.';
+const DUE = 'This check-in is due, and dropping a forecast now would flatter your calibration.';
+
+interface ReopenSheetProps {
+  boardId: string;
+  due: boolean;
+  onCheckIn: () => void;
+  onClose: () => void;
+}
+
+export function ReopenSheet({ boardId, due, onCheckIn, onClose }: ReopenSheetProps): ReactNode {
+  const strictBayes = useSetting('strictBayes');
+  const confirm = async (): Promise<void> => {
+    if (await commitBoard(boardId, (board) => reopen(board, strictBayes))) onClose();
+  };
+  return (
+    <ConfirmSheet
+      title={due ? 'Check in first?' : 'Reopen this board?'}
+      message={due ? `${DUE} ${EFFECT}` : EFFECT}
+      alternative={due ? { label: 'Check in', onPress: onCheckIn } : undefined}
+      confirmLabel={due ? 'Reopen anyway' : 'Reopen'}
+      danger
+      onConfirm={confirm}
+      onClose={onClose}
+    />
+  );
+}
