@@ -2,10 +2,12 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppRoot } from '@/features/launch/AppRoot';
+import { useReminders } from '@/features/reminders/useReminders';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/ErrorScreen';
 
 function Screens(): ReactNode {
+  useReminders();
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 

@@ -60,13 +60,7 @@ export function CalibrationChart({ buckets }: { buckets: Bucket[] }): ReactNode 
         <ChartLabel x={x(50)} y={y(0) + 42}>
           How sure you said you were
         </ChartLabel>
-        <Line
-          x1={x(0)}
-          y1={y(0)}
-          x2={x(100)}
-          y2={y(100)}
-          {...strokes.reference}
-        />
+        <Line x1={x(0)} y1={y(0)} x2={x(100)} y2={y(100)} {...strokes.reference} />
         <ChartLabel x={x(0) - 11} y={14} textAnchor="end">
           n
         </ChartLabel>

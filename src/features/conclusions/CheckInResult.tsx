@@ -64,7 +64,10 @@ export function CheckInResult({
         />
       </Card>
       {next && (
-        <Card tone={isDue(next.forecast, today) ? 'accent' : 'plain'} style={{ paddingVertical: 2 }}>
+        <Card
+          tone={isDue(next.forecast, today) ? 'accent' : 'plain'}
+          style={{ paddingVertical: 2 }}
+        >
           <ListRow
             icon={Bell}
             label={

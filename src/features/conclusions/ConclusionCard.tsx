@@ -76,7 +76,9 @@ export function ConclusionCard({ board }: { board: Board }): ReactNode {
         </Row>
       </Tappable>
       <ActionRow>
-        {!conclusion.outcome && <Button compact label="Reopen" onPress={() => setSheet('reopen')} />}
+        {!conclusion.outcome && (
+          <Button compact label="Reopen" onPress={() => setSheet('reopen')} />
+        )}
         <Button
           compact
           label={conclusion.outcome ? 'Correct outcome' : 'Check in'}

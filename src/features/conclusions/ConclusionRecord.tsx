@@ -57,7 +57,9 @@ export function ForecastRecord({ board, conclusion }: ConcludedProps): ReactNode
 export function SteelManRecord({ board, id }: { board: Board; id?: string }): ReactNode {
   const hypothesis = board.hypotheses.find((each) => each.id === id);
   if (hypothesis?.status !== 'ruledOut' || !hypothesis.steelMan) return null;
-  return <Quote label="You ruled it out, after making this case for it" text={hypothesis.steelMan} />;
+  return (
+    <Quote label="You ruled it out, after making this case for it" text={hypothesis.steelMan} />
+  );
 }
 
 /** What the user added at check-in, if anything. */

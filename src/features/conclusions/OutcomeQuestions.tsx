@@ -21,7 +21,11 @@ const OUTCOMES: Choice<Outcome>[] = (
   [
     { value: 'right', icon: Check, detail: 'It turned out true' },
     { value: 'wrong', icon: X, detail: 'It turned out false' },
-    { value: 'unclear', icon: CircleQuestionMark, detail: 'No way to tell; left out of your curve' },
+    {
+      value: 'unclear',
+      icon: CircleQuestionMark,
+      detail: 'No way to tell; left out of your curve',
+    },
   ] as const
 ).map((choice) => ({ ...choice, label: OUTCOME_LABELS[choice.value] }));
 
