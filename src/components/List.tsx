@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { space } from './theme';
+import { readableColumn, space } from './theme';
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -42,6 +42,6 @@ export function List<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.xs },
+  content: { ...readableColumn, flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.xs },
   row: { paddingBottom: 10 },
 });

@@ -7,7 +7,7 @@ import { goBack } from './goBack';
 import { AboveKeyboard, KeyboardScroll } from './platform/keyboard';
 import { Page } from './platform/Page';
 import { ScreenHeader } from './ScreenHeader';
-import { makeStyles, size, space } from './theme';
+import { makeStyles, readableColumn, space } from './theme';
 
 interface ScreenProps {
   /** Also the browser tab's title, which enters its history: never the user's own text. */
@@ -19,7 +19,7 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Buttons under the thumb. They wrap when narrow. */
   footer?: ReactNode;
-  /** `false` gives a bare body of fixed height, for a list or grid that scrolls itself. */
+  /** `false` gives a bare body that fills the screen, for a list or grid that scrolls itself. */
   scroll?: boolean;
   /** Uses the whole width of a wide screen, not a readable column. */
   wide?: boolean;
@@ -60,7 +60,7 @@ export function Screen({
           {children}
         </KeyboardScroll>
       ) : (
-        <View style={[styles.fixed, column, { paddingBottom: bodyInset }]}>{children}</View>
+        <View style={[styles.fixed, { paddingBottom: bodyInset }]}>{children}</View>
       )}
       {footer ? (
         <AboveKeyboard enabled={!tab} inset={bottomInset}>
@@ -80,7 +80,7 @@ export function Screen({
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  column: readableColumn,
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
   fixed: { flex: 1 },
   footer: { backgroundColor: colors.background },

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { textSize, useTextScale } from './platform/textSize';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { makeStyles, size, space } from './theme';
+import { makeStyles, readableColumn, space } from './theme';
 
 /** Three labels no longer fit across a small phone past this text size. */
 const LARGEST_LABEL_SCALE = 1.4;
@@ -62,6 +62,6 @@ export function TabBar({
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
-  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: size.column },
+  tabs: { flexDirection: 'row', ...readableColumn },
   tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: 10 },
 }));
