@@ -3,12 +3,13 @@ import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { space } from '@/components/theme';
 import { useSetting } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { dayOf, formatDay } from '@/utils/days';
@@ -46,6 +47,7 @@ export function DataSection(): ReactNode {
         <ListRow
           testID="export-backup"
           icon={Upload}
+          trailing={null}
           label="Export a backup"
           detail={exportDetail(progress, lastExportAt)}
           onPress={startExport}
@@ -53,34 +55,38 @@ export function DataSection(): ReactNode {
         <ListRow
           testID="import-backup"
           icon={Download}
+          trailing={null}
           label="Import a backup"
           detail="See what would change first"
           disabledReason={busy}
           onPress={start}
         />
+        {state && 'message' in state && (
+          <View role="alert" style={styles.result}>
+            <Notice {...RESULTS[state.stage]} message={state.message} onDismiss={close} />
+          </View>
+        )}
         <ListRow
           testID="delete-all"
           icon={Trash}
+          trailing={null}
           label="Delete all data"
           danger
           disabledReason={busy}
           onPress={() => setDeleting(true)}
         />
       </Section>
-      {state &&
-        ('message' in state ? (
-          <View role="alert">
-            <Notice {...RESULTS[state.stage]} message={state.message} onDismiss={close} />
-          </View>
-        ) : (
-          <ImportSheet state={state} onConfirm={confirm} onClose={close} />
-        ))}
       <UnreadableRecords />
       <Text variant="small" tone="muted">
         Your journal stays on this device, outside any cloud backup, so an export is your only other
         copy. The file isn&apos;t encrypted. {evictable && EVICTION_NOTE}
       </Text>
+      {state && !('message' in state) && (
+        <ImportSheet state={state} onConfirm={confirm} onClose={close} />
+      )}
       {deleting && <DeleteAllSheet onDeleted={close} onClose={() => setDeleting(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ result: { paddingVertical: space.md } });

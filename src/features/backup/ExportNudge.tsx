@@ -11,8 +11,7 @@ import { startExport } from './startExport';
 
 const NOTICE = 'export';
 
-export const EVICTION_NOTE =
-  "This browser hasn't agreed to keep your journal, and may clear it when space runs low.";
+export const EVICTION_NOTE = "This browser won't promise to keep your journal if space runs low.";
 
 /** Offers an export when one is due, and once in a browser that may evict the journal. */
 export function ExportNudge(): ReactNode {

@@ -6,8 +6,9 @@ import { ChoiceList, type Choice } from '@/components/ChoiceList';
 import { Labelled } from '@/components/Labelled';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import type { Board } from '@/features/journal/schema';
 import { dayOf, formatDay } from '@/utils/days';
 import { formatCount } from '@/utils/text';
 
@@ -33,12 +34,17 @@ function dayText(instant: string): string {
   return formatDay(dayOf(new Date(instant)));
 }
 
+function latestChange({ updatedAt: here }: Board, { updatedAt: there }: Board): string {
+  if (here === there) return `Both updated ${dayText(here)}`;
+  return here > there ? `Newer here: ${dayText(here)}` : `Newer in the backup: ${dayText(there)}`;
+}
+
 function Differences({ plan: { boards, templates } }: { plan: ImportPlan }): ReactNode {
   const shown = [
     ...boards.differing.slice(0, DIFFERENCES_SHOWN).map(({ device, backup }) => ({
       id: device.id,
       label: device.title,
-      detail: `Updated ${dayText(device.updatedAt)} here, ${dayText(backup.updatedAt)} in the backup`,
+      detail: latestChange(device, backup),
     })),
     ...templates.differing.map(({ device }) => ({
       id: device.id,
@@ -48,14 +54,14 @@ function Differences({ plan: { boards, templates } }: { plan: ImportPlan }): Rea
   ].slice(0, DIFFERENCES_SHOWN);
   const more = boards.differing.length + templates.differing.length - shown.length;
   return (
-    <Card>
+    <Column gap="sm">
       {shown.map(({ id, ...words }) => (
         <Row key={id}>
           <Labelled {...words} />
         </Row>
       ))}
       {more > 0 && <Text tone="muted">and {formatCount(more)} more</Text>}
-    </Card>
+    </Column>
   );
 }
 
@@ -102,7 +108,7 @@ export function ImportSheet({ state, onConfirm, onClose }: ImportSheetProps): Re
       </Card>
       {plan.boards.differing.length + plan.templates.differing.length > 0 && (
         <>
-          <Text strong level={3}>
+          <Text variant="small" tone="muted" strong level={3}>
             Which copy should stay?
           </Text>
           <Differences plan={plan} />
