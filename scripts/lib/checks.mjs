@@ -23,6 +23,8 @@ export const lanes = [
     },
   ],
   [
+    // Generates the types that let tsc catch a link to a route that does not exist.
+    { name: 'Route types', command: ['expo', 'customize', 'tsconfig.json'] },
     { name: 'Types', command: ['tsc'] },
     { name: 'Types of the tools', command: ['tsc', '-p', 'tsconfig.tools.json'] },
     { name: 'ESLint', command: ['eslint', '--max-warnings=0', '.'] },

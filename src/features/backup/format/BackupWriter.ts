@@ -12,7 +12,7 @@ import {
 const SEPARATOR = ',\n';
 
 /** `part` counts from 1, and is absent when everything fits in one file. */
-export type OnFile = (text: string, part: number | undefined) => Promise<void>;
+type OnFile = (text: string, part: number | undefined) => Promise<void>;
 
 /** Writes backup files, a record to a line, and starts another before one passes the limit. */
 export class BackupWriter {
