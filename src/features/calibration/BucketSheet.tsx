@@ -50,7 +50,7 @@ export function BucketSheet({ bucket, onClose }: BucketSheetProps): ReactNode {
   const matching = calls.filter((call) => filter === 'all' || outcomeOf(call) === filter).reverse();
   const openBoard = (id: string): void => {
     onClose();
-    router.navigate({ pathname: '/board/[id]', params: { id } });
+    router.navigate(`/board/${id}`);
   };
 
   return (

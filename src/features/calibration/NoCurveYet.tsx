@@ -32,7 +32,7 @@ export function NoCurveYet({ summaries, today }: NoCurveYetProps): ReactNode {
           label="Check in"
           variant="primary"
           onPress={() =>
-            router.navigate({ pathname: '/board/[id]/check-in', params: { id: next.id } })
+            router.navigate(`/board/${next.id}/check-in`)
           }
         />
       ) : (

@@ -77,7 +77,7 @@ export function CheckInResult({
             }
             detail={next.title}
             onPress={() =>
-              router.replace({ pathname: '/board/[id]/check-in', params: { id: next.id } })
+              router.replace(`/board/${next.id}/check-in`)
             }
             testID="next-check-in"
           />

@@ -2,5 +2,5 @@ import { router } from 'expo-router';
 
 /** Returns to the board if it is beneath this screen, or else takes this screen's place. */
 export function showBoard(id: string): void {
-  router.dismissTo({ pathname: '/board/[id]', params: { id } });
+  router.dismissTo(`/board/${id}`);
 }

@@ -8,7 +8,7 @@ import { notifier } from './notifier';
 import { syncReminders } from './reminders';
 
 function openCheckIn(id: string): void {
-  router.navigate({ pathname: '/board/[id]/check-in', params: { id } });
+  router.navigate(`/board/${id}/check-in`);
 }
 
 /** For the root layout, once the journal is open. It never asks for permission. */
