@@ -43,7 +43,7 @@ test('Acceptance 6: Falsifier warning', async ({ page }) => {
 
   await expect(next).toBeDisabled();
   await expect(radio(page, BILLING)).toBeDisabled();
-  await expect(radio(page, PRICE)).toContainText('Refutation 2 · Support 1Rank 2');
+  await expect(radio(page, PRICE)).toContainText('Rank 2 · Refutation 2 · Support 1');
   await radio(page, PRICE).click();
   await expectAccessible(page);
   await screenshots(page, 'conclude-1');

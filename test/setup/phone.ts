@@ -19,3 +19,5 @@ jest.requireActual('react-native-mmkv-storage/jest/dist/jest/memoryStore.js').mo
 
 // The preset stands in for Expo Go's native module too, and the app refuses to run there.
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+
+jest.mock('expo-notifications', () => jest.requireActual('../fakeNotifications').library);

@@ -13,6 +13,7 @@ export default function HomeRoute(): ReactNode {
       notices={
         <>
           <StoreTrouble />
+          <ReminderNote />
           <ExportNudge />
         </>
       }

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { bucketLabel, hitRateInterval, type Bucket } from '@/features/journal/calibration';
+import { FEWEST_FOR_VERDICT } from '@/features/journal/verdict';
 
 import { Canvas, ChartLabel, useChartWidth, useStrokes } from './chartParts';
 import { Legend } from './Legend';
@@ -13,12 +14,24 @@ import { percent } from './sentences';
 const TICKS = [0, 25, 50, 75, 100];
 const MARGIN = { left: 44, right: 16, top: 34, bottom: 46 };
 const TALLEST_PLOT = 320;
+const COUNT_SPACING = 9;
 const DOT = { smallest: 3.5, largest: 10, fullAt: 25 };
 
 /** Area grows with the count. A dot stays small until it holds many, however few the others hold. */
 function dotRadius(count: number, mostInABucket: number): number {
   const share = count / Math.max(mostInABucket, DOT.fullAt);
   return Math.sqrt(DOT.smallest ** 2 + share * (DOT.largest ** 2 - DOT.smallest ** 2));
+}
+
+/** Where each count is written, in percent: over its dot, or to the left if the next is too near. */
+function countColumns(buckets: Bucket[]): number[] {
+  return buckets.reduceRight<number[]>(
+    (columns, { meanConfidence }) => [
+      Math.min(meanConfidence, (columns[0] ?? Infinity) - COUNT_SPACING),
+      ...columns,
+    ],
+    [],
+  );
 }
 
 function describe(buckets: Bucket[]): string {
@@ -38,6 +51,9 @@ export function CalibrationChart({ buckets }: { buckets: Bucket[] }): ReactNode 
   const x = (value: number): number => MARGIN.left + (plotWidth * value) / 100;
   const y = (value: number): number => MARGIN.top + plotHeight * (1 - value / 100);
   const most = Math.max(...buckets.map(({ count }) => count));
+  const columns = countColumns(buckets);
+  // A line through a handful of decisions would draw a trend that isn't there.
+  const joined = buckets.reduce((sum, { count }) => sum + count, 0) >= FEWEST_FOR_VERDICT;
 
   return (
     <Card>
@@ -64,14 +80,12 @@ export function CalibrationChart({ buckets }: { buckets: Bucket[] }): ReactNode 
         <ChartLabel x={x(0) - 11} y={14} textAnchor="end">
           n
         </ChartLabel>
-        {buckets.map((bucket) => {
+        {buckets.map((bucket, position) => {
           const { index, count, meanConfidence } = bucket;
           const { low, high } = hitRateInterval(bucket);
-          // Counts keep to their own bucket's column, so that close dots never make them collide.
-          const column = index === 9 ? Math.max(meanConfidence, 92.5) : index * 10 + 2.5;
           return (
             <G key={index}>
-              <ChartLabel x={x(column)} y={14} fontSize={most < 1000 ? 11 : 8}>
+              <ChartLabel x={x(columns[position] ?? 0)} y={14} fontSize={most < 1000 ? 11 : 8}>
                 {String(count)}
               </ChartLabel>
               <Line
@@ -84,10 +98,12 @@ export function CalibrationChart({ buckets }: { buckets: Bucket[] }): ReactNode 
             </G>
           );
         })}
-        <Polyline
-          points={buckets.map((each) => `${x(each.meanConfidence)},${y(each.hitRate)}`).join(' ')}
-          {...strokes.curve}
-        />
+        {joined && (
+          <Polyline
+            points={buckets.map((each) => `${x(each.meanConfidence)},${y(each.hitRate)}`).join(' ')}
+            {...strokes.curve}
+          />
+        )}
         {buckets.map(({ index, count, meanConfidence, hitRate }) => (
           <Circle
             key={index}

@@ -31,9 +31,7 @@ export function NoCurveYet({ summaries, today }: NoCurveYetProps): ReactNode {
         <Button
           label="Check in"
           variant="primary"
-          onPress={() =>
-            router.navigate(`/board/${next.id}/check-in`)
-          }
+          onPress={() => router.navigate(`/board/${next.id}/check-in`)}
         />
       ) : (
         <Button label="Go to your boards" onPress={() => router.navigate('/')} />

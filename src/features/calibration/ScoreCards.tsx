@@ -14,7 +14,7 @@ export function BrierCard({ calls, leftOut }: { calls: Call[]; leftOut?: string 
   return (
     <Card>
       <Row wrap gap="md">
-        <Text variant="display" testID="brier">
+        <Text variant="display" testID="brier" style={styles.score}>
           {formatBrier(calls)}
         </Text>
         <Column gap="xxs" style={styles.words}>
@@ -58,13 +58,15 @@ export function ConfidenceSplit({ calls }: { calls: Call[] }): ReactNode {
         <MeanConfidence when="wrong" calls={calls.filter(({ hit }) => !hit)} />
       </Row>
       <Text variant="caption" tone="muted">
-        The further the first is above the second, the more your confidence tells you.
+        A good judge is clearly surer when right than when wrong.
       </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  // The point would touch a 4.
+  score: { letterSpacing: 1 },
   words: { flexGrow: 1, flexBasis: 160 },
-  half: { flexGrow: 1, maxWidth: '100%' },
+  half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

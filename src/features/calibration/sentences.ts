@@ -23,11 +23,11 @@ export function headline(calls: Call[]): string {
 export function verdictSentence(calls: Call[], wholeRecord: boolean): string {
   const decisions = plural(calls.length, 'decision');
   if (!wholeRecord) {
-    return `Over ${decisions}. A stretch can swing by chance, so only All time gets a verdict.`;
+    return `Over ${decisions}. Only All time gets a verdict.`;
   }
   const verdict = verdictOf(calls);
   if (verdict === 'tooEarly') {
-    return `With ${decisions}, it is too early to tell. A pattern takes at least ${FEWEST_FOR_VERDICT}.`;
+    return `It is too early to tell: a pattern takes ${FEWEST_FOR_VERDICT} decisions.`;
   }
   if (verdict === 'couldBeChance') {
     const { meanConfidence, hitRate } = totalsOf(calls);

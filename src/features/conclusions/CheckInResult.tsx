@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -13,14 +12,12 @@ import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { scoredDecisions } from '@/features/journal/calibration';
-import { isDue } from '@/features/journal/checkInDates';
 import type { Outcome } from '@/features/journal/schema';
 import { awaitingCheckIn } from '@/features/journal/summary';
 import { useSummaries } from '@/features/store/useSummaries';
-import { formatDay } from '@/utils/days';
-import { useToday } from '@/utils/useToday';
 
 import { ForecastRecord, OutcomeRecord, type ConcludedProps } from './ConclusionRecord';
+import { NextCheckIn } from './NextCheckIn';
 import { Question } from './Question';
 import { perspective, scoreEffect } from './scoreEffect';
 
@@ -41,7 +38,6 @@ export function CheckInResult({
   outcome,
   onCorrect,
 }: CheckInResultProps): ReactNode {
-  const today = useToday();
   // This board's own summary lags a moment behind its save.
   const others = useSummaries().filter(({ id }) => id !== board.id);
   const { confidence } = conclusion;
@@ -63,26 +59,7 @@ export function CheckInResult({
           onPress={() => router.dismissTo('/calibration')}
         />
       </Card>
-      {next && (
-        <Card
-          tone={isDue(next.forecast, today) ? 'accent' : 'plain'}
-          style={{ paddingVertical: 2 }}
-        >
-          <ListRow
-            icon={Bell}
-            label={
-              isDue(next.forecast, today)
-                ? 'Next check-in is due now'
-                : `Next check-in on ${formatDay(next.forecast.checkInDate, today)}`
-            }
-            detail={next.title}
-            onPress={() =>
-              router.replace(`/board/${next.id}/check-in`)
-            }
-            testID="next-check-in"
-          />
-        </Card>
-      )}
+      {next && <NextCheckIn summary={next} />}
       <Question title="On the record" />
       <ForecastRecord board={board} conclusion={conclusion} />
       <OutcomeRecord board={board} conclusion={conclusion} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Badge } from '@/components/Badge';
 import { ChoiceList, type Choice } from '@/components/ChoiceList';
+import { Text } from '@/components/Text';
 import { rankRows, type RankedRow } from '@/features/journal/rank';
 import { useWords } from '@/features/vocabulary/useWords';
 
@@ -9,13 +9,12 @@ import { chosenIn, type StepProps } from './answers';
 import { Question } from './Question';
 
 function choiceFor({ hypothesis, tally, rank, tied }: RankedRow): Choice<string> {
-  const standing = rank ? `${tied ? 'Tied' : 'Rank'} ${rank}` : 'Ruled out';
+  const standing = rank ? `Rank ${rank}${tied ? ', tied' : ''}` : 'Ruled out';
   return {
     value: hypothesis.id,
     label: hypothesis.title,
-    detail: `Refutation ${tally.refutation} · Support ${tally.support}`,
+    detail: `${standing} · Refutation ${tally.refutation} · Support ${tally.support}`,
     disabled: !rank,
-    trailing: <Badge label={standing} tone={rank === 1 ? 'accent' : 'muted'} />,
   };
 }
 
@@ -26,7 +25,7 @@ export function ChooseStep({ board, answers, onChange }: StepProps): ReactNode {
       <Question
         main
         title={`Which ${words.hypothesis} do you conclude?`}
-        help="The least refuted comes first, but the call is yours."
+        help={board.question ?? board.title}
       />
       <ChoiceList
         label={words.Hypotheses}
@@ -34,6 +33,9 @@ export function ChooseStep({ board, answers, onChange }: StepProps): ReactNode {
         value={chosenIn(board, answers)?.id}
         onChange={(hypothesisId) => onChange({ hypothesisId })}
       />
+      <Text variant="small" tone="muted">
+        The least refuted comes first, but the call is yours.
+      </Text>
     </>
   );
 }

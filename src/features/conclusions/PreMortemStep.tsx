@@ -18,10 +18,10 @@ export function PreMortemStep({
     <>
       <Question
         main
-        title="It is a year from now, and you were wrong"
+        title="Imagine that in a year you turn out to be wrong"
         help="Tell the likeliest story of why. You will read it again when you check in."
       />
-      <Quote label="This turned out false" text={chosen.title} />
+      <Quote label="Suppose this proved false" text={chosen.title} />
       <TextField
         label="Pre-mortem"
         placeholder="Looking back, what I missed was…"

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { space } from '@/components/theme';
+import { isDue } from '@/features/journal/checkInDates';
+import type { ForecastSummary } from '@/features/journal/summary';
+import { formatDay } from '@/utils/days';
+import { useToday } from '@/utils/useToday';
+
+/** Takes this screen's place, so that Back skips a run of finished check-ins. */
+export function NextCheckIn({ summary }: { summary: ForecastSummary }): ReactNode {
+  const today = useToday();
+  const { id, title, forecast } = summary;
+  const due = isDue(forecast, today);
+  const when = due ? 'is due now' : `is on ${formatDay(forecast.checkInDate, today)}`;
+  return (
+    <Card tone={due ? 'accent' : 'plain'} style={styles.card}>
+      <ListRow
+        icon={Bell}
+        label={`Your next check-in ${when}`}
+        detail={title}
+        onPress={() => router.replace(`/board/${id}/check-in`)}
+        testID="next-check-in"
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.xxs } });
