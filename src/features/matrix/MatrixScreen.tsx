@@ -1,0 +1,93 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Screen } from '@/components/Screen';
+import { concludeProblem } from '@/features/journal/conclusion';
+import type { Board } from '@/features/journal/schema';
+import { redo, undo } from '@/features/store/edits';
+import { useWords } from '@/features/vocabulary/useWords';
+
+import { FooterActions } from './board/FooterActions';
+import { Guidance, nextStepOf } from './board/Guidance';
+import { HeaderActions } from './board/HeaderActions';
+import { TitleBlock } from './board/TitleBlock';
+import { Grid } from './grid/Grid';
+import { REDO_KEYS, UNDO_KEY } from './keys/keyMeanings';
+import { useCellKeys } from './keys/useCellKeys';
+import { useKeys } from './keys/useKeys';
+import { countWaiting, startPass } from './rating/pass';
+import { SheetHost } from './SheetHost';
+import { cellBeingRated, type MatrixSheet } from './sheets';
+import { useLatest } from './useLatest';
+
+interface MatrixScreenProps {
+  board: Board;
+  /** Shown above the grid once the board is concluded. */
+  conclusion: ReactNode;
+}
+
+/** The board as it last was while `holding` was false. */
+function useSettled(board: Board, holding: boolean): Board {
+  const [settled, setSettled] = useState(board);
+  if (!holding && settled !== board) setSettled(board);
+  return holding ? settled : board;
+}
+
+export function MatrixScreen({ board, conclusion }: MatrixScreenProps): ReactNode {
+  const words = useWords();
+  const focused = useIsFocused();
+  const [sheet, open] = useState<MatrixSheet>();
+  const cellKeys = useCellKeys(board.id);
+  const current = cellBeingRated(sheet);
+  const settled = useSettled(board, current !== undefined || cellKeys.rating);
+
+  const rateWaiting = useLatest(() => open({ on: 'pass', pass: startPass(board) }));
+  useKeys((key) => {
+    const action = key === UNDO_KEY ? undo : REDO_KEYS.includes(key) ? redo : undefined;
+    if (!action || sheet || !focused) return false;
+    cellKeys.settle();
+    void action(board.id);
+    return true;
+  });
+
+  const readOnly = board.conclusion !== undefined;
+  const nextStep = nextStepOf(board);
+  const begun = board.hypotheses.length > 0;
+  const problem = concludeProblem(settled);
+  const waiting = countWaiting(board);
+  const title = <TitleBlock board={settled} conclusion={readOnly && conclusion} open={open} />;
+  const guidance = nextStep && <Guidance step={nextStep} begun={begun} />;
+
+  return (
+    <Screen
+      title={words.Matrix}
+      scroll={false}
+      wide
+      actions={<HeaderActions boardId={board.id} {...{ readOnly, problem, open }} />}
+      footer={
+        !readOnly && <FooterActions onRateWaiting={rateWaiting} {...{ nextStep, waiting, open }} />
+      }
+    >
+      {begun || board.evidence.length > 0 ? (
+        <Grid
+          board={board}
+          settled={settled}
+          current={current}
+          above={title}
+          below={guidance}
+          open={open}
+          onCellKey={cellKeys.onCellKey}
+        />
+      ) : (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
+          {title}
+          {guidance}
+        </ScrollView>
+      )}
+      {sheet && <SheetHost board={board} sheet={sheet} open={open} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { useTextScale } from '@/components/platform/textSize';
+import { showToast } from '@/components/toast';
+import { undo } from '@/features/store/edits';
+import { useCanStep } from '@/features/store/useBoard';
+import { useWords } from '@/features/vocabulary/useWords';
+import { say } from '@/features/vocabulary/words';
+
+import type { OpenSheet } from '../sheets';
+
+/** Under this width, at the usual text size, Undo is left to the menu. */
+const ROOMY_WIDTH = 340;
+
+interface HeaderActionsProps {
+  boardId: string;
+  readOnly: boolean;
+  /** Why the board can't be concluded yet. */
+  problem: string | undefined;
+  open: OpenSheet;
+}
+
+export function HeaderActions({ boardId, readOnly, problem, open }: HeaderActionsProps): ReactNode {
+  const words = useWords();
+  const canUndo = useCanStep(boardId, 'past');
+  const roomy = useWindowDimensions().width / useTextScale() >= ROOMY_WIDTH;
+  const conclude = (): void => {
+    if (problem) showToast(say(words, problem), 'error');
+    else router.navigate({ pathname: '/board/[id]/conclude', params: { id: boardId } });
+  };
+  return (
+    <>
+      {!readOnly && roomy && (
+        <IconButton
+          label="Undo"
+          icon={Undo2}
+          disabled={!canUndo}
+          onPress={() => void undo(boardId)}
+        />
+      )}
+      <IconButton
+        label="Board options"
+        icon={Ellipsis}
+        onPress={() => open({ on: 'board', kind: 'menu' })}
+      />
+      {!readOnly && (
+        <Button
+          label="Conclude"
+          compact
+          variant={problem ? 'secondary' : 'primary'}
+          onPress={conclude}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { isActive } from '@/features/journal/board';
+import { deleteEvidence } from '@/features/journal/evidence';
+import { deleteHypothesis } from '@/features/journal/hypotheses';
+import { editBoard } from '@/features/store/edits';
+import { useWords } from '@/features/vocabulary/useWords';
+
+import type { EvidenceSheetProps, HypothesisSheetProps } from '../sheets';
+
+export function DeleteHypothesisSheet({
+  board,
+  hypothesis,
+  open,
+  onClose,
+}: HypothesisSheetProps): ReactNode {
+  const { id, title } = hypothesis;
+  const ruleOut = isActive(hypothesis)
+    ? { label: 'Rule out instead', onPress: () => open({ on: 'hypothesis', id, kind: 'ruleOut' }) }
+    : undefined;
+  return (
+    <ConfirmSheet
+      title={`Delete this ${useWords().hypothesis}?`}
+      message={`“${title}” and its ratings will leave the board. A ruled-out row stays on record, with your reasoning.`}
+      confirmLabel="Delete"
+      danger
+      alternative={ruleOut}
+      onConfirm={() => {
+        onClose();
+        return editBoard(board.id, (latest) => deleteHypothesis(latest, id));
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+export function DeleteEvidenceSheet({ board, evidence, onClose }: EvidenceSheetProps): ReactNode {
+  return (
+    <ConfirmSheet
+      title={`Delete this ${useWords().evidence}?`}
+      message={`“${evidence.title}” and its ratings will leave the board.`}
+      confirmLabel="Delete"
+      danger
+      onConfirm={() => {
+        onClose();
+        return editBoard(board.id, (latest) => deleteEvidence(latest, evidence.id));
+      }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { TextField } from '@/components/TextField';
+import { textProblem, type TextRule } from '@/features/journal/limits';
+
+interface RuledFieldProps extends ComponentProps<typeof TextField> {
+  rule: TextRule;
+  /** Whether to show the text's problem yet. */
+  tried: boolean;
+}
+
+/** A growing text field that is held to one of the journal's length rules. */
+export function RuledField({ rule, tried, ...field }: RuledFieldProps): ReactNode {
+  const error = tried ? textProblem(rule, field.value) : undefined;
+  return <TextField multiline maxLength={error ? undefined : rule.max} error={error} {...field} />;
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '@/components/Text';
+import { ruleOut } from '@/features/journal/hypotheses';
+import { TEXT_RULES } from '@/features/journal/limits';
+import { editBoard } from '@/features/store/edits';
+
+import type { HypothesisSheetProps } from '../sheets';
+import { TextSheet } from './TextSheet';
+
+const FIELD = {
+  label: 'The strongest case for it',
+  rule: TEXT_RULES.argument,
+  placeholder: 'What would its ablest defender say?',
+};
+
+export function SteelManSheet({ board, hypothesis, onClose }: HypothesisSheetProps): ReactNode {
+  const { id, title, steelMan } = hypothesis;
+  return (
+    <TextSheet
+      title="Before you rule it out"
+      draftName={`steel-man:${board.id}:${id}`}
+      field={FIELD}
+      initial={steelMan}
+      submitLabel="Confirm"
+      onSave={(text) => editBoard(board.id, (latest, now) => ruleOut(latest, id, text, now))}
+      onClose={onClose}
+    >
+      <Text strong>{title}</Text>
+      <Text tone="muted">
+        Steel-man it: make its case as well as you can. It keeps its ratings, and you can reinstate
+        it later.
+      </Text>
+    </TextSheet>
+  );
+}

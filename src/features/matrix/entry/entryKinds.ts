@@ -1,0 +1,49 @@
+import type { NewId } from '@/features/journal/board';
+import { addEvidence, evidenceRoomProblem } from '@/features/journal/evidence';
+import { addHypotheses, hypothesisRoomProblem } from '@/features/journal/hypotheses';
+import { TEXT_RULES, textProblem, type TextRule } from '@/features/journal/limits';
+import type { Board } from '@/features/journal/schema';
+
+/** What differs between adding rows and adding columns. Words in braces go through the vocabulary. */
+export interface EntryKind {
+  on: 'hypothesis' | 'evidence';
+  title: string;
+  placeholder: string;
+  plural: string;
+  rule: TextRule;
+  itemsOf: (board: Board) => { id: string; title: string }[];
+  roomProblem: (board: Board, adding: number) => string | undefined;
+  add: (board: Board, items: { title: string }[], newId: NewId) => Board;
+}
+
+export const HYPOTHESIS_ENTRY: EntryKind = {
+  on: 'hypothesis',
+  title: 'Add {hypothesis}',
+  placeholder: 'One thing that could be true',
+  plural: '{hypotheses}',
+  rule: TEXT_RULES.hypothesisTitle,
+  itemsOf: (board) => board.hypotheses,
+  roomProblem: hypothesisRoomProblem,
+  add: addHypotheses,
+};
+
+export const EVIDENCE_ENTRY: EntryKind = {
+  on: 'evidence',
+  title: 'Add {evidence}',
+  placeholder: 'One thing that you saw, heard or measured',
+  plural: '{pieces}',
+  rule: TEXT_RULES.evidenceTitle,
+  itemsOf: (board) => board.evidence,
+  roomProblem: evidenceRoomProblem,
+  add: addEvidence,
+};
+
+/** Why these titles can't be added. A list is taken whole or not at all. */
+export function entryProblem(kind: EntryKind, board: Board, titles: string[]): string | undefined {
+  const noRoom = kind.roomProblem(board, Math.max(1, titles.length));
+  if (titles.length < 2) return noRoom ?? textProblem(kind.rule, titles[0] ?? '');
+  if (noRoom) return `${noRoom} This list has ${titles.length}.`;
+  const faulty = titles.findIndex((title) => textProblem(kind.rule, title));
+  if (faulty < 0) return undefined;
+  return `Item ${faulty + 1}: ${textProblem(kind.rule, titles[faulty] ?? '')}`;
+}

@@ -1,0 +1,126 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useTextScale } from '@/components/platform/textSize';
+import { falsifierState } from '@/features/journal/board';
+import type { Cell } from '@/features/journal/cells';
+import { formatPosterior, posteriorsOf } from '@/features/journal/posteriors';
+import { leadersOf, rankRows } from '@/features/journal/rank';
+import type { Board } from '@/features/journal/schema';
+import { useWords } from '@/features/vocabulary/useWords';
+
+import type { OpenSheet } from '../sheets';
+import { useLatest } from '../useLatest';
+import { ColumnAxis, RowAxis } from './Axes';
+import { ColumnHeadings } from './ColumnHeadings';
+import { layOutColumns, sameView, spansToMount, type GridView } from './geometry';
+import { GridRow } from './GridRow';
+import { Scroller } from './shell/Scroller';
+
+/** For guessing what is in view before anything is measured. */
+const TYPICAL_ROW_HEIGHT = 140;
+
+interface GridProps {
+  board: Board;
+  /** The board as it was when the rating began, which sets the order so that rows hold still. */
+  settled: Board;
+  /** The cell that is being rated. */
+  current: Cell | undefined;
+  above: ReactNode;
+  below: ReactNode;
+  open: OpenSheet;
+  onCellKey: (key: string, cell: Cell) => boolean;
+}
+
+export function Grid({
+  board,
+  settled,
+  current,
+  above,
+  below,
+  open,
+  onCellKey,
+}: GridProps): ReactNode {
+  const words = useWords();
+  const { width, height } = useWindowDimensions();
+  const [view, setView] = useState<GridView>({
+    width,
+    column: 0,
+    rows: { start: 0, end: Math.ceil(height / TYPICAL_ROW_HEIGHT) },
+  });
+  const { evidence, hypotheses } = board;
+  const columns = layOutColumns(evidence.length, view.width, useTextScale());
+  const mounted = spansToMount(view, hypotheses.length, columns);
+
+  // Every row gets its heading, for screen readers, but those out of sight wait for the first paint.
+  const rowLimit = useDeferredValue(Infinity, mounted.rows.end);
+  const rows = rankRows(settled).slice(0, rowLimit);
+  const falsifiers = rows.map(({ hypothesis }) => falsifierState(settled, hypothesis));
+  const [leader, ...levelWithLeader] = leadersOf(settled);
+  const posteriors = board.bayesMode ? posteriorsOf(board) : undefined;
+  const currentColumn = current && evidence.findIndex(({ id }) => id === current.evidenceId);
+
+  const onKey = useLatest((key: string, row: number, column: number) => {
+    const [hypothesisId, evidenceId] = [rows[row]?.hypothesis.id, evidence[column]?.id];
+    return Boolean(hypothesisId && evidenceId && onCellKey(key, { hypothesisId, evidenceId }));
+  });
+
+  return (
+    <Scroller
+      label={words.Matrix}
+      columns={columns}
+      rowIds={rows.map(({ hypothesis }) => hypothesis.id)}
+      shownColumn={currentColumn}
+      above={
+        <>
+          {above}
+          <ColumnAxis count={evidence.length} />
+        </>
+      }
+      columnHeadings={
+        <ColumnHeadings
+          board={settled}
+          {...mounted.columns}
+          pitch={columns.pitch}
+          tabStop={view.column}
+          open={open}
+        />
+      }
+      rowAxis={<RowAxis />}
+      below={below}
+      onView={(next) => setView((last) => (sameView(last, next) ? last : next))}
+      onCellKey={onKey}
+    >
+      {rows.map((row, index) => {
+        const { id } = row.hypothesis;
+        const near = index >= mounted.rows.start && index < mounted.rows.end;
+        const posterior = posteriors?.get(id);
+        return (
+          <GridRow
+            key={id}
+            boardId={board.id}
+            readOnly={board.conclusion !== undefined}
+            hypothesis={hypotheses.find((each) => each.id === id) ?? row.hypothesis}
+            settled={row.tally}
+            rank={row.rank}
+            tied={row.tied}
+            leading={id === leader?.id && levelWithLeader.length === 0}
+            posterior={
+              posteriors && posterior !== undefined
+                ? formatPosterior(posterior, posteriors.size)
+                : undefined
+            }
+            falsifier={falsifiers[index] ?? 'notSet'}
+            evidence={evidence}
+            start={near ? mounted.columns.start : 0}
+            end={near ? mounted.columns.end : 0}
+            tabStop={near ? view.column : 0}
+            currentColumn={current?.hypothesisId === id ? currentColumn : undefined}
+            columns={columns}
+            open={open}
+          />
+        );
+      })}
+    </Scroller>
+  );
+}

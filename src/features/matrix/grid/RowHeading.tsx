@@ -1,0 +1,144 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { Span, Text } from '@/components/Text';
+import { size, space } from '@/components/theme';
+import { isActive, type FalsifierState } from '@/features/journal/board';
+import { reinstate } from '@/features/journal/hypotheses';
+import type { Hypothesis } from '@/features/journal/schema';
+import { tallyOf, type Tally } from '@/features/journal/scores';
+import { editBoard } from '@/features/store/edits';
+
+import type { OpenSheet } from '../sheets';
+import { GUTTER } from './geometry';
+import { RankMark } from './RankMark';
+import { RowMarkers } from './RowMarkers';
+
+export interface RowHeadingProps {
+  boardId: string;
+  readOnly: boolean;
+  hypothesis: Hypothesis;
+  /** Decides which notes and flags show, since one that came or went could rewrap the row. */
+  settled: Tally;
+  rank: number | undefined;
+  tied: boolean;
+  leading: boolean;
+  posterior: string | undefined;
+  falsifier: FalsifierState;
+  open: OpenSheet;
+}
+
+export function RowHeading({
+  boardId,
+  readOnly,
+  hypothesis,
+  settled,
+  rank,
+  tied,
+  leading,
+  posterior,
+  falsifier,
+  open,
+}: RowHeadingProps): ReactNode {
+  const { id, title, steelMan, ratings } = hypothesis;
+  const { refutation, support, rated, suggested } = tallyOf(hypothesis);
+  const active = isActive(hypothesis);
+  const tone = active ? 'text' : 'muted';
+  return (
+    <View testID={`hypothesis-${id}`} style={styles.heading}>
+      <RankMark rank={rank} tied={tied} leading={leading} />
+      <View style={styles.words}>
+        <View style={styles.titleLine}>
+          <Tappable
+            testID={`row-menu-${id}`}
+            aria-label={`${title}, ${readOnly ? 'details' : 'options'}`}
+            onPress={() => open({ on: 'hypothesis', id, kind: 'details' })}
+            style={styles.menu}
+          >
+            <Text strong tone={tone} style={styles.title}>
+              {title}
+            </Text>
+            <Icon icon={Ellipsis} tone="muted" />
+          </Tappable>
+        </View>
+        <View style={styles.facts}>
+          {posterior !== undefined && (
+            <Text
+              testID={`posterior-${id}`}
+              variant="small"
+              strong
+              tone="accent"
+              style={styles.posterior}
+            >
+              {posterior}
+            </Text>
+          )}
+          <Text variant="small" tone="muted" style={styles.figures}>
+            {!active && 'Ruled out · '}
+            <Span strong tone={tone}>
+              {'Refutation\u00a0'}
+              <Span testID={`refutation-${id}`}>{refutation}</Span>
+            </Span>
+            {' · Support\u00a0'}
+            <Span testID={`support-${id}`}>{support}</Span>
+          </Text>
+          {settled.rated < ratings.length && (
+            <Text variant="small" tone="muted" style={styles.figures}>
+              {`${rated} of ${ratings.length} rated`}
+            </Text>
+          )}
+          {settled.suggested > 0 && (
+            <Text variant="small" tone="muted" style={styles.figures}>
+              {`${suggested} suggested`}
+            </Text>
+          )}
+          <RowMarkers id={id} oneSided={settled.oneSided} falsifier={falsifier} open={open} />
+        </View>
+        {!active && (
+          <Text variant="small" tone="muted" numberOfLines={3} style={styles.steelMan}>
+            <Span strong>Best case: </Span>
+            {steelMan}
+          </Text>
+        )}
+        {!active && !readOnly && (
+          <Button
+            label="Reinstate"
+            accessibilityLabel={`Reinstate ${title}`}
+            icon={RotateCcw}
+            variant="quiet"
+            compact
+            onPress={() => editBoard(boardId, (board) => reinstate(board, id))}
+            style={styles.reinstate}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const TITLE_PADDING = { top: 10, bottom: 13 };
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', paddingRight: GUTTER, paddingBottom: space.sm },
+  words: { flex: 1 },
+  // The button reaches down behind the scores, to be as tall as a thumb needs.
+  titleLine: { marginBottom: 1 - TITLE_PADDING.bottom },
+  menu: {
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: size.target,
+    paddingTop: TITLE_PADDING.top,
+    paddingBottom: TITLE_PADDING.bottom,
+  },
+  title: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  figures: { fontVariant: ['tabular-nums'] },
+  posterior: { fontVariant: ['tabular-nums'], minWidth: 42 },
+  steelMan: { marginTop: space.xs },
+  reinstate: { alignSelf: 'flex-start', marginStart: -9, marginBottom: -space.sm },
+});

@@ -1,0 +1,35 @@
+/* The colour variables come from the theme. */
+
+.matrix {
+  flex: 1 1 0;
+  overflow: auto;
+  overscroll-behavior: none;
+  overflow-anchor: none;
+  contain: strict;
+}
+
+.matrix-pinned {
+  position: sticky;
+  left: 0;
+}
+
+.matrix-headings {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  background: var(--background);
+  hyphens: auto;
+}
+
+.matrix-row {
+  border-bottom: 1px solid var(--line);
+  background: var(--background);
+}
+
+.matrix-row[data-highlighted='true'] {
+  background: var(--surface);
+}
+
+body .matrix :is(button, [role='columnheader']):focus-visible {
+  outline-offset: -2px;
+}

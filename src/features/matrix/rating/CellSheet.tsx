@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { clearCell, rateCell, type Cell } from '@/features/journal/cells';
+import type { RatingValue } from '@/features/journal/ratings';
+import { editBoard } from '@/features/store/edits';
+import { useWords } from '@/features/vocabulary/useWords';
+
+import { Fact } from '../details/Fact';
+import type { BoardSheetProps } from '../sheets';
+import { cellFacts } from './cellFacts';
+import { describeRating } from './describeRating';
+import { RatingPrompt } from './RatingPrompt';
+import { RatingSheet } from './RatingSheet';
+
+/** One cell: a tap rates it and closes the sheet. On a concluded board it can only be read. */
+export function CellSheet({ board, cell, onClose }: BoardSheetProps & { cell: Cell }): ReactNode {
+  const words = useWords();
+  const { hypothesis, evidence, column, rating, note } = cellFacts(board, cell);
+  const place = `${words.Evidence} ${column + 1} of ${board.evidence.length}`;
+
+  if (board.conclusion) {
+    return (
+      <Sheet title={place} onClose={onClose}>
+        <RatingPrompt {...{ hypothesis, evidence, rating }} />
+        <Fact label="Rating" text={describeRating(rating)} />
+        <Fact label="Note" text={note} />
+      </Sheet>
+    );
+  }
+
+  const rate = async (value: RatingValue, newNote?: string): Promise<boolean> => {
+    onClose();
+    const same = value === rating?.value && !rating.suggested && newNote === undefined;
+    return same || editBoard(board.id, (latest) => rateCell(latest, cell, value, newNote));
+  };
+  const clear = (): void => {
+    onClose();
+    void editBoard(board.id, (latest) => clearCell(latest, cell));
+  };
+
+  return (
+    <RatingSheet
+      board={board}
+      cell={cell}
+      header={
+        <Text variant="small" tone="muted">
+          {`${place} · ${describeRating(rating)}`}
+        </Text>
+      }
+      action={rating && <Button testID="rate-clear" label="Clear" onPress={clear} />}
+      onRate={rate}
+      onClose={onClose}
+    />
+  );
+}

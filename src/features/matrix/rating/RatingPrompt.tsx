@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useTextScale } from '@/components/platform/textSize';
+import { Span, Text } from '@/components/Text';
+import { size, space } from '@/components/theme';
+import type { Rating } from '@/features/journal/ratings';
+import type { Board } from '@/features/journal/schema';
+import { RATING_LABELS } from '@/features/vocabulary/labels';
+
+import { estimateLines } from '../estimateLines';
+
+const TITLE = { size: 17, line: 23 };
+const LABEL_LINE = 18;
+/** What the rest of the sheet needs of the screen's height. */
+const CONTROLS_HEIGHT = 330;
+
+/** Room for a board's longest titles, so that a sheet that visits many cells keeps one height. */
+export function usePromptHeight({ hypotheses, evidence }: Board): number {
+  const scale = useTextScale();
+  const screen = useWindowDimensions();
+  const width = Math.min(screen.width, size.column) - 2 * space.lg;
+  const mostLines = (items: { title: string }[]): number =>
+    Math.max(...items.map(({ title }) => estimateLines(title, TITLE.size * scale, width)));
+  const heightOf = (lines: number): number =>
+    (lines * TITLE.line + 2 * LABEL_LINE) * scale + space.md;
+  const room = Math.max(heightOf(2), screen.height - CONTROLS_HEIGHT * scale);
+  return Math.ceil(Math.min(heightOf(mostLines(hypotheses) + mostLines(evidence)), room));
+}
+
+interface RatingPromptProps {
+  hypothesis: string;
+  evidence: string;
+  rating: Rating | undefined;
+  /** Titles that need more than this scroll. */
+  height?: number;
+}
+
+/** The question that a cell asks, with both titles in full. */
+export function RatingPrompt({
+  hypothesis,
+  evidence,
+  rating,
+  height,
+}: RatingPromptProps): ReactNode {
+  return (
+    <ScrollView
+      tabIndex={height ? 0 : undefined}
+      scrollEnabled={height !== undefined}
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      style={[styles.frame, { height }]}
+    >
+      <Text variant="small" tone="muted">
+        Suppose this is true
+      </Text>
+      <Text testID="rating-hypothesis" variant="heading">
+        {hypothesis}
+      </Text>
+      <Text variant="small" tone="muted" style={styles.second}>
+        How well does this fit?
+        {rating?.suggested && (
+          <Span tone="accent">{` Suggested: ${RATING_LABELS[rating.value]}`}</Span>
+        )}
+      </Text>
+      <Text testID="rating-evidence" variant="heading">
+        {evidence}
+      </Text>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 0, flexShrink: 0 },
+  second: { marginTop: space.md },
+});

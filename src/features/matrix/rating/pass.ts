@@ -1,0 +1,57 @@
+import { isActive } from '@/features/journal/board';
+import type { Cell } from '@/features/journal/cells';
+import { rankRows } from '@/features/journal/rank';
+import { ratingAt } from '@/features/journal/ratings';
+import type { Board } from '@/features/journal/schema';
+import { tallyOf } from '@/features/journal/scores';
+
+interface Step {
+  from: number;
+  /** Whether the step changed the board, as a skip does not. */
+  rated: boolean;
+  before?: Step;
+}
+
+/** A walk over the cells that were waiting when it began. It is over once past the last. */
+export interface Pass {
+  cells: readonly Cell[];
+  position: number;
+  lastStep?: Step;
+}
+
+/** Unrated and merely suggested cells of the active hypotheses. */
+export function countWaiting({ hypotheses, evidence }: Board): number {
+  return hypotheses
+    .filter(isActive)
+    .map(tallyOf)
+    .reduce((count, { rated, suggested }) => count + evidence.length - rated + suggested, 0);
+}
+
+/** One piece of evidence at a time, down the rows as they are ranked. */
+export function startPass(board: Board, onlyEvidenceIds?: string[]): Pass {
+  const rows = rankRows(board)
+    .map(({ hypothesis }) => hypothesis)
+    .filter(isActive);
+  const cells = board.evidence.flatMap((evidence, column) =>
+    (onlyEvidenceIds?.includes(evidence.id) === false ? [] : rows)
+      .filter(({ ratings }) => ratingAt(ratings, column)?.suggested ?? true)
+      .map(({ id }) => ({ hypothesisId: id, evidenceId: evidence.id })),
+  );
+  return { cells, position: 0 };
+}
+
+export function currentCell({ cells, position }: Pass): Cell | undefined {
+  return cells[position];
+}
+
+export function step(pass: Pass, move: 'rated' | 'skipped' | 'back'): Pass {
+  const position = pass.position + (move === 'back' ? -1 : 1);
+  if (position < 0) return pass;
+  const lastStep = { from: pass.position, rated: move === 'rated', before: pass.lastStep };
+  return { ...pass, position, lastStep };
+}
+
+export function undoStep(pass: Pass): Pass {
+  const { lastStep } = pass;
+  return lastStep ? { ...pass, position: lastStep.from, lastStep: lastStep.before } : pass;
+}
