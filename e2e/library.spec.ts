@@ -6,8 +6,6 @@ import { button, expectFitsSmallPhone } from './support/page';
 import { screenshots } from './support/screenshots';
 import { expect, test } from './support/test';
 
-const COUGH = 'What is behind this stubborn cough?';
-
 test('Acceptance 2: Library copy', async ({ page }) => {
   await page.goto('/');
   await button(page, 'Start from library').click();
@@ -22,13 +20,17 @@ test('Acceptance 2: Library copy', async ({ page }) => {
 
   await button(page, 'Use').click();
   await expect(page).toHaveURL(/\/board\//);
-  // EDIT
+  await page
+    .getByTestId(/^cell-/)
+    .nth(1)
+    .click();
+  await page.getByTestId('rate-strongAgainst').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.goBack();
-  await button(page, `Options for ${COUGH}`).click();
-  await button(page, 'Rename').click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('My cough');
-  await button(page, 'Save').click();
-  await expect(page.getByRole('button', { name: /^My cough/ })).toBeVisible();
+  // The edit has cost the example's leader its place.
+  await expect(page.getByTestId(/^board-[0-9a-f-]{36}$/)).toHaveText([
+    /stubborn cough\?Acid reflux/,
+  ]);
 
   // Without a reload, which would hide a change to the bundled copy.
   await button(page, 'New board').click();

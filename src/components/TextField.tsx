@@ -32,7 +32,8 @@ export function TextField({
   const noteId = useId();
   const note = lengthNote(input.value, { minLength, maxLength, alwaysCount });
   const invalid = Boolean(error || note?.over);
-  const counter = note && (
+  // An error about the length says the same as the count.
+  const counter = note && !(error && note.over) && (
     <Text variant="small" tone={note.over ? 'danger' : 'muted'} style={styles.counter}>
       {note.text}
     </Text>
