@@ -46,7 +46,7 @@ export function TitleBlock({ board, conclusion, open }: TitleBlockProps): ReactN
         </Tappable>
       )}
       {hasCells && bayesMode && (
-        <Text testID="bayes-note" variant="caption" tone="muted" style={styles.spaced}>
+        <Text testID="bayes-note" variant="caption" tone="muted" style={styles.bayes}>
           {bayesLines(board, words).join(' ')}
         </Text>
       )}
@@ -69,6 +69,7 @@ function Question({ text }: { text: string }): ReactNode {
 const styles = StyleSheet.create({
   block: { gap: space.xxs, paddingHorizontal: space.lg, maxWidth: size.column },
   spaced: { marginBottom: space.md },
+  bayes: { marginTop: -space.sm, marginBottom: space.md },
   conclusion: { marginVertical: space.sm },
   // Its touch area reaches up over the title.
   lead: { minHeight: size.target, marginTop: -space.md, paddingVertical: 13 },

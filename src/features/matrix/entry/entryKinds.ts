@@ -30,7 +30,7 @@ export const HYPOTHESIS_ENTRY: EntryKind = {
 export const EVIDENCE_ENTRY: EntryKind = {
   on: 'evidence',
   title: 'Add {evidence}',
-  placeholder: 'One thing that you saw, heard or measured',
+  placeholder: 'One thing that you know',
   plural: '{pieces}',
   rule: TEXT_RULES.evidenceTitle,
   itemsOf: (board) => board.evidence,

@@ -13,8 +13,16 @@ import { useWords } from '@/features/vocabulary/useWords';
 import { GUTTER } from './geometry';
 
 export function ColumnAxis({ count }: { count: number }): ReactNode {
+  const { ruled } = useStyles();
   const note = count === 0 ? 'None yet' : `${count} in all`;
-  return <Axis title={useWords().AllEvidence} icon={ArrowRight} note={note} />;
+  return (
+    <Axis
+      title={useWords().AllEvidence}
+      icon={ArrowRight}
+      note={note}
+      style={count === 0 && ruled}
+    />
+  );
 }
 
 export function RowAxis(): ReactNode {

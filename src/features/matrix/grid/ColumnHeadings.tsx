@@ -4,18 +4,18 @@ import { useWindowDimensions, View } from 'react-native';
 import { useTextScale } from '@/components/platform/textSize';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { makeStyles, size, space } from '@/components/theme';
+import { makeStyles, size } from '@/components/theme';
 import type { Board, Evidence } from '@/features/journal/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { estimateLines } from '../estimateLines';
 import type { OpenSheet } from '../sheets';
 import { isNonDiagnostic } from '../why/lead';
-import { GUTTER, type Span } from './geometry';
+import { CELL_GAP, GUTTER, type Span } from './geometry';
 import { gridItem } from './shell/gridItem';
 
 const CAPTION = { size: 12, line: 16 };
-const PADDING = { vertical: 6, end: space.xs };
+const PADDING = { vertical: 6, end: CELL_GAP };
 const MOST_LINES = 4;
 /** The headings stay in view, so their titles may take only this share of the screen's height. */
 const HEIGHT_SHARE = 0.1;

@@ -8,7 +8,8 @@ import { useTextScale } from '@/components/platform/textSize';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 
-const WIDTH = 30;
+/** Room for the word "Tied", which grows with the text size. */
+const WORD_WIDTH = 25;
 
 interface RankMarkProps {
   /** A ruled-out row has none. */
@@ -18,7 +19,7 @@ interface RankMarkProps {
 }
 
 export function RankMark({ rank, tied, leading }: RankMarkProps): ReactNode {
-  const width = WIDTH * useTextScale();
+  const width = WORD_WIDTH * useTextScale() + space.xs;
   const label = rank
     ? `Rank ${rank}${tied ? ', tied' : ''}${leading ? ', leading' : ''}`
     : 'No rank';

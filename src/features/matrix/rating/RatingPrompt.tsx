@@ -12,6 +12,8 @@ import { estimateLines } from '../estimateLines';
 
 const TITLE = { size: 17, line: 23 };
 const LABEL_LINE = 18;
+/** Shown even where that makes the whole sheet scroll. */
+const FEWEST_LINES = 6;
 /** What the rest of the sheet needs of the screen's height. */
 const CONTROLS_HEIGHT = 330;
 
@@ -24,7 +26,7 @@ export function usePromptHeight({ hypotheses, evidence }: Board): number {
     Math.max(...items.map(({ title }) => estimateLines(title, TITLE.size * scale, width)));
   const heightOf = (lines: number): number =>
     (lines * TITLE.line + 2 * LABEL_LINE) * scale + space.md;
-  const room = Math.max(heightOf(2), screen.height - CONTROLS_HEIGHT * scale);
+  const room = Math.max(heightOf(FEWEST_LINES), screen.height - CONTROLS_HEIGHT * scale);
   return Math.ceil(Math.min(heightOf(mostLines(hypotheses) + mostLines(evidence)), room));
 }
 

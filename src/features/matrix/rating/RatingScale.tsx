@@ -2,17 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTextScale } from '@/components/platform/textSize';
+import { Column, Row } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { radius, space } from '@/components/theme';
+import { radius, size, space } from '@/components/theme';
 import { RATING_VALUES, type Rating, type RatingValue } from '@/features/journal/ratings';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
 
+import { HAS_KEYBOARD } from '../keys/useKeys';
 import { RatingTile } from './RatingTile';
 
 const LEVELS = RATING_VALUES.filter((value) => value !== 'na');
-/** Five labels need this much width, at the usual text size, to sit side by side. */
-const SIDE_BY_SIDE_WIDTH = 300;
+/** Five labels need this much width at the usual text size. With less, only the ends are named. */
+const LABELLED_WIDTH = 300;
 
 interface RatingScaleProps {
   rating: Rating | undefined;
@@ -20,39 +22,60 @@ interface RatingScaleProps {
 }
 
 export function RatingScale({ rating, onRate }: RatingScaleProps): ReactNode {
-  const stacked = useWindowDimensions().width / useTextScale() < SIDE_BY_SIDE_WIDTH;
+  const { width } = useWindowDimensions();
+  const labelled = Math.min(width, size.column) / useTextScale() >= LABELLED_WIDTH;
   return (
-    <View role="group" aria-label="Rating" style={stacked ? styles.stack : styles.scale}>
-      {LEVELS.map((value) => {
-        const chosen = rating?.value === value;
-        return (
-          <Tappable
-            key={value}
-            testID={`rate-${value}`}
-            aria-label={RATING_LABELS[value]}
-            aria-pressed={chosen}
-            accessibilityState={{ selected: chosen }}
-            onPress={() => onRate(value)}
-            style={stacked ? styles.line : styles.level}
-          >
-            <View style={[styles.tile, stacked && styles.tileInLine]}>
-              <RatingTile rating={chosen ? rating : { value, suggested: false }} ringed={chosen} />
-            </View>
-            <Text variant="caption" strong centered={!stacked}>
-              {RATING_LABELS[value]}
-            </Text>
-          </Tappable>
-        );
-      })}
-    </View>
+    <Column role="group" aria-label="Rating" gap="xs">
+      <View style={styles.scale}>
+        {LEVELS.map((value) => {
+          const chosen = rating?.value === value;
+          return (
+            <Tappable
+              key={value}
+              testID={`rate-${value}`}
+              aria-label={RATING_LABELS[value]}
+              aria-pressed={chosen}
+              accessibilityState={{ selected: chosen }}
+              onPress={() => onRate(value)}
+              style={styles.level}
+            >
+              <View style={styles.tile}>
+                <RatingTile
+                  rating={chosen ? rating : { value, suggested: false }}
+                  ringed={chosen}
+                />
+              </View>
+              {labelled && (
+                <Text variant="caption" strong centered>
+                  {RATING_LABELS[value]}
+                </Text>
+              )}
+            </Tappable>
+          );
+        })}
+      </View>
+      {!labelled && (
+        <Row aria-hidden style={styles.ends}>
+          <Text variant="caption" strong>
+            {RATING_LABELS.against}
+          </Text>
+          <Text variant="caption" strong>
+            {RATING_LABELS.for}
+          </Text>
+        </Row>
+      )}
+      {HAS_KEYBOARD && width >= size.column && (
+        <Text variant="caption" tone="muted" centered>
+          {`Keys 1 to 5 rate, here or on a cell, and 6 is ${RATING_LABELS.na}. Arrow keys move.`}
+        </Text>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   scale: { flexDirection: 'row', gap: space.sm },
   level: { flex: 1, gap: 6, borderRadius: radius.sm },
-  stack: { gap: space.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.sm },
   tile: { height: 56 },
-  tileInLine: { width: 72, height: 48 },
+  ends: { justifyContent: 'space-between' },
 });

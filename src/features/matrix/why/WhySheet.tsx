@@ -1,17 +1,23 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
+import { useTextScale } from '@/components/platform/textSize';
 import { Sheet } from '@/components/Sheet';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { makeStyles, space } from '@/components/theme';
+import type { Rating } from '@/features/journal/ratings';
 import { useWords } from '@/features/vocabulary/useWords';
 
+import { describeRating } from '../rating/describeRating';
+import { RatingTile } from '../rating/RatingTile';
 import type { BoardSheetProps, OpenSheet } from '../sheets';
 import { leadLine } from './leadLine';
 import { reasonsFor, type ReasonGroup } from './reasons';
 
+const TILE_WIDTH = 40;
 const SHOWN_AT_FIRST = 5;
 const SHOWN_ON_ASKING = 50;
 
@@ -44,8 +50,17 @@ function Group({ title, note, reasons, open }: ReasonGroup & { open: OpenSheet }
           {note}
         </Text>
       )}
-      {reasons.slice(0, shown).map(({ label, detail, leadsTo }, index) => (
-        <ListRow key={index} label={label} detail={detail} onPress={() => open(leadsTo)} />
+      {reasons.slice(0, shown).map(({ label, detail, pair, leadsTo }, index) => (
+        <ListRow
+          key={index}
+          label={label}
+          detail={detail}
+          trailing={pair && <Pair ratings={pair} />}
+          accessibilityLabel={
+            pair && `${label}. ${detail}: ${pair.map(describeRating).join(' versus ')}`
+          }
+          onPress={() => open(leadsTo)}
+        />
       ))}
       {more > 0 && (
         <Button
@@ -59,6 +74,21 @@ function Group({ title, note, reasons, open }: ReasonGroup & { open: OpenSheet }
   );
 }
 
+function Pair({ ratings }: { ratings: (Rating | undefined)[] }): ReactNode {
+  const styles = useStyles();
+  const width = TILE_WIDTH * useTextScale();
+  return (
+    <Row gap="xs">
+      {ratings.map((rating, index) => (
+        <View key={index} style={[styles.tile, { width }]}>
+          <RatingTile rating={rating} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
 const useStyles = makeStyles(({ colors }) => ({
+  tile: { height: 36 },
   group: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
 }));

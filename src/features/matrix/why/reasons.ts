@@ -1,11 +1,10 @@
 import { falsifierState, isActive } from '@/features/journal/board';
 import { leadersOf, rankRows } from '@/features/journal/rank';
-import { ratingAt } from '@/features/journal/ratings';
+import { ratingAt, type Rating } from '@/features/journal/ratings';
 import type { Board, Hypothesis } from '@/features/journal/schema';
 import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
 import type { Words } from '@/features/vocabulary/words';
 
-import { describeRating } from '../rating/describeRating';
 import type { MatrixSheet } from '../sheets';
 import { isNonDiagnostic, leadDependencies, separators, unratedColumns } from './lead';
 import { listOf } from './leadLine';
@@ -13,6 +12,8 @@ import { listOf } from './leadLine';
 interface Reason {
   label: string;
   detail?: string;
+  /** The leader's rating and the runner-up's. */
+  pair?: (Rating | undefined)[];
   leadsTo: MatrixSheet;
 }
 
@@ -50,11 +51,9 @@ export function reasonsFor(board: Board, words: Words): ReasonGroup[] {
   if (leaders.length > 0 && leader && rival) {
     const [first, second] = leaders.length > 1 ? ['first', 'second'] : ['leader', 'runner-up'];
     const apart = separators(leader, rival).map(({ column, favoured }) => {
-      const [ours, theirs] = [leader, rival].map(({ ratings }) =>
-        describeRating(ratingAt(ratings, column)),
-      );
-      const detail = `Favours the ${favoured === leader ? first : second}. The ${first}: ${ours}. The ${second}: ${theirs}.`;
-      return about(column, detail, favoured === leader ? rival : leader);
+      const [side, other] = favoured === leader ? [first, rival] : [second, leader];
+      const pair = [leader, rival].map(({ ratings }) => ratingAt(ratings, column));
+      return { ...about(column, `Favours the ${side}`, other), pair };
     });
     const depends = leadDependencies(board).map(({ column, leaders: then }) => {
       const outcome = `${listOf(then.map(quoted))} would ${then.length > 1 ? 'tie' : 'lead'}`;
@@ -65,7 +64,9 @@ export function reasonsFor(board: Board, words: Words): ReasonGroup[] {
         title: 'What separates the top two',
         note:
           `${quoted(leader)} ${leaders.length > 1 ? 'is level with' : 'is ahead of'} ${quoted(rival)}.` +
-          (apart.length > 0 ? '' : ' Nothing tells them apart yet.'),
+          (apart.length > 0
+            ? ' Their ratings are shown in that order.'
+            : ' Nothing tells them apart yet.'),
         reasons: apart,
       },
       {

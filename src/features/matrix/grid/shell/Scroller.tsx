@@ -13,6 +13,7 @@ import Reanimated, { LinearTransition, useReducedMotion } from 'react-native-rea
 
 import { makeStyles } from '@/components/theme';
 
+import { useLatest } from '../../useLatest';
 import { firstColumnAt, GLIDE_MS, rowsBetween, scrollToShow } from '../geometry';
 import type { RowFrameProps, ScrollerProps } from './types';
 
@@ -55,10 +56,10 @@ export function Scroller({
     const rows = rowsBetween(heights, top - rowsTop, top - rowsTop + height);
     startTransition(() => onView({ width, column: firstColumnAt(left, columns), rows }));
   };
-  const onHeight = (id: string, height: number): void => {
+  const onHeight = useLatest((id: string, height: number): void => {
     rowHeights.set(id, height);
     if (rowIds.every((each) => rowHeights.has(each))) moved({});
-  };
+  });
 
   const movedAcross = useEffectEvent((left: number) => moved({ left }));
   useEffect(() => {
