@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+
+import { boardOf, storedRecords } from '@test/builders';
+
+import { expectAccessible } from './support/accessibility';
+import { seedJournal, seedRecords } from './support/journal';
+import { button } from './support/page';
+import { screenshots } from './support/screenshots';
+import { expect, test } from './support/test';
+
+const board = boardOf({ Gutter: '+', Pipe: '.' }, { title: 'Damp patch' });
+const card = (page: Page) => page.getByTestId(`board-${board.id}`);
+const inUse = (page: Page) => page.getByRole('heading', { name: 'Open in another tab' });
+
+test('one tab has the journal at a time', async ({ page, context }) => {
+  await seedJournal(page, { boards: [board] });
+  await page.goto('/');
+  await expect(card(page)).toBeVisible();
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(inUse(second)).toBeVisible();
+  await expectAccessible(second);
+  await screenshots(second, 'second-tab');
+
+  await button(second, 'Use it here').click();
+  await expect(card(second)).toBeVisible();
+  await expect(inUse(page)).toBeVisible();
+
+  await second.close();
+  await expect(card(page)).toBeVisible();
+});
+
+test('a full disk is reported, and what was typed can be saved later', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const devtools = await context.newCDPSession(page);
+  // Set before the first write, since the browser remembers for a while how much room there was.
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+  await page.goto('/');
+  await button(page, 'New board').click();
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await title.fill('Kept through a full disk');
+  await button(page, 'Create board').click();
+  await expect(page.getByTestId('toast')).toContainText("Couldn't save");
+  await expect(title).toHaveValue('Kept through a full disk');
+
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await button(page, 'Create board').click();
+  await expect(page).toHaveURL(/board/);
+  await page.goto('/');
+  await expect(page.getByText('Kept through a full disk')).toHaveCount(1);
+});
+
+test('a damaged index is rebuilt, and a damaged or unknown board has a way home', async ({
+  page,
+}) => {
+  const damaged = boardOf({});
+  await seedRecords(page, [
+    ...storedRecords({ boards: [board] }),
+    ['boards', '{"version":1,"data":[{'],
+    [`hypotheses:${damaged.id}`, '{"version":1,"data":{"tit'],
+  ]);
+  await page.goto(`/board/${damaged.id}`);
+  await expect(page.getByRole('heading', { name: "This board can't be read" })).toBeVisible();
+  await page.goto('/board/no-such-board');
+  await expect(page.getByRole('heading', { name: "This board isn't here" })).toBeVisible();
+  await expectAccessible(page);
+  await screenshots(page, 'unknown-board');
+  await button(page, 'Go to your boards').click();
+  await expect(card(page)).toContainText('Gutter');
+});
