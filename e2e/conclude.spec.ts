@@ -4,8 +4,9 @@ import { callsAt, resolvedBoards } from '@test/forecasts';
 import { ruleOut } from '@/features/journal/hypotheses';
 
 import { expectAccessible } from './support/accessibility';
-import { button, radio, reachForecast } from './support/conclude';
+import { radio, reachForecast } from './support/conclude';
 import { seedJournal, storedValues } from './support/journal';
+import { button, expectFitsSmallPhone } from './support/page';
 import { screenshots } from './support/screenshots';
 import { expect, test } from './support/test';
 
@@ -140,7 +141,7 @@ test('Answers survive Back and a reload, and a double tap saves once', async ({ 
 
   // Reopen keeps the pre-mortem, and none of the other answers.
   await button(page, 'Reopen').click();
-  await button(page.getByRole('dialog'), 'Reopen').click();
+  await button(page, 'Reopen').click();
   await button(page, 'Conclude').click();
   await radio(page, SEARCH).click();
   await button(page, 'Next').click();
@@ -163,7 +164,7 @@ test('A wrong call shows the steel-man, moves the score and can be corrected', a
   await expect(page.getByRole('dialog')).toContainText('would flatter your calibration');
   await expectAccessible(page);
   await screenshots(page, 'reopen');
-  await button(page.getByRole('dialog'), 'Check in').click();
+  await button(page, 'Check in').click();
   await expect(button(page, 'Save')).toBeDisabled();
   await screenshots(page, 'check-in');
   await radio(page, 'Wrong').click();
@@ -207,6 +208,38 @@ test('A wrong call shows the steel-man, moves the score and can be corrected', a
   await expect(page.getByTestId('left-out')).toHaveText('Not scored: 1 unclear, 1 postponed.');
 });
 
+test('Every step holds at 320 px and 200% text', async ({ page }) => {
+  const board = churnBoard();
+  await seedJournal(page, { boards: [board] });
+  await page.goto(`/board/${board.id}/conclude`);
+  const fitsThen = async (name: string, picture: string) => {
+    await expectFitsSmallPhone(page);
+    await screenshots(page, `small-${picture}`);
+    await button(page, name).click();
+  };
+
+  await radio(page, PRICE).click();
+  await fitsThen('Next', 'choose');
+  await page.getByRole('checkbox').click();
+  await fitsThen('Next', 'review');
+  await page.getByRole('textbox').fill(ARGUMENT);
+  await fitsThen('Next', 'pre-mortem');
+  await page.getByRole('slider').fill('35');
+  await button(page, '3 months').click();
+  await fitsThen('Save', 'forecast');
+  await button(page, 'Check in').click();
+  await radio(page, 'Unclear').scrollIntoViewIfNeeded();
+  await screenshots(page, 'small-outcomes');
+  await radio(page, 'Wrong').click();
+  await fitsThen('Save', 'check-in');
+  await page.getByTestId('score-effect').waitFor();
+  await fitsThen('See your calibration', 'result');
+  await page.getByTestId('brier').waitFor();
+  await expectFitsSmallPhone(page);
+  await page.getByTestId('calibration-chart').scrollIntoViewIfNeeded();
+  await screenshots(page, 'small-calibration');
+});
+
 test('A link to a step that does not apply explains itself', async ({ page }) => {
   const [bare, done] = [boardOf({ Only: '' }), concluded(churnBoard())];
   await seedJournal(page, { boards: [bare, done], settings: { plainEnglish: true } });
@@ -232,7 +265,7 @@ test('Acceptance 10: Denied notifications', async ({ page, context }) => {
   await expect(banner).toContainText('Why did churn double in June?');
   await expect(note).toContainText("can't send reminders");
   await screenshots(page, 'note');
-  await button(note, 'Dismiss').click();
+  await note.getByRole('button', { name: 'Dismiss' }).click();
   await expect.poll(async () => (await storedValues(page)).join()).toContain('reminders-off');
   await page.reload();
   await expect(banner).toBeVisible();
