@@ -120,7 +120,7 @@ test.describe('in New York at 23:30, a week before the clocks change', () => {
   });
 });
 
-test('Answers survive Back and a reload, and a double tap saves once', async ({ page }) => {
+test('Answers survive Back, a reload and a failed write, and a double tap saves once', async ({ page }) => {
   const board = churnBoard();
   await seedJournal(page, { boards: [board] });
   await page.goto(`/board/${board.id}/conclude`);
@@ -135,6 +135,17 @@ test('Answers survive Back and a reload, and a double tap saves once', async ({ 
   await button(page, 'Next').click();
   await expect(page.getByRole('slider')).toHaveValue('85');
   await expect(button(page, '1 year')).toHaveAttribute('aria-pressed', 'true');
+
+  // The device refuses one write: the answers stay, and Save can be tried again.
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('toast')).toContainText("Couldn't save");
   await button(page, 'Save').evaluate((save: HTMLElement) => [save.click(), save.click()]);
   await expect(page.getByTestId('conclusion')).toContainText('85% sure');
   await expect(page.getByTestId('toast')).toContainText('Concluded.');
@@ -144,7 +155,8 @@ test('Answers survive Back and a reload, and a double tap saves once', async ({ 
   await button(page, 'Reopen').click();
   await button(page, 'Conclude').click();
   await radio(page, SEARCH).click();
-  await button(page, 'Next').click();
+  await button(page, 'Next').dblclick();
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '50');
   await expect(page.getByText('One-sided').last()).toBeVisible();
   await button(page, 'Next').click();
   await expect(page.getByRole('textbox', { name: 'Pre-mortem' })).toHaveValue(ARGUMENT);

@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { BackHandler, Dimensions } from 'react-native';
 
 import { addDays, dayOf } from '@/utils/days';
 
@@ -7,6 +8,8 @@ import { alarms, deliver, device, tap } from './fakeNotifications';
 
 async function press(name: string | RegExp, role = 'button') {
   const target = await screen.findByRole(role, { name });
+  // Long enough after the last tap not to be the second half of a double one.
+  act(() => jest.advanceTimersByTime(500));
   await act(async () => fireEvent.press(target));
 }
 
@@ -27,6 +30,9 @@ async function addList(kind: string, titles: string[]) {
 }
 
 test('a blank board is rated, concluded, reminded of after a restart, and scored', async () => {
+  // The presets start at double text size, where the matrix folds its buttons into a menu.
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  const backListeners = jest.spyOn(BackHandler, 'addEventListener');
   renderRouter('./src/app');
   await press('New board');
   await type('Title', 'Why is the back room damp?');
@@ -43,6 +49,10 @@ test('a blank board is rated, concluded, reminded of after a restart, and scored
   await press('Next');
   await press('Next');
   await type('Pre-mortem', ARGUMENT);
+  // Android's Back goes back a step, not out of the flow.
+  act(() => void backListeners.mock.lastCall![1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+  expect(screen.getByText(/Step 2 of 4/)).toBeOnTheScreen();
+  await press('Next');
   await press('Next');
   fireEvent(screen.getByTestId('confidence'), 'valueChange', 70);
   await press('1 week');

@@ -25,7 +25,7 @@ export function NoCurveYet({ summaries, today }: NoCurveYetProps): ReactNode {
     <EmptyState
       icon={ChartLine}
       title="Resolve at least one decision to see your curve"
-      message={[advice, leftOut(summaries, today)].filter(Boolean).join(' ')}
+      message={[advice, leftOut(summaries, today)].filter(Boolean).join('\n')}
     >
       {next && due ? (
         <Button

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatBrier } from '@/features/journal/brier';
@@ -13,17 +14,7 @@ import { percent } from './sentences';
 export function BrierCard({ calls, leftOut }: { calls: Call[]; leftOut?: string }): ReactNode {
   return (
     <Card>
-      <Row wrap gap="md">
-        <Text variant="display" testID="brier" style={styles.score}>
-          {formatBrier(calls)}
-        </Text>
-        <Column gap="xxs" style={styles.words}>
-          <Text strong>Brier score</Text>
-          <Text variant="small" tone="muted">
-            0 is perfect; always 50% gives 0.25
-          </Text>
-        </Column>
-      </Row>
+      <Figure value={formatBrier(calls)} label="Brier score" detail="0 is perfect; always 50% gives 0.25" testID="brier" />
       {leftOut ? (
         <Text variant="small" tone="muted" testID="left-out">
           {leftOut}
@@ -65,8 +56,5 @@ export function ConfidenceSplit({ calls }: { calls: Call[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The point would touch a 4.
-  score: { letterSpacing: 1 },
-  words: { flexGrow: 1, flexBasis: 160 },
   half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

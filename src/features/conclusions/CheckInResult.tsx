@@ -5,12 +5,10 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
 import { goBack } from '@/components/goBack';
-import { Labelled } from '@/components/Labelled';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { scoredDecisions } from '@/features/journal/calibration';
 import type { Outcome } from '@/features/journal/schema';
 import { awaitingCheckIn } from '@/features/journal/summary';
@@ -18,6 +16,7 @@ import { useSummaries } from '@/features/store/useSummaries';
 
 import { ForecastRecord, OutcomeRecord, type ConcludedProps } from './ConclusionRecord';
 import { NextCheckIn } from './NextCheckIn';
+import { OnwardButton } from './OnwardButton';
 import { Question } from './Question';
 import { perspective, scoreEffect } from './scoreEffect';
 
@@ -46,13 +45,10 @@ export function CheckInResult({
   const [next] = awaitingCheckIn(others);
 
   return (
-    <Screen title="Check-in" footer={<Button label="Done" variant="primary" onPress={goBack} />}>
+    <Screen title="Check-in" footer={<OnwardButton label="Done" onPress={goBack} />}>
       <Question main title={HEADLINES[outcome]} help={call && perspective(call)} />
       <Card testID="score-effect">
-        <Row gap="md">
-          {score ? <Text variant="display">{score}</Text> : null}
-          <Labelled label={score ? 'Your Brier score' : 'No score yet'} detail={effect} />
-        </Row>
+        {score ? <Figure value={score} label="Your Brier score" detail={effect} /> : <ListRow label="No score yet" detail={effect} />}
         <ListRow
           icon={ChartLine}
           label="See your calibration"

@@ -62,15 +62,6 @@ export function OutcomeQuestions({
         value={answers.outcome}
         onChange={(outcome) => onChange({ outcome })}
       />
-      <TextField
-        label="What happened? (optional)"
-        labelHidden
-        placeholder="What happened? (optional)"
-        multiline
-        maxLength={TEXT_RULES.note.max}
-        value={answers.note}
-        onChangeText={(note) => onChange({ note })}
-      />
       {answers.outcome === 'wrong' && (
         <>
           <Question title={whichWasTrue} help="Optional." />
@@ -83,6 +74,15 @@ export function OutcomeQuestions({
           <SteelManRecord board={board} id={answers.truth} />
         </>
       )}
+      <TextField
+        label="What happened? (optional)"
+        labelHidden
+        placeholder="What happened? (optional)"
+        multiline
+        maxLength={TEXT_RULES.note.max}
+        value={answers.note}
+        onChangeText={(note) => onChange({ note })}
+      />
       {chosen.falsifier ? (
         <>
           <Question

@@ -41,7 +41,7 @@ export function ReminderNote(): ReactNode {
   return (
     <Notice
       icon={BellOff}
-      message={`${note.cause} Check-ins appear at the top of this screen when they are due.`}
+      message={`${note.cause} Boards that are due appear at the top of this screen.`}
       action={note.action}
       onDismiss={() => dismissNotice(note.name)}
       testID="reminder-note"
