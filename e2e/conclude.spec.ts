@@ -120,7 +120,9 @@ test.describe('in New York at 23:30, a week before the clocks change', () => {
   });
 });
 
-test('Answers survive Back, a reload and a failed write, and a double tap saves once', async ({ page }) => {
+test('Answers survive Back, a reload and a failed write, and a double tap saves once', async ({
+  page,
+}) => {
   const board = churnBoard();
   await seedJournal(page, { boards: [board] });
   await page.goto(`/board/${board.id}/conclude`);

@@ -66,6 +66,8 @@ test('a blank board is rated, concluded, reminded of after a restart, and scored
   // The app is closed when the reminder fires, and the tap starts it.
   screen.unmount();
   jest.setSystemTime(firesAt);
+  // MMKV's stand-in would empty its files on being opened again.
+  Object.assign(globalThis, { setupMMKVInstance: () => true });
   tap(deliver(Object.keys(alarms())[0]!));
   renderRouter('./src/app');
   expect(await screen.findByText(ARGUMENT)).toBeOnTheScreen();

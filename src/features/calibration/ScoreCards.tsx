@@ -14,7 +14,12 @@ import { percent } from './sentences';
 export function BrierCard({ calls, leftOut }: { calls: Call[]; leftOut?: string }): ReactNode {
   return (
     <Card>
-      <Figure value={formatBrier(calls)} label="Brier score" detail="0 is perfect; always 50% gives 0.25" testID="brier" />
+      <Figure
+        value={formatBrier(calls)}
+        label="Brier score"
+        detail="0 is perfect; always 50% gives 0.25"
+        testID="brier"
+      />
       {leftOut ? (
         <Text variant="small" tone="muted" testID="left-out">
           {leftOut}

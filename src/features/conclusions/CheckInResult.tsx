@@ -48,7 +48,11 @@ export function CheckInResult({
     <Screen title="Check-in" footer={<OnwardButton label="Done" onPress={goBack} />}>
       <Question main title={HEADLINES[outcome]} help={call && perspective(call)} />
       <Card testID="score-effect">
-        {score ? <Figure value={score} label="Your Brier score" detail={effect} /> : <ListRow label="No score yet" detail={effect} />}
+        {score ? (
+          <Figure value={score} label="Your Brier score" detail={effect} />
+        ) : (
+          <ListRow label="No score yet" detail={effect} />
+        )}
         <ListRow
           icon={ChartLine}
           label="See your calibration"
