@@ -21,3 +21,6 @@ jest.requireActual('react-native-mmkv-storage/jest/dist/jest/memoryStore.js').mo
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 
 jest.mock('expo-notifications', () => jest.requireActual('../fakeNotifications').library);
+
+// On Android the date picker asks for its native dialogs as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
