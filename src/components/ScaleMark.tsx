@@ -18,7 +18,7 @@ export function ScaleMark({ mark, style }: ScaleMarkProps): ReactNode {
   const { fill, glyph } = scale[mark.step];
   return (
     <View aria-hidden style={[styles.box, { backgroundColor: fill }, style]}>
-      <Text strong style={[styles.glyph, { color: glyph }]}>
+      <Text variant="heading" style={[styles.glyph, { color: glyph }]}>
         {mark.glyph}
       </Text>
     </View>

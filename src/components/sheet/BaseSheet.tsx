@@ -9,7 +9,7 @@ import { SheetLayer } from '../platform/SheetLayer';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { space } from '../theme';
-import { SheetContext } from './context';
+import { SheetContentContext, SheetContext } from './context';
 import { SheetFrame } from './SheetFrame';
 
 export interface BaseSheetProps {
@@ -63,8 +63,10 @@ export function BaseSheet({
 
   return (
     <SheetLayer label={title} onRequestClose={requestClose} testID={testID}>
-      <SheetContext value={{ content, requestClose }}>
-        <SheetFrame swipeToClose={swipeToClose} onSwipedAway={requestClose} />
+      <SheetContext value={requestClose}>
+        <SheetContentContext value={content}>
+          <SheetFrame swipeToClose={swipeToClose} onSwipedAway={requestClose} />
+        </SheetContentContext>
       </SheetContext>
     </SheetLayer>
   );

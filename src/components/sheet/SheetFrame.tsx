@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DRAG_BY_CONTENT } from '../platform/SheetLayer';
 import { makeStyles, radius, size, space } from '../theme';
-import { SheetContext } from './context';
+import { SheetContentContext, SheetContext } from './context';
 
 // Reanimated skips the motion by itself under Reduce Motion.
 const MOTION = { duration: 180 };
@@ -51,18 +51,18 @@ export function SheetFrame({ swipeToClose, onSwipedAway }: SheetFrameProps): Rea
 }
 
 function Content(): ReactNode {
-  return use(SheetContext)?.content;
+  return use(SheetContentContext);
 }
 
 function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
-  const sheet = use(SheetContext);
+  const requestClose = use(SheetContext);
   const fade = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 0.55], 'clamp'),
   }));
   const closeOnceOpen = (): void => {
     // The second half of a double tap lands here while the sheet is still rising.
-    if (animatedIndex.get() > -0.01) sheet?.requestClose();
+    if (animatedIndex.get() > -0.01) requestClose?.();
   };
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fade]}>

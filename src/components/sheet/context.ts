@@ -1,9 +1,7 @@
 import { createContext, type ReactNode } from 'react';
 
-interface SheetState {
-  content: ReactNode;
-  requestClose: () => void;
-}
+/** Asks the sheet to close. Set only inside one. */
+export const SheetContext = createContext<(() => void) | null>(null);
 
-/** Set only inside a sheet. */
-export const SheetContext = createContext<SheetState | null>(null);
+/** Apart from `SheetContext`, so that new content re-renders nothing else. */
+export const SheetContentContext = createContext<ReactNode>(null);
