@@ -1,0 +1,55 @@
+import { TEXT_RULES } from '@/features/journal/limits';
+
+import type { Clause } from './clauses';
+import type { Conversation } from './conversation';
+import { EVIDENCE, SETTLE_AT } from './limits';
+import { ASK, LEADS } from './prompts';
+import type { DraftEvidence } from './types';
+import { afterLead, tidy, withoutRepeats } from './wording';
+
+const CHECK_LENGTH = 100;
+const CHECK_TEMPERATURES = [0.3, 0.9, 1.1];
+
+const quote = ({ text }: Clause): DraftEvidence => ({ title: text, quoted: true });
+
+/** The model answers with clause numbers, so it has no way to invent or reword a fact. */
+async function pickClauses(talk: Conversation, statements: Clause[]): Promise<DraftEvidence[]> {
+  const options = statements.map(({ number }) => number);
+  const reply = { kind: 'numbers', options, max: EVIDENCE.max } as const;
+  const numbers = await talk.askUntil(SETTLE_AT.evidence, ASK.facts, reply);
+  const picked = statements.filter(({ number }) => numbers.includes(String(number)));
+  if (picked.length === 0 && !talk.isPast(SETTLE_AT.evidence)) {
+    throw new Error('The model picked no evidence');
+  }
+  // Descriptions tend to open with the problem and close with the ask, so fill from the middle.
+  const spare = [...statements.slice(1), ...statements.slice(0, 1)]
+    .filter((clause) => !picked.includes(clause))
+    .slice(0, Math.max(0, EVIDENCE.min - picked.length));
+  return statements
+    .filter((clause) => picked.includes(clause) || spare.includes(clause))
+    .slice(0, EVIDENCE.max)
+    .map(quote);
+}
+
+/** With too little to quote, the model adds facts for the user to check. */
+async function addChecks(talk: Conversation, statements: Clause[]): Promise<DraftEvidence[]> {
+  const lead = LEADS.check;
+  const quotes = statements.map(({ text }) => text);
+  let checks: string[] = [];
+  for (const temperature of CHECK_TEMPERATURES) {
+    const reply = { kind: 'lines', count: EVIDENCE.min, lead, maxLength: CHECK_LENGTH } as const;
+    const lines = afterLead(await talk.ask(ASK.checks, reply, { temperature }), lead);
+    const titles = lines.map((line) => tidy(line, TEXT_RULES.evidenceTitle.max));
+    checks = withoutRepeats([...quotes, ...checks, ...titles]).filter((line) => !quotes.includes(line));
+    if (quotes.length + checks.length >= EVIDENCE.min) {
+      const written = checks.map((title) => ({ title, quoted: false }));
+      return [...statements.map(quote), ...written].slice(0, EVIDENCE.max);
+    }
+  }
+  throw new Error('The model gave too little evidence');
+}
+
+export function gatherEvidence(talk: Conversation, clauses: Clause[]): Promise<DraftEvidence[]> {
+  const statements = clauses.filter(({ isStatement }) => isStatement);
+  return (statements.length >= EVIDENCE.min ? pickClauses : addChecks)(talk, statements);
+}
