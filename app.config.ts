@@ -50,6 +50,7 @@ const config: ExpoConfig = {
     // Listed first so that it runs last, after expo-notifications has added what it removes.
     './plugins/withoutPush',
     './plugins/withoutAndroidBackup',
+    './plugins/withModelFolder',
     'expo-router',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#7A5200' }],
     [

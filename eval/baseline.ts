@@ -28,7 +28,9 @@ function grammar(hypotheses: string, evidence: string): string {
 const replySchema = z.object({
   hypotheses: z.array(z.string()),
   evidence: z.array(z.string()),
-  ratings: z.array(z.object({ hypothesis: z.int(), evidence: z.int(), value: z.enum(RATING_VALUES) })),
+  ratings: z.array(
+    z.object({ hypothesis: z.int(), evidence: z.int(), value: z.enum(RATING_VALUES) }),
+  ),
 });
 
 /** The obvious way: one prompt that asks for the whole board as JSON. It has no time limit. */
@@ -46,12 +48,15 @@ export function baseline({ model, seed }: MethodSetup): Method {
   async function draft(situation: string, rules: string): Promise<DraftBoard> {
     const reply = replySchema.parse(JSON.parse(await complete(situation, rules, MAX_TOKENS)));
     const valueAt = (row: number, column: number): DraftBoard['ratings'][number][number] =>
-      reply.ratings.find((each) => each.hypothesis === row && each.evidence === column)?.value ?? null;
+      reply.ratings.find((each) => each.hypothesis === row && each.evidence === column)?.value ??
+      null;
     return {
       title: 'Untitled',
       hypotheses: reply.hypotheses,
       evidence: reply.evidence.map((title) => ({ title, quoted: false })),
-      ratings: reply.hypotheses.map((_, row) => reply.evidence.map((__, column) => valueAt(row, column))),
+      ratings: reply.hypotheses.map((_, row) =>
+        reply.evidence.map((__, column) => valueAt(row, column)),
+      ),
     };
   }
 

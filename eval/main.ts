@@ -66,7 +66,9 @@ async function main(): Promise<void> {
   if (!options.json) {
     printTables(results);
     const megabytes = Math.round(process.resourceUsage().maxRSS / 1024);
-    console.log(`${basename(options.model)}, ${options.threads} threads, peak memory ${megabytes} MB`);
+    console.log(
+      `${basename(options.model)}, ${options.threads} threads, peak memory ${megabytes} MB`,
+    );
   }
   await model.release();
 }

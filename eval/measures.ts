@@ -23,9 +23,16 @@ const SIGNS: Partial<Record<RatingValue, string>> = {
   strongAgainst: '-',
 };
 
-const comparable = (text: string): string => foldText(text).replace(/[^\p{L}\p{N}]+/gu, ' ').trim();
+const comparable = (text: string): string =>
+  foldText(text)
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
 
-function isValidList(titles: string[], rule: TextRule, count: { min: number; max: number }): boolean {
+function isValidList(
+  titles: string[],
+  rule: TextRule,
+  count: { min: number; max: number },
+): boolean {
   const distinct = new Set(titles.map(comparable)).size;
   const fits = titles.every((title) => !textProblem(rule, title));
   return fits && distinct >= count.min && titles.length <= count.max;
@@ -66,7 +73,9 @@ function clearCutCells(result: Result): { wanted: string; given?: string }[] {
 
 function share(flags: boolean[]): string {
   const count = flags.filter(Boolean).length;
-  return flags.length ? `${Math.round((100 * count) / flags.length)}% (${count}/${flags.length})` : '–';
+  return flags.length
+    ? `${Math.round((100 * count) / flags.length)}% (${count}/${flags.length})`
+    : '–';
 }
 
 const mean = (values: number[]): number => values.reduce((a, b) => a + b, 0) / values.length;
@@ -82,7 +91,9 @@ export function summarise(results: Result[]): Record<string, string> {
     '3+ hypotheses, 90% rated': share(results.map(({ draft }) => isFull(draft))),
     "evidence in the user's words": share(results.flatMap(ownWords)),
     'clear-cut ratings, right sign': share(cells.map(({ wanted, given }) => wanted === given)),
-    'clear-cut ratings, wrong sign': share(cells.map(({ wanted, given }) => !!given && wanted !== given)),
+    'clear-cut ratings, wrong sign': share(
+      cells.map(({ wanted, given }) => !!given && wanted !== given),
+    ),
     'always the commonest sign': share(isFor.map((each) => each === commonest)),
     'tokens, mean / most': `${Math.round(mean(tokens))} / ${Math.max(...tokens)}`,
     'seconds, mean / most': `${mean(seconds).toFixed(1)} / ${Math.max(...seconds).toFixed(1)}`,

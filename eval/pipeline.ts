@@ -1,20 +1,20 @@
 import { grammarEngine } from '@/features/drafting/engines/grammarEngine';
 import { splitClauses } from '@/features/drafting/pipeline/clauses';
 import { converse } from '@/features/drafting/pipeline/conversation';
-import { createDrafter, warmUp } from '@/features/drafting/pipeline/drafter';
+import { createDrafter } from '@/features/drafting/pipeline/drafter';
 import { frameQuestion } from '@/features/drafting/pipeline/frame';
-import { EVIDENCE } from '@/features/drafting/pipeline/limits';
 import { rateCells } from '@/features/drafting/pipeline/ratings';
+import { warmUp } from '@/features/drafting/pipeline/warmUp';
 
 import { NEVER_ABORTED, type Method, type MethodSetup } from './method';
 
 /** What the app ships. With `rows` it rates a row at a time, as it does on Apple's model. */
 export function pipeline({ model, seed, timeoutMs }: MethodSetup, rows: boolean): Method {
-  const engine = { ...grammarEngine(model), ...(rows && { ratingsPerQuestion: EVIDENCE.max }) };
+  const engine = { ...grammarEngine(model), cachesPrompt: !rows };
   const drafter = createDrafter(engine, { seed, timeoutMs });
   return {
     name: 'pipeline',
-    warmUp: () => warmUp(engine, NEVER_ABORTED),
+    warmUp: () => warmUp(grammarEngine(model), { signal: NEVER_ABORTED, onProgress: () => {} }),
     draft: (text) => drafter.draft(text, NEVER_ABORTED),
     async rate(text, { hypotheses, evidence }) {
       const talk = converse(engine, { signal: NEVER_ABORTED, seed, timeoutMs: Infinity });

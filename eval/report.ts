@@ -33,7 +33,8 @@ export function printTables(byMethod: Map<string, Result[]>): void {
     const table: Record<string, Record<string, string>> = {};
     for (const [method, results] of byMethod) {
       const figures = summarise(results.filter((result) => result.case.half === half));
-      for (const [measure, value] of Object.entries(figures)) (table[measure] ??= {})[method] = value;
+      for (const [measure, value] of Object.entries(figures))
+        (table[measure] ??= {})[method] = value;
     }
     console.log(`\n${half ? `The ${half} half` : 'All cases'}`);
     console.table(table);

@@ -79,6 +79,12 @@ describe('a release build', () => {
     expect(entitlements).not.toMatch(/aps-environment|icloud/i);
   });
 
+  it('keeps the model file out of iCloud backup', () => {
+    expect(release.read('ios/HypothesisDecisionLog/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^{]*\{[^]*"models"[^]*isExcludedFromBackup = true[^]*startReactNative/,
+    );
+  });
+
   it('keeps the journal out of iCloud backup', () => {
     expect(release.read('ios/HypothesisDecisionLog/Info.plist')).toMatch(
       /<key>disableMMKVBackup<\/key>\s*<true\/>/,

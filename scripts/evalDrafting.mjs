@@ -14,7 +14,13 @@ if (!existsSync(join(root, RUNTIME, 'node_modules', '.package-lock.json'))) {
   console.error('Installing llama.cpp for the evaluation…');
   // Naming this machine's build leaves out the GPU ones, which are many times its size.
   const packages = [`node-llama-cpp@${VERSION}`, `@node-llama-cpp/${BUILD}@${VERSION}`];
-  const flags = ['--omit=optional', '--ignore-scripts', '--no-save', '--no-package-lock', '--silent'];
+  const flags = [
+    '--omit=optional',
+    '--ignore-scripts',
+    '--no-save',
+    '--no-package-lock',
+    '--silent',
+  ];
   run(['npm', 'install', '--prefix', RUNTIME, ...flags, ...packages]);
 }
 run(['tsx', 'eval/main.ts', ...process.argv.slice(2)]);

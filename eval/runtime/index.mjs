@@ -13,14 +13,21 @@ export async function initLlama({ model: modelPath, n_ctx, n_threads }, onProgre
   });
   const context = await model.createContext({ contextSize: n_ctx, threads: n_threads });
   const sequence = context.getSequence();
-  const template = new Template(model.fileInfo.metadata.tokenizer.chat_template);
+  const source = model.fileInfo.metadata.tokenizer.chat_template;
+  if (!source) throw new Error('This model has no chat template. Use an instruction-tuned one.');
+  const template = new Template(source);
   let stopped = false;
 
   return {
     async getFormattedChat(messages, _template, { enable_thinking }) {
       const tokens = { bos_token: model.tokens.bosString, eos_token: model.tokens.eosString };
       return {
-        prompt: template.render({ messages, enable_thinking, add_generation_prompt: true, ...tokens }),
+        prompt: template.render({
+          messages,
+          enable_thinking,
+          add_generation_prompt: true,
+          ...tokens,
+        }),
       };
     },
 

@@ -21,8 +21,8 @@ export interface Question {
 
 /** A loaded model. */
 export interface Engine {
-  /** One is the easiest question, but only an engine that caches its prompt can afford so many. */
-  ratingsPerQuestion: number;
+  /** Whether a question costs only the part of its prompt that differs from the last one. */
+  cachesPrompt: boolean;
   /** `onItems` hears the finished items so far, where the engine streams. */
   ask: (
     question: Question,

@@ -26,13 +26,17 @@ export function grammarEngine(model: GrammarModel): Engine {
   // A stopped completion takes a moment to end, and llama.cpp refuses another until it has.
   let idle: Promise<unknown> = Promise.resolve();
   return {
-    ratingsPerQuestion: 1,
+    cachesPrompt: true,
     release: model.release,
     ask({ reply, ...question }, signal, onItems) {
       const answer = idle.then(async () => {
         if (signal.aborted) return [];
         let streamed = '';
-        const completion = { ...question, grammar: grammarFor(reply), maxTokens: tokenLimit(reply) };
+        const completion = {
+          ...question,
+          grammar: grammarFor(reply),
+          maxTokens: tokenLimit(reply),
+        };
         const text = await model.complete(completion, signal, (token) => {
           streamed += token;
           if (/\s/.test(token)) onItems(readItems(reply, streamed, true));

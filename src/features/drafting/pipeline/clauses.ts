@@ -21,12 +21,15 @@ const SENTENCE_END =
   /(?<=[.!?…]["'”’)]?)(?<!\b(?:Dr|Mr|Mrs|Ms|Prof|St|vs|approx|e\.g|i\.e|[ap]\.m|U\.[SK])\.)\s+|(?<=[。！？；])|;\s+/;
 const COMMA = /(,\s+|，)/;
 const CONJUNCTION = /(,?\s+(?:and|but|so)\s+)/i;
-const CHUNK = new RegExp(`.{1,${TEXT_RULES.evidenceTitle.max}}(?=\\s|$)|\\S{1,${TEXT_RULES.evidenceTitle.max}}`, 'gu');
+const CHUNK = new RegExp(
+  `.{1,${TEXT_RULES.evidenceTitle.max}}(?=\\s|$)|\\S{1,${TEXT_RULES.evidenceTitle.max}}`,
+  'gu',
+);
 
 const isStatement = (text: string): boolean => !/[?？:：][!"'”’)]*$/.test(text);
 
 /** Scripts without spaces take about two characters a word. */
-function wordCount(text: string): number {
+export function wordCount(text: string): number {
   return text.match(/[\u3040-\u9fff]{1,2}|[^\s\u3040-\u9fff]+/g)?.length ?? 0;
 }
 

@@ -1,7 +1,8 @@
 import { onAbort, unlessAborted } from '@/utils/abort';
 
 import type { Engine, Message, ReplyShape } from '../engines/engine';
-import { exchange, PREAMBLE } from './prompts';
+import { PREAMBLE } from './preamble';
+import { exchange } from './prompts';
 
 interface AskOptions {
   temperature?: number;
@@ -12,7 +13,7 @@ interface AskOptions {
 }
 
 export interface Conversation {
-  ratingsPerQuestion: number;
+  cachesPrompt: boolean;
   /** Whether this share of the time allowed has gone. */
   isPast: (share: number) => boolean;
   ask: (prompt: string, reply: ReplyShape, options?: AskOptions) => Promise<string[]>;
@@ -37,7 +38,11 @@ export function converse(engine: Engine, { signal, seed, timeoutMs }: Setup): Co
   const isPast = (share: number): boolean =>
     share <= passed || Date.now() - started >= share * timeoutMs;
 
-  async function ask(prompt: string, reply: ReplyShape, options: AskOptions = {}): Promise<string[]> {
+  async function ask(
+    prompt: string,
+    reply: ReplyShape,
+    options: AskOptions = {},
+  ): Promise<string[]> {
     const { temperature = 0, enough, recheckAt } = options;
     const stop = new AbortController();
     let soFar: string[] = [];
@@ -71,7 +76,7 @@ export function converse(engine: Engine, { signal, seed, timeoutMs }: Setup): Co
   }
 
   return {
-    ratingsPerQuestion: engine.ratingsPerQuestion,
+    cachesPrompt: engine.cachesPrompt,
     isPast,
     ask,
     askUntil: async (share, prompt, reply) =>

@@ -8,7 +8,6 @@ import { gatherEvidence } from './evidence';
 import { frameQuestion } from './frame';
 import { proposeHypotheses } from './hypotheses';
 import { DESCRIPTION_RULE, HYPOTHESES, TIMEOUT_MS } from './limits';
-import { ASK, KINDS } from './prompts';
 import { rateCells } from './ratings';
 import type { BoardDrafter, DraftBoard, DraftProgress } from './types';
 
@@ -29,7 +28,7 @@ async function draftBoard(
 ): Promise<DraftBoard> {
   const clauses = splitClauses(text);
   report({ stage: 'reading', fraction: STARTS.reading, hypotheses: [] });
-  const { title, kind } = await frameQuestion(talk, clauses);
+  const frame = await frameQuestion(talk, clauses);
 
   const onFound = (hypotheses: string[]): void => {
     const share = Math.min(1, hypotheses.length / HYPOTHESES.wanted);
@@ -37,16 +36,25 @@ async function draftBoard(
     report({ stage: 'hypotheses', fraction, hypotheses });
   };
   onFound([]);
-  const hypotheses = await proposeHypotheses(talk, { kind, clauses, again, onFound });
+  const hypotheses = await proposeHypotheses(talk, { frame, clauses, again, onFound });
 
   report({ stage: 'evidence', fraction: STARTS.evidence, hypotheses });
-  const evidence = await gatherEvidence(talk, clauses);
+  const evidence = await gatherEvidence(talk, frame, clauses);
 
   const onRated = (share: number): void =>
-    report({ stage: 'ratings', fraction: STARTS.ratings + share * (1 - STARTS.ratings), hypotheses });
+    report({
+      stage: 'ratings',
+      fraction: STARTS.ratings + share * (1 - STARTS.ratings),
+      hypotheses,
+    });
   onRated(0);
   const facts = evidence.map((each) => each.title);
-  return { title, hypotheses, evidence, ratings: await rateCells(talk, hypotheses, facts, onRated) };
+  return {
+    title: frame.title,
+    hypotheses,
+    evidence,
+    ratings: await rateCells(talk, hypotheses, facts, onRated),
+  };
 }
 
 export function createDrafter(
@@ -63,7 +71,9 @@ export function createDrafter(
 
       const run = new AbortController();
       const stopListening = onAbort(signal, () => run.abort());
-      const timer = Number.isFinite(timeoutMs) ? setTimeout(() => run.abort(), timeoutMs) : undefined;
+      const timer = Number.isFinite(timeoutMs)
+        ? setTimeout(() => run.abort(), timeoutMs)
+        : undefined;
       const talk = converse(engine, {
         signal: run.signal,
         seed: seed ?? Math.floor(Math.random() * 2 ** 30),
@@ -77,10 +87,4 @@ export function createDrafter(
       }
     },
   };
-}
-
-/** Has the model read the fixed part of the prompt, so that a draft's time goes on the draft. */
-export async function warmUp(engine: Engine, signal: AbortSignal): Promise<void> {
-  const talk = converse(engine, { signal, seed: 0, timeoutMs: Infinity });
-  await talk.ask(ASK.kind, { kind: 'words', count: 1, options: KINDS });
 }

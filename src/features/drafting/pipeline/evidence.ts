@@ -2,13 +2,19 @@ import { TEXT_RULES } from '@/features/journal/limits';
 
 import type { Clause } from './clauses';
 import type { Conversation } from './conversation';
+import type { Frame } from './frame';
 import { EVIDENCE, SETTLE_AT } from './limits';
+import { copiesAnExample } from './preamble';
 import { ASK, LEADS } from './prompts';
 import type { DraftEvidence } from './types';
 import { afterLead, tidy, withoutRepeats } from './wording';
 
 const CHECK_LENGTH = 100;
 const CHECK_TEMPERATURES = [0.3, 0.9, 1.1];
+
+/** English ways of asking without a question mark. In other languages the model alone judges. */
+const WONDERING =
+  /^(?:(?:so |and |but )?(?:i |we )?(?:really |just )?(?:idk|no idea|not sure|wtf|help|(?:can['’]?t|don['’]?t|need to|want to|have to) (?:know|decide|tell|work out|figure))|who|why|what)\b|\b(?:decide|deciding|know) whether\b/i;
 
 const quote = ({ text }: Clause): DraftEvidence => ({ title: text, quoted: true });
 
@@ -32,24 +38,38 @@ async function pickClauses(talk: Conversation, statements: Clause[]): Promise<Dr
 }
 
 /** With too little to quote, the model adds facts for the user to check. */
-async function addChecks(talk: Conversation, statements: Clause[]): Promise<DraftEvidence[]> {
+async function addChecks(
+  talk: Conversation,
+  { title }: Frame,
+  statements: Clause[],
+): Promise<DraftEvidence[]> {
   const lead = LEADS.check;
   const quotes = statements.map(({ text }) => text);
   let checks: string[] = [];
   for (const temperature of CHECK_TEMPERATURES) {
     const reply = { kind: 'lines', count: EVIDENCE.min, lead, maxLength: CHECK_LENGTH } as const;
-    const lines = afterLead(await talk.ask(ASK.checks, reply, { temperature }), lead);
-    const titles = lines.map((line) => tidy(line, TEXT_RULES.evidenceTitle.max));
-    checks = withoutRepeats([...quotes, ...checks, ...titles]).filter((line) => !quotes.includes(line));
+    const lines = afterLead(await talk.ask(ASK.checks(title), reply, { temperature }), lead);
+    const titles = lines
+      .filter((line) => !copiesAnExample(line))
+      .map((line) => tidy(line, TEXT_RULES.evidenceTitle.max));
+    checks = withoutRepeats([...quotes, ...checks, ...titles]).filter(
+      (line) => !quotes.includes(line),
+    );
     if (quotes.length + checks.length >= EVIDENCE.min) {
-      const written = checks.map((title) => ({ title, quoted: false }));
+      const written = checks.map((check) => ({ title: check, quoted: false }));
       return [...statements.map(quote), ...written].slice(0, EVIDENCE.max);
     }
   }
   throw new Error('The model gave too little evidence');
 }
 
-export function gatherEvidence(talk: Conversation, clauses: Clause[]): Promise<DraftEvidence[]> {
+export function gatherEvidence(
+  talk: Conversation,
+  frame: Frame,
+  clauses: Clause[],
+): Promise<DraftEvidence[]> {
   const statements = clauses.filter(({ isStatement }) => isStatement);
-  return (statements.length >= EVIDENCE.min ? pickClauses : addChecks)(talk, statements);
+  if (statements.length < EVIDENCE.min) return addChecks(talk, frame, statements);
+  const observations = statements.filter(({ text }) => !WONDERING.test(text));
+  return pickClauses(talk, observations.length >= EVIDENCE.min ? observations : statements);
 }

@@ -15,9 +15,11 @@ export async function rateCells(
   evidence: string[],
   onProgress: (fraction: number) => void,
 ): Promise<DraftBoard['ratings']> {
+  // One cell is the easiest question, but so many questions are only affordable from a cache.
+  const perQuestion = talk.cachesPrompt ? 1 : evidence.length;
   const rows: DraftBoard['ratings'] = hypotheses.map(() => []);
-  for (let column = 0; column < evidence.length; column += talk.ratingsPerQuestion) {
-    const facts = evidence.slice(column, column + talk.ratingsPerQuestion);
+  for (let column = 0; column < evidence.length; column += perQuestion) {
+    const facts = evidence.slice(column, column + perQuestion);
     for (const [row, claim] of hypotheses.entries()) {
       const reply = { kind: 'words', count: facts.length, options: OPTIONS } as const;
       const words = await talk.askUntil(SETTLE_AT.ratings, ASK.verdicts(claim, facts), reply);

@@ -6,7 +6,9 @@ const SAME_SHARE = 0.7;
 /** Longer words stand in for the meaningful ones in any language; CJK goes by character. */
 function keyWords(text: string): Set<string> {
   const words = foldText(text).match(/[\u3040-\u9fff]|[^\s\p{P}\u3040-\u9fff]+/gu) ?? [];
-  return new Set(words.filter((word) => !/^(?:the|an?|is|are|was|were|too|of|to)$/.test(word)));
+  return new Set(
+    words.filter((word) => !/^(?:the|an?|is|are|was|were|too|of|to|why|what|my|our)$/.test(word)),
+  );
 }
 
 export function saysTheSame(a: string, b: string): boolean {

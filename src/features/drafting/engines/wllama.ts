@@ -1,0 +1,60 @@
+import wasmUrl from '@wllama/wllama/esm/wasm/wllama.wasm';
+
+import { onAbort } from '@/utils/abort';
+
+import type { Loading } from './engine';
+import { CONTEXT_TOKENS, type GrammarModel } from './grammarEngine';
+
+/** A reply can only be stopped between batches of the prompt. */
+const BATCH_TOKENS = 64;
+const MAX_THREADS = 4;
+
+const ignore = (): void => {};
+/** The engine's messages can quote the prompt. */
+const SILENT = { debug: ignore, log: ignore, warn: ignore, error: ignore };
+
+export async function loadWllama(file: Blob, { signal }: Loading): Promise<GrammarModel> {
+  const { Wllama } = await import('@wllama/wllama');
+  if (signal.aborted) throw new Error('Aborted');
+  const wllama = new Wllama({ default: wasmUrl }, { logger: SILENT, suppressNativeLog: true });
+  // The build for older browsers would come from a CDN.
+  wllama.setCompat(null);
+  const stopListening = onAbort(signal, () => void wllama.exit());
+  try {
+    await wllama.loadModel([file], {
+      n_ctx: CONTEXT_TOKENS,
+      n_batch: BATCH_TOKENS,
+      n_parallel: 1,
+      n_gpu_layers: 0,
+      // One core is left for the screen.
+      n_threads: Math.max(1, Math.min(MAX_THREADS, navigator.hardwareConcurrency - 1)),
+      jinja: true,
+      default_template_kwargs: { enable_thinking: false },
+    });
+  } catch (error) {
+    await wllama.exit();
+    throw error;
+  } finally {
+    stopListening();
+  }
+  return {
+    release: () => wllama.exit(),
+    async complete({ maxTokens, ...completion }, abortSignal, onToken) {
+      let text = '';
+      await wllama.createChatCompletion({
+        ...completion,
+        max_tokens: maxTokens,
+        cache_prompt: true,
+        abortSignal,
+        stream: true,
+        onData({ choices }) {
+          const token = choices[0]?.delta.content;
+          if (!token) return;
+          text += token;
+          onToken(token);
+        },
+      });
+      return text;
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import type { Message } from '../engines/engine';
+import { ASK, exchange, INSTRUCTIONS, LEADS, type Kind } from './prompts';
+import { saysTheSame } from './wording';
+
+interface Example {
+  note: string[];
+  title: string;
+  kind: Kind;
+  rivals: string[];
+  /** Clause numbers, or else things to check. */
+  evidence: string | string[];
+  verdicts: [claim: string, fact: string, verdict: string][];
+}
+
+const EXAMPLES: Example[] = [
+  {
+    note: ['choir attendance is way down since we moved to mondays'],
+    title: 'Why is choir attendance down?',
+    kind: 'causes',
+    rivals: [
+      'Mondays do not suit the singers',
+      'the choir music has become too hard',
+      'the singers dislike the conductor',
+      'another choir has drawn them away',
+    ],
+    evidence: ['the choir fees went up', 'other choirs are growing', 'singers asked for Fridays'],
+    verdicts: [],
+  },
+  {
+    note: [
+      'Tell me a joke',
+      'I love caring for people',
+      'A nursing course takes three years',
+      'My shop job is dull',
+      'I have no savings',
+      'The hospital is hiring',
+      'Should I retrain?',
+    ],
+    title: 'Should I retrain as a nurse?',
+    kind: 'options',
+    rivals: [
+      'retrain as a nurse now',
+      'stay in the shop job',
+      'wait a year before retraining',
+      'try part-time care work first',
+    ],
+    evidence: '2 3 4 5 6',
+    verdicts: [
+      ['It is best to retrain now', 'I have no savings', 'weakens'],
+      ['It is best to retrain now', 'I love caring for people', 'supports'],
+    ],
+  },
+  {
+    note: [
+      'My bike has started to squeak',
+      'The chain was oiled last week',
+      'It is louder when I brake',
+      'The bike is red',
+      'The front wheel wobbles',
+      'I ride in the rain',
+    ],
+    title: 'Why does the bike squeak?',
+    kind: 'causes',
+    rivals: [
+      'the bike chain is dry',
+      'the bike needs new brake pads',
+      'a front wheel bearing is failing',
+      'the saddle has come loose',
+    ],
+    evidence: '2 3 4 5 6',
+    verdicts: [
+      ['The chain is dry', 'The chain was oiled last week', 'refutes'],
+      ['The saddle is loose', 'The bike is red', 'neutral'],
+      ['The brake pads are worn', 'It is louder when I brake', 'supports'],
+    ],
+  },
+];
+
+const led = (lead: string, lines: string[]): string => lines.map((line) => lead + line).join('\n');
+
+function workedExample({ note, title, kind, rivals, evidence, verdicts }: Example): Message[] {
+  return [
+    ...exchange(ASK.title(note), LEADS.title + title),
+    ...exchange(ASK.kind, kind),
+    ...exchange(ASK.rivals(title, kind), led(LEADS[kind], rivals)),
+    ...(typeof evidence === 'string'
+      ? exchange(ASK.facts, evidence)
+      : exchange(ASK.checks(title), led(LEADS.check, evidence))),
+    ...verdicts.flatMap(([claim, fact, verdict]) => exchange(ASK.verdicts(claim, [fact]), verdict)),
+  ];
+}
+
+/** Opens every question unchanged, so that llama.cpp reads it once, while the user types. */
+export const PREAMBLE: readonly Message[] = [
+  { role: 'system', content: INSTRUCTIONS },
+  ...EXAMPLES.flatMap(workedExample),
+];
+
+const EXAMPLE_ANSWERS = EXAMPLES.flatMap(({ rivals, evidence }) => [rivals, evidence].flat());
+
+/** A small model sometimes answers with a line from the examples. */
+export function copiesAnExample(line: string): boolean {
+  return EXAMPLE_ANSWERS.some((answer) => saysTheSame(answer, line));
+}
