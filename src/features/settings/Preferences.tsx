@@ -25,8 +25,9 @@ export function Preferences(): ReactNode {
         testID="strict-bayes"
         label="Strict Bayes"
         detail={`Give each ${words.hypothesis} a prior and see its probability move. The rank stays the same.`}
-        disabledReason={aiAvailable ? undefined : NO_AI}
-        value={strictBayes && aiAvailable}
+        // A backup can bring it on to any device, so it can always be turned off.
+        disabledReason={aiAvailable || strictBayes ? undefined : NO_AI}
+        value={strictBayes}
         onChange={setStrictBayes}
       />
     </Section>
