@@ -34,8 +34,9 @@ export function countBlankRows(page: Page): Promise<number> {
     return Array.from(matrix.querySelectorAll('[role=rowheader] + *')).filter((strip) => {
       const { top: from, bottom: to } = strip.getBoundingClientRect();
       if (to <= top || from >= view.bottom) return false;
-      const left = strip.firstElementChild?.getBoundingClientRect().left ?? Infinity;
-      const right = strip.lastElementChild?.getBoundingClientRect().right ?? 0;
+      const cells = Array.from(strip.querySelectorAll('[role=gridcell]'));
+      const left = cells.at(0)?.getBoundingClientRect().left ?? Infinity;
+      const right = cells.at(-1)?.getBoundingClientRect().right ?? 0;
       return left > view.left + gutter || right < view.left + matrix.clientWidth - gutter;
     }).length;
   });

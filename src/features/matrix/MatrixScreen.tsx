@@ -55,7 +55,8 @@ export function MatrixScreen({ board, conclusion }: MatrixScreenProps): ReactNod
   const nextStep = nextStepOf(board);
   const begun = board.hypotheses.length > 0;
   const problem = concludeProblem(settled);
-  const waiting = countWaiting(board);
+  // The count is behind the sheet while cells are being rated.
+  const waiting = countWaiting(settled);
   const title = <TitleBlock board={settled} conclusion={readOnly && conclusion} open={open} />;
   const guidance = nextStep && <Guidance step={nextStep} begun={begun} />;
 

@@ -27,36 +27,9 @@ export function FooterActions({
   onRateWaiting,
   open,
 }: FooterActionsProps): ReactNode {
-  const words = useWords();
-  const largeText = useTextScale() > LARGE_TEXT;
-  const emphasised = waiting === 0 ? nextStep : undefined;
-  const add = { label: 'Add', icon: Plus, onPress: () => open({ on: 'board', kind: 'add' }) };
   return (
     <>
-      {largeText ? (
-        waiting > 0 ? (
-          <IconButton {...add} />
-        ) : (
-          <Button {...add} />
-        )
-      ) : (
-        <>
-          <Button
-            label={words.Hypothesis}
-            accessibilityLabel={`Add ${words.hypothesis}`}
-            icon={Plus}
-            variant={emphasised === 'addHypotheses' ? 'primary' : 'secondary'}
-            onPress={() => open({ on: 'board', kind: 'addHypotheses' })}
-          />
-          <Button
-            label={words.Evidence}
-            accessibilityLabel={`Add ${words.evidence}`}
-            icon={Plus}
-            variant={emphasised === 'addEvidence' ? 'primary' : 'secondary'}
-            onPress={() => open({ on: 'board', kind: 'addEvidence' })}
-          />
-        </>
-      )}
+      <AddButtons nextStep={nextStep} crowded={waiting > 0} open={open} />
       {waiting > 0 && (
         <Button
           testID="rate-remaining"
@@ -67,6 +40,33 @@ export function FooterActions({
       )}
     </>
   );
+}
+
+interface AddButtonsProps extends Pick<FooterActionsProps, 'nextStep' | 'open'> {
+  /** The footer's main button is beside them. */
+  crowded: boolean;
+}
+
+function AddButtons({ nextStep, crowded, open }: AddButtonsProps): ReactNode {
+  const words = useWords();
+  if (useTextScale() > LARGE_TEXT) {
+    const add = { label: 'Add', icon: Plus, onPress: () => open({ on: 'board', kind: 'add' }) };
+    return crowded ? <IconButton {...add} /> : <Button {...add} />;
+  }
+  const nouns = [
+    { kind: 'addHypotheses', label: words.Hypothesis },
+    { kind: 'addEvidence', label: words.Evidence },
+  ] as const;
+  return nouns.map(({ kind, label }) => (
+    <Button
+      key={kind}
+      label={label}
+      accessibilityLabel={`Add ${label.toLowerCase()}`}
+      icon={Plus}
+      variant={kind === nextStep && !crowded ? 'primary' : 'secondary'}
+      onPress={() => open({ on: 'board', kind })}
+    />
+  ));
 }
 
 export function AddMenu({ open, onClose }: BoardSheetProps): ReactNode {

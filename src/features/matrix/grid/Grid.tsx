@@ -1,7 +1,5 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
 
-import { useTextScale } from '@/components/platform/textSize';
 import { falsifierState } from '@/features/journal/board';
 import type { Cell } from '@/features/journal/cells';
 import { formatPosterior, posteriorsOf } from '@/features/journal/posteriors';
@@ -13,12 +11,10 @@ import type { OpenSheet } from '../sheets';
 import { useLatest } from '../useLatest';
 import { ColumnAxis, RowAxis } from './Axes';
 import { ColumnHeadings } from './ColumnHeadings';
-import { layOutColumns, sameView, spansToMount, type GridView } from './geometry';
+import { spansToMount } from './geometry';
 import { GridRow } from './GridRow';
 import { Scroller } from './shell/Scroller';
-
-/** For guessing what is in view before anything is measured. */
-const TYPICAL_ROW_HEIGHT = 140;
+import { useGridView } from './useGridView';
 
 interface GridProps {
   board: Board;
@@ -42,15 +38,10 @@ export function Grid({
   onCellKey,
 }: GridProps): ReactNode {
   const words = useWords();
-  const { width, height } = useWindowDimensions();
-  const [view, setView] = useState<GridView>({
-    width,
-    column: 0,
-    rows: { start: 0, end: Math.ceil(height / TYPICAL_ROW_HEIGHT) },
-  });
   const { evidence, hypotheses } = board;
-  const columns = layOutColumns(evidence.length, view.width, useTextScale());
+  const { view, columns, onView } = useGridView(evidence.length);
   const mounted = spansToMount(view, hypotheses.length, columns);
+  const { start, end } = mounted.columns;
 
   // Every row gets its heading, for screen readers, but those out of sight wait for the first paint.
   const rowLimit = useDeferredValue(Infinity, mounted.rows.end);
@@ -80,7 +71,8 @@ export function Grid({
       columnHeadings={
         <ColumnHeadings
           board={settled}
-          {...mounted.columns}
+          start={start}
+          end={end}
           pitch={columns.pitch}
           tabStop={view.column}
           open={open}
@@ -88,7 +80,7 @@ export function Grid({
       }
       rowAxis={<RowAxis />}
       below={below}
-      onView={(next) => setView((last) => (sameView(last, next) ? last : next))}
+      onView={onView}
       onCellKey={onKey}
     >
       {rows.map((row, index) => {
@@ -112,8 +104,8 @@ export function Grid({
             }
             falsifier={falsifiers[index] ?? 'notSet'}
             evidence={evidence}
-            start={near ? mounted.columns.start : 0}
-            end={near ? mounted.columns.end : 0}
+            start={near ? start : 0}
+            end={near ? end : 0}
             tabStop={near ? view.column : 0}
             currentColumn={current?.hypothesisId === id ? currentColumn : undefined}
             columns={columns}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Tappable } from '@/components/Tappable';
@@ -19,13 +19,12 @@ interface GridCellProps {
   rating: Rating | undefined;
   noted: boolean;
   greyed: boolean;
-  current: boolean;
   tabStop: boolean;
   width: number;
   open: OpenSheet;
 }
 
-export function GridCell({
+export const GridCell = memo(function GridCell({
   hypothesisId,
   hypothesisTitle,
   evidence,
@@ -33,7 +32,6 @@ export function GridCell({
   rating,
   noted,
   greyed,
-  current,
   tabStop,
   width,
   open,
@@ -46,9 +44,9 @@ export function GridCell({
       onPress={() => open({ on: 'cell', cell: { hypothesisId, evidenceId: evidence.id } })}
       style={[styles.cell, { width }]}
     >
-      <RatingTile rating={rating} noted={noted} greyed={greyed} ringed={current} />
+      <RatingTile rating={rating} noted={noted} greyed={greyed} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({ cell: { borderRadius: radius.sm } });

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useTextScale } from '@/components/platform/textSize';
-import { size, space } from '@/components/theme';
+import { makeStyles, radius, size, space } from '@/components/theme';
 import { isActive } from '@/features/journal/board';
 import { ratingAt } from '@/features/journal/ratings';
 import type { Evidence } from '@/features/journal/schema';
@@ -12,6 +12,9 @@ import { GridCell } from './GridCell';
 import { RowHeading, type RowHeadingProps } from './RowHeading';
 import { RowFrame } from './shell/Scroller';
 
+/** A cell holds one line of text, so it need not grow as fast as the text does. */
+const CELL_GROWTH = 0.7;
+
 /** `start` and `end` are the columns to mount. */
 interface GridRowProps extends RowHeadingProps, Span {
   evidence: Evidence[];
@@ -20,7 +23,8 @@ interface GridRowProps extends RowHeadingProps, Span {
   currentColumn: number | undefined;
 }
 
-export function GridRow({
+// The compiler does not memoise the items of a list, and a tap should render only its own row.
+export const GridRow = memo(function GridRow({
   boardId,
   readOnly,
   hypothesis,
@@ -34,11 +38,13 @@ export function GridRow({
   evidence,
   start,
   end,
-  columns,
+  columns: { pitch, viewWidth },
   tabStop,
   currentColumn,
 }: GridRowProps): ReactNode {
-  const height = size.target * Math.max(1, useTextScale() * 0.7);
+  const styles = useStyles();
+  const height = size.target * Math.max(1, useTextScale() * CELL_GROWTH);
+  const width = pitch - CELL_GAP;
   // Named one by one, so that scrolling, which changes only the span, leaves the heading alone.
   const heading = (
     <RowHeading
@@ -56,37 +62,44 @@ export function GridRow({
       }}
     />
   );
+  const cells = evidence
+    .slice(start, end)
+    .map((item, index) => (
+      <GridCell
+        key={item.id}
+        hypothesisId={hypothesis.id}
+        hypothesisTitle={hypothesis.title}
+        evidence={item}
+        column={start + index}
+        rating={ratingAt(hypothesis.ratings, start + index)}
+        noted={hypothesis.ratingNotes?.[item.id] !== undefined}
+        greyed={!isActive(hypothesis)}
+        tabStop={start + index === tabStop}
+        width={width}
+        open={open}
+      />
+    ));
   return (
-    <RowFrame
-      id={hypothesis.id}
-      highlighted={leading}
-      viewWidth={columns.viewWidth}
-      heading={heading}
-    >
+    <RowFrame id={hypothesis.id} highlighted={leading} viewWidth={viewWidth} heading={heading}>
       {evidence.length > 0 && (
-        <View style={[styles.cells, { height, paddingLeft: GUTTER + start * columns.pitch }]}>
-          {evidence.slice(start, end).map((item, index) => (
-            <GridCell
-              key={item.id}
-              hypothesisId={hypothesis.id}
-              hypothesisTitle={hypothesis.title}
-              evidence={item}
-              column={start + index}
-              rating={ratingAt(hypothesis.ratings, start + index)}
-              noted={hypothesis.ratingNotes?.[item.id] !== undefined}
-              greyed={!isActive(hypothesis)}
-              current={start + index === currentColumn}
-              tabStop={start + index === tabStop}
-              width={columns.pitch - CELL_GAP}
-              open={open}
-            />
-          ))}
+        <View style={[styles.cells, { height, paddingLeft: GUTTER + start * pitch }]}>
+          {cells}
+          {currentColumn !== undefined && (
+            <View style={[styles.cursor, { left: GUTTER + currentColumn * pitch, width }]} />
+          )}
         </View>
       )}
     </RowFrame>
   );
-}
-
-const styles = StyleSheet.create({
-  cells: { flexDirection: 'row', gap: CELL_GAP, marginBottom: space.md },
 });
+
+const useStyles = makeStyles(({ colors }) => ({
+  cells: { flexDirection: 'row', gap: CELL_GAP, marginBottom: space.md },
+  cursor: {
+    position: 'absolute',
+    height: '100%',
+    borderWidth: 2,
+    borderRadius: radius.sm,
+    borderColor: colors.accent,
+  },
+}));

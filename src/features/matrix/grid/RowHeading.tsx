@@ -86,17 +86,9 @@ export function RowHeading({
             </Span>
             {' · Support\u00a0'}
             <Span testID={`support-${id}`}>{support}</Span>
+            {settled.rated < ratings.length && ` · ${rated} of ${ratings.length} rated`}
+            {settled.suggested > 0 && ` · ${suggested}\u00a0suggested`}
           </Text>
-          {settled.rated < ratings.length && (
-            <Text variant="small" tone="muted" style={styles.figures}>
-              {`${rated} of ${ratings.length} rated`}
-            </Text>
-          )}
-          {settled.suggested > 0 && (
-            <Text variant="small" tone="muted" style={styles.figures}>
-              {`${suggested} suggested`}
-            </Text>
-          )}
           <RowMarkers id={id} oneSided={settled.oneSided} falsifier={falsifier} open={open} />
         </View>
         {!active && (

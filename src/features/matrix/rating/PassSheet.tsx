@@ -1,12 +1,13 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { announce } from '@/components/platform/announce';
 import { ProgressBar } from '@/components/ProgressBar';
-import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { space } from '@/components/theme';
 import { rateCell, type Cell } from '@/features/journal/cells';
 import type { RatingValue } from '@/features/journal/ratings';
 import { editBoard, undo } from '@/features/store/edits';
@@ -85,15 +86,15 @@ export function PassSheet({ board, pass, cell, open, onClose }: PassSheetProps):
       cell={cell}
       promptHeight={promptHeight}
       header={
-        <Row gap="xs">
-          <Column fill gap="xs">
+        <View style={styles.header}>
+          <View style={styles.progress}>
             <Text testID="pass-progress" variant="small" tone="muted" numberOfLines={1}>
               {`${left} left · ${words.Evidence} ${column + 1} of ${board.evidence.length}`}
             </Text>
             <ProgressBar label="Cells done" value={pass.position / pass.cells.length} />
-          </Column>
+          </View>
           <IconButton label="Undo" icon={Undo2} disabled={!canUndo} onPress={takeBack} />
-        </Row>
+        </View>
       }
       action={<Button testID="rate-skip" label="Skip" onPress={() => move('skipped')} />}
       onRate={rate}
@@ -101,3 +102,8 @@ export function PassSheet({ board, pass, cell, open, onClose }: PassSheetProps):
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  progress: { flex: 1, gap: space.xs },
+});
