@@ -7,6 +7,9 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { space } from './theme';
 
+/** Past this text size, a large title of one word would break on a small phone. */
+const LARGEST_TITLE_SCALE = 1.4;
+
 interface ScreenHeaderProps {
   title: string;
   /** Without it the title is large, as on a tab. */
@@ -19,7 +22,11 @@ export function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps): Rea
     <Row wrap gap="xs" style={onBack ? styles.bar : styles.large}>
       <Row gap="xxs" style={styles.title}>
         {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
-        <Text variant={onBack ? 'heading' : 'display'} level={1}>
+        <Text
+          variant={onBack ? 'heading' : 'display'}
+          level={1}
+          maxFontSizeMultiplier={onBack ? undefined : LARGEST_TITLE_SCALE}
+        >
           {title}
         </Text>
       </Row>

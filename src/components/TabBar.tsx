@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
-import { textSize, useTextScale } from './platform/textSize';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { makeStyles, readableColumn, space } from './theme';
@@ -26,8 +25,6 @@ export function TabBar({
   insets,
 }: BottomTabBarProps & { tabs: readonly Tab[] }): ReactNode {
   const styles = useStyles();
-  const scale = useTextScale();
-  const shrink = Math.min(1, LARGEST_LABEL_SCALE / scale);
   const current = state.routes[state.index]?.name;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -48,7 +45,7 @@ export function TabBar({
                 variant="caption"
                 tone={tone}
                 strong={selected}
-                style={{ fontSize: textSize(12 * shrink), lineHeight: textSize(16 * shrink) }}
+                maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
               >
                 {label}
               </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as RawText, type TextProps as RawTextProps } from 'react-native';
 
+import { capTextSize } from './platform/textSize';
 import { fonts, makeStyles, typography, type Tone } from './theme';
 
 interface SpanProps extends RawTextProps {
@@ -25,6 +26,7 @@ export function Text({
   ...rest
 }: TextProps): ReactNode {
   const styles = useStyles();
+  const cap = rest.maxFontSizeMultiplier;
   return (
     <RawText
       {...(level && { role: 'heading', 'aria-level': level })}
@@ -34,6 +36,7 @@ export function Text({
         styles[tone],
         strong && styles.strong,
         centered && styles.centered,
+        cap ? capTextSize(typography[variant], cap) : undefined,
         style,
       ]}
       {...rest}

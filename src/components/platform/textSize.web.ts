@@ -1,10 +1,17 @@
 import { useSyncExternalStore } from 'react';
+import type { TextStyle } from 'react-native';
 
 const DEFAULT_REM = 16;
 
 /** Only `rem` follows the browser's text size. React Native's types know numbers alone. */
 export function textSize(points: number): number {
   return `${points / DEFAULT_REM}rem` as unknown as number;
+}
+
+export function capTextSize(type: TextStyle, multiplier: number): TextStyle | undefined {
+  const cap = (rem: unknown): number =>
+    `min(${rem}, ${parseFloat(String(rem)) * DEFAULT_REM * multiplier}px)` as unknown as number;
+  return { fontSize: cap(type.fontSize), lineHeight: cap(type.lineHeight) };
 }
 
 function measureScale(): number {
