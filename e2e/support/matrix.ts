@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Settings } from '@/features/store/repository/settingsSchema';
 import type { Board } from '@/features/journal/schema';
@@ -40,4 +40,9 @@ export function countBlankRows(page: Page): Promise<number> {
       return left > view.left + gutter || right < view.left + matrix.clientWidth - gutter;
     }).length;
   });
+}
+
+/** The rows' titles, from the top. */
+export function expectOrder(page: Page, titles: string[]): Promise<void> {
+  return expect(page.getByTestId(/^row-menu-/)).toHaveText(titles);
 }
