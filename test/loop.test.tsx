@@ -6,6 +6,9 @@ import { addDays, dayOf } from '@/utils/days';
 import { ARGUMENT } from './builders';
 import { alarms, deliver, device, tap } from './fakeNotifications';
 
+// With a cold cache this compiles nearly every screen.
+jest.setTimeout(300_000);
+
 async function press(name: string | RegExp, role = 'button') {
   const target = await screen.findByRole(role, { name });
   // Long enough after the last tap not to be the second half of a double one.

@@ -1,5 +1,7 @@
 import 'react-native-mmkv-storage/jest/mmkvJestSetup';
 
+import { library as mockNotifications } from '../fakeNotifications';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -20,7 +22,7 @@ jest.requireActual('react-native-mmkv-storage/jest/dist/jest/memoryStore.js').mo
 // The preset stands in for Expo Go's native module too, and the app refuses to run there.
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 
-jest.mock('expo-notifications', () => jest.requireActual('../fakeNotifications').library);
+jest.mock('expo-notifications', () => mockNotifications);
 
 // On Android the date picker asks for its native dialogs as soon as it is imported.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

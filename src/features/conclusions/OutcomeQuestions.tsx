@@ -76,8 +76,6 @@ export function OutcomeQuestions({
       )}
       <TextField
         label="What happened? (optional)"
-        labelHidden
-        placeholder="What happened? (optional)"
         multiline
         maxLength={TEXT_RULES.note.max}
         value={answers.note}
