@@ -2,9 +2,7 @@ const android = require('jest-expo/android/jest-preset');
 const ios = require('jest-expo/ios/jest-preset');
 
 const shared = {
-  roots: ['src', 'test', 'eval', 'plugins', 'scripts']
-    .filter((folder) => require('node:fs').existsSync(`${__dirname}/${folder}`))
-    .map((folder) => `<rootDir>/${folder}`),
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/plugins', '<rootDir>/eval'],
   cacheDirectory: '<rootDir>/.cache/jest',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   setupFilesAfterEnv: ['<rootDir>/test/setup/fastCheck.ts', '<rootDir>/test/setup/ids.ts'],
