@@ -93,10 +93,17 @@ test('the pass holds rows and choices still, visits suggestions, skips and undoe
   await expectAccessible(page);
   expect(await places()).toEqual(before);
 
+  await button(page, 'Note').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Outlives Undo');
+  await choice.click();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Outlives Undo');
   await button(page, 'Undo').click();
   await button(page, 'Undo').click();
   await expect(rowPart(page, board, 0, 'refutation')).toHaveText('0');
   for (const key of ['1', 'ArrowRight', '4']) await page.keyboard.press(key);
+  await expect(cellAt(page, board, 0, 1)).toHaveAttribute('aria-label', /For, with a note$/);
   await expect(page.getByRole('dialog')).toContainText('Suggested: Neutral');
   await page.getByTestId('rate-neutral').click();
 

@@ -5,12 +5,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { concludeProblem } from '@/features/journal/conclusion';
 import type { Board } from '@/features/journal/schema';
-import { redo, undo } from '@/features/store/edits';
+import { useCanStep } from '@/features/store/useBoard';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { FooterActions } from './board/FooterActions';
 import { Guidance, nextStepOf } from './board/Guidance';
 import { HeaderActions } from './board/HeaderActions';
+import { redoAloud, undoAloud } from './board/history';
 import { TitleBlock } from './board/TitleBlock';
 import { Grid } from './grid/Grid';
 import { REDO_KEYS, UNDO_KEY } from './keys/keyMeanings';
@@ -42,12 +43,15 @@ export function MatrixScreen({ board, conclusion }: MatrixScreenProps): ReactNod
   const current = cellBeingRated(sheet);
   const settled = useSettled(board, current !== undefined || cellKeys.rating);
 
+  const canUndo = useCanStep(board.id, 'past');
+  const canRedo = useCanStep(board.id, 'future');
   const rateWaiting = useLatest(() => open({ on: 'pass', pass: startPass(board) }));
   useKeys((key) => {
-    const action = key === UNDO_KEY ? undo : REDO_KEYS.includes(key) ? redo : undefined;
-    if (!action || sheet || !focused) return false;
+    const undoing = canUndo && key === UNDO_KEY;
+    const redoing = canRedo && REDO_KEYS.includes(key);
+    if (sheet || !focused || !(undoing || redoing)) return false;
     cellKeys.settle();
-    void action(board.id);
+    (undoing ? undoAloud : redoAloud)(board.id);
     return true;
   });
 
@@ -75,6 +79,7 @@ export function MatrixScreen({ board, conclusion }: MatrixScreenProps): ReactNod
           board={board}
           settled={settled}
           current={current}
+          followEnd={sheet?.on === 'board' && sheet.kind === 'addEvidence'}
           above={title}
           below={guidance}
           open={open}

@@ -5,11 +5,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { MenuSheet, type MenuAction } from '@/components/MenuSheet';
-import { redo, undo } from '@/features/store/edits';
 import { useCanStep } from '@/features/store/useBoard';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import type { BoardSheetProps } from '../sheets';
+import { redoAloud, undoAloud } from './history';
 
 export function BoardMenu({ board, open, onClose }: BoardSheetProps): ReactNode {
   const words = useWords();
@@ -20,13 +20,13 @@ export function BoardMenu({ board, open, onClose }: BoardSheetProps): ReactNode 
       label: 'Undo',
       icon: Undo2,
       disabledReason: canUndo ? undefined : 'Nothing to undo',
-      onPress: () => undo(board.id),
+      onPress: () => undoAloud(board.id),
     },
     {
       label: 'Redo',
       icon: Redo2,
       disabledReason: canRedo ? undefined : 'Nothing to redo',
-      onPress: () => redo(board.id),
+      onPress: () => redoAloud(board.id),
     },
   ];
   const actions: MenuAction[] = [

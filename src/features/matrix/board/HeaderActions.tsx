@@ -8,12 +8,12 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { useTextScale } from '@/components/platform/textSize';
 import { showToast } from '@/components/toast';
-import { undo } from '@/features/store/edits';
 import { useCanStep } from '@/features/store/useBoard';
 import { useWords } from '@/features/vocabulary/useWords';
 import { say } from '@/features/vocabulary/words';
 
 import type { OpenSheet } from '../sheets';
+import { undoAloud } from './history';
 
 /** Under this width, at the usual text size, Undo is left to the menu. */
 const ROOMY_WIDTH = 340;
@@ -41,7 +41,7 @@ export function HeaderActions({ boardId, readOnly, problem, open }: HeaderAction
           label="Undo"
           icon={Undo2}
           disabled={!canUndo}
-          onPress={() => void undo(boardId)}
+          onPress={() => undoAloud(boardId)}
         />
       )}
       <IconButton

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Span, Text } from '@/components/Text';
 import { space } from '@/components/theme';
+
+import { InnerScroll } from '../InnerScroll';
 
 /** A pasted list as it will be added. */
 export function ListPreview({ titles }: { titles: string[] }): ReactNode {
@@ -12,21 +14,16 @@ export function ListPreview({ titles }: { titles: string[] }): ReactNode {
       <Text variant="small" tone="muted">
         Preview
       </Text>
-      <ScrollView
-        tabIndex={0}
-        nestedScrollEnabled
-        style={styles.list}
-        contentContainerStyle={styles.items}
-      >
+      <InnerScroll style={styles.list}>
         {titles.map((title, index) => (
-          <Text key={index} variant="small">
+          <Text key={index} variant="small" style={styles.item}>
             <Span tone="muted">{`${index + 1}  `}</Span>
             {title}
           </Text>
         ))}
-      </ScrollView>
+      </InnerScroll>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ list: { maxHeight: 180 }, items: { gap: space.xs } });
+const styles = StyleSheet.create({ list: { maxHeight: 180 }, item: { marginBottom: space.xs } });

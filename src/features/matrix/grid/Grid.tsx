@@ -22,6 +22,8 @@ interface GridProps {
   settled: Board;
   /** The cell that is being rated. */
   current: Cell | undefined;
+  /** Keeps the newest column in view. */
+  followEnd: boolean;
   above: ReactNode;
   below: ReactNode;
   open: OpenSheet;
@@ -32,6 +34,7 @@ export function Grid({
   board,
   settled,
   current,
+  followEnd,
   above,
   below,
   open,
@@ -61,7 +64,7 @@ export function Grid({
       label={words.Matrix}
       columns={columns}
       rowIds={rows.map(({ hypothesis }) => hypothesis.id)}
-      shownColumn={currentColumn}
+      shownColumn={followEnd ? evidence.length - 1 : currentColumn}
       above={
         <>
           {above}

@@ -5,8 +5,8 @@ import { Tappable } from '@/components/Tappable';
 import { radius } from '@/components/theme';
 import type { Rating } from '@/features/journal/ratings';
 import type { Evidence } from '@/features/journal/schema';
+import { describeRating } from '@/features/vocabulary/describeRating';
 
-import { describeRating } from '../rating/describeRating';
 import { RatingTile } from '../rating/RatingTile';
 import type { OpenSheet } from '../sheets';
 import { gridItem } from './shell/gridItem';

@@ -6,12 +6,12 @@ import { Text } from '@/components/Text';
 import { clearCell, rateCell, type Cell } from '@/features/journal/cells';
 import type { RatingValue } from '@/features/journal/ratings';
 import { editBoard } from '@/features/store/edits';
+import { describeRating } from '@/features/vocabulary/describeRating';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { Fact } from '../details/Fact';
 import type { BoardSheetProps } from '../sheets';
 import { cellFacts } from './cellFacts';
-import { describeRating } from './describeRating';
 import { RatingPrompt } from './RatingPrompt';
 import { RatingSheet } from './RatingSheet';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTextScale } from '@/components/platform/textSize';
 import { Span, Text } from '@/components/Text';
@@ -9,6 +9,7 @@ import type { Board } from '@/features/journal/schema';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
 
 import { estimateLines } from '../estimateLines';
+import { InnerScroll } from '../InnerScroll';
 
 const TITLE = { size: 17, line: 23 };
 const LABEL_LINE = 18;
@@ -46,13 +47,7 @@ export function RatingPrompt({
   height,
 }: RatingPromptProps): ReactNode {
   return (
-    <ScrollView
-      tabIndex={height ? 0 : undefined}
-      scrollEnabled={height !== undefined}
-      nestedScrollEnabled
-      alwaysBounceVertical={false}
-      style={[styles.frame, { height }]}
-    >
+    <InnerScroll style={{ height }}>
       <Text variant="small" tone="muted">
         Suppose this is true
       </Text>
@@ -68,11 +63,10 @@ export function RatingPrompt({
       <Text testID="rating-evidence" variant="heading">
         {evidence}
       </Text>
-    </ScrollView>
+    </InnerScroll>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 0, flexShrink: 0 },
   second: { marginTop: space.md },
 });

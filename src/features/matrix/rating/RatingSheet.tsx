@@ -50,7 +50,7 @@ export function RatingSheet({
     if (note.problem) return;
     tapFeedback();
     void onRate(value, note.changed ? note.text : undefined).then((saved) => {
-      if (saved) note.discard();
+      if (saved && note.changed) note.markSaved();
     });
   });
   const showNote = useLatest(() => {

@@ -16,6 +16,8 @@ interface RatingNote {
   shown: boolean;
   show: () => void;
   set: (text: string) => void;
+  /** Call it once the note is saved. */
+  markSaved: () => void;
   discard: () => void;
 }
 
@@ -25,7 +27,13 @@ export function useRatingNote(boardId: string, cell: Cell, saved: string = ''): 
   const key = `${cell.hypothesisId}:${cell.evidenceId}`;
   const [openedFor, setOpenedFor] = useState<string>();
   const { [key]: typed, ...others } = drafts.value;
-  const text = typed ?? saved;
+  // Undoing a mistaken rating takes its note off the board, so the field offers it again.
+  const [savedHere, setSavedHere] = useState(NO_NOTES);
+  const remember = (note: string): void => setSavedHere((all) => ({ ...all, [key]: note }));
+  const text = typed ?? (saved || (savedHere[key] ?? ''));
+  const discard = (): void => {
+    if (typed !== undefined) drafts.set(others);
+  };
   return {
     text,
     changed: text !== saved,
@@ -34,10 +42,13 @@ export function useRatingNote(boardId: string, cell: Cell, saved: string = ''): 
     show: () => setOpenedFor(key),
     set: (next) => {
       setOpenedFor(key);
+      remember('');
       drafts.set(next === saved ? others : { ...others, [key]: next });
     },
-    discard: () => {
-      if (typed !== undefined) drafts.set(others);
+    markSaved: () => {
+      remember(text);
+      discard();
     },
+    discard,
   };
 }

@@ -9,9 +9,9 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { makeStyles, space } from '@/components/theme';
 import type { Rating } from '@/features/journal/ratings';
+import { describeRating } from '@/features/vocabulary/describeRating';
 import { useWords } from '@/features/vocabulary/useWords';
 
-import { describeRating } from '../rating/describeRating';
 import { RatingTile } from '../rating/RatingTile';
 import type { BoardSheetProps, OpenSheet } from '../sheets';
 import { leadLine } from './leadLine';

@@ -3,12 +3,18 @@ import {
   startTransition,
   use,
   useEffect,
-  useEffectEvent,
   useRef,
   useState,
   type ReactNode,
 } from 'react';
-import { Animated, ScrollView, useAnimatedValue, View } from 'react-native';
+import {
+  Animated,
+  ScrollView,
+  useAnimatedValue,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import Reanimated, { LinearTransition, useReducedMotion } from 'react-native-reanimated';
 
 import { makeStyles } from '@/components/theme';
@@ -61,11 +67,9 @@ export function Scroller({
     if (rowIds.every((each) => rowHeights.has(each))) moved({});
   });
 
-  const movedAcross = useEffectEvent((left: number) => moved({ left }));
-  useEffect(() => {
-    const listener = scrollX.addListener(({ value }) => movedAcross(value));
-    return () => scrollX.removeListener(listener);
-  }, [scrollX]);
+  const onScrollAcross = useLatest(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+    moved({ left: nativeEvent.contentOffset.x }),
+  );
 
   useEffect(() => {
     if (shownColumn === undefined) return;
@@ -106,6 +110,7 @@ export function Scroller({
         scrollEventThrottle={1}
         onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
           useNativeDriver: true,
+          listener: onScrollAcross,
         })}
         onLayout={({ nativeEvent }) => moved({ rowsTop: nativeEvent.layout.y })}
       >
@@ -134,7 +139,10 @@ export function RowFrame({
       onLayout={({ nativeEvent }) => grid?.onHeight(id, nativeEvent.layout.height)}
       style={[styles.row, highlighted && styles.highlighted]}
     >
-      <Animated.View style={{ width: viewWidth, transform: [{ translateX: grid?.scrollX ?? 0 }] }}>
+      <Animated.View
+        testID={`pinned-${id}`}
+        style={{ width: viewWidth, transform: [{ translateX: grid?.scrollX ?? 0 }] }}
+      >
         {heading}
       </Animated.View>
       {children}

@@ -1,7 +1,0 @@
-import type { Rating } from '@/features/journal/ratings';
-import { RATING_LABELS } from '@/features/vocabulary/labels';
-
-export function describeRating(rating: Rating | undefined): string {
-  if (!rating) return 'Unrated';
-  return RATING_LABELS[rating.value] + (rating.suggested ? ', suggested' : '');
-}
