@@ -2,9 +2,6 @@ import type { Page } from '@playwright/test';
 
 type Files = Parameters<Page['setInputFiles']>[1];
 
-export const SITUATION =
-  'My sourdough has stopped rising. The starter smells of vinegar. The kitchen is cold at night. I changed to a new flour. What is going on?';
-
 export async function chooseModel(page: Page, file: Files, button = 'Choose model file') {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: button }).click();

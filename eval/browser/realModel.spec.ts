@@ -1,4 +1,6 @@
-import { chooseModel, editDraft, SITUATION } from '../../e2e/support/drafting';
+import { SITUATION } from '@test/drafting/fixedReply';
+
+import { chooseModel, editDraft } from '../../e2e/support/drafting';
 import { screenshots } from '../../e2e/support/screenshots';
 import { expect, test } from '../../e2e/support/test';
 

@@ -26,6 +26,7 @@ export function createDraftingStore(
   loadEngine: (loading: Loading) => Promise<Engine>,
 ): StoreApi<Drafting> {
   let session: Session | undefined;
+  let checked = Promise.resolve();
   let attempt: AbortController | undefined;
 
   return createStore<Drafting>((set, get) => {
@@ -47,6 +48,12 @@ export function createDraftingStore(
       return opened;
     }
 
+    /** Loading can take minutes, so an engine that only gave a poor or slow reply is kept. */
+    async function closeIfBroken(): Promise<void> {
+      const suspect = session;
+      if (suspect && !(await suspect.isSound()) && session === suspect) close();
+    }
+
     function stopAttempt(): void {
       attempt?.abort();
       set({ progress: undefined });
@@ -59,6 +66,7 @@ export function createDraftingStore(
       let failure: Drafting['failure'] = 'loading';
       set({ failure: undefined, progress: { stage: 'reading', fraction: 0, hypotheses: [] } });
       try {
+        await unlessAborted(checked, signal);
         const drafter = await unlessAborted(open().drafter, signal);
         failure = 'drafting';
         const board = await drafter.draft(text, signal, (progress) => set({ progress }));
@@ -66,8 +74,7 @@ export function createDraftingStore(
         return board;
       } catch {
         if (signal.aborted) return undefined;
-        // The engine may be stuck or dead, so the next attempt gets a fresh one.
-        close();
+        checked = closeIfBroken();
         set({ failure, progress: undefined });
         return undefined;
       }

@@ -7,10 +7,14 @@ import { warmUp } from '../pipeline/warmUp';
 
 /** Of the progress bar. Reading the worked examples takes the rest. */
 const FILE_SHARE = 0.25;
+/** How long a stopped reply may take to end before its engine counts as stuck. */
+const GRACE_MS = 5000;
 
 /** A model in memory, or on its way there. */
 export interface Session {
   drafter: Promise<BoardDrafter>;
+  /** After a failed draft: false if the engine itself has broken or is stuck. */
+  isSound: () => Promise<boolean>;
   close: () => void;
 }
 
@@ -31,12 +35,29 @@ export function openSession(
     if (signal.aborted) throw new Error('Aborted');
     return loadEngine(stage(0, FILE_SHARE));
   });
+  let lastWentWell = Promise.resolve(true);
   const drafter = engine.then(async (loaded) => {
     await warmUp(loaded, stage(FILE_SHARE, 1));
-    return createDrafter(loaded);
+    return createDrafter({
+      ...loaded,
+      ask(question, stopped, onItems) {
+        const answer = loaded.ask(question, stopped, onItems);
+        // Some engines report a stop as an error.
+        lastWentWell = answer.then(
+          () => true,
+          () => stopped.aborted,
+        );
+        return answer;
+      },
+    });
   });
   return {
     drafter: unlessAborted(drafter, signal),
+    isSound: () =>
+      new Promise((resolve) => {
+        const timer = setTimeout(() => resolve(false), GRACE_MS);
+        void lastWentWell.then(resolve).finally(() => clearTimeout(timer));
+      }),
     close() {
       if (signal.aborted) return;
       closing.abort();

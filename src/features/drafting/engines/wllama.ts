@@ -6,7 +6,7 @@ import type { Loading } from './engine';
 import { CONTEXT_TOKENS, type GrammarModel } from './grammarEngine';
 
 /** A reply can only be stopped between batches of the prompt. */
-const BATCH_TOKENS = 64;
+const BATCH_TOKENS = 32;
 const MAX_THREADS = 4;
 
 const ignore = (): void => {};
@@ -25,7 +25,6 @@ export async function loadWllama(file: Blob, { signal }: Loading): Promise<Gramm
       n_ctx: CONTEXT_TOKENS,
       n_batch: BATCH_TOKENS,
       n_parallel: 1,
-      n_gpu_layers: 0,
       // One core is left for the screen.
       n_threads: Math.max(1, Math.min(MAX_THREADS, navigator.hardwareConcurrency - 1)),
       jinja: true,

@@ -1,0 +1,45 @@
+import {
+  grammarEngine,
+  type Completion,
+  type GrammarModel,
+} from '@/features/drafting/engines/grammarEngine';
+
+import { fixedReply } from './fixedReply';
+
+type Reply = (completion: Completion) => string | Promise<string>;
+
+export const fixed: Reply = ({ grammar }) => fixedReply(grammar);
+
+/** The spec's ways for a model to fail. */
+export const FAILURES: Record<string, Reply> = {
+  garbage: () => '}{ ¯\\_(ツ)_/¯ 404',
+  refusal: () => "I'm sorry, but I can't help with that.",
+  busy: () => Promise.reject(new Error('Context is busy')),
+  silent: () => new Promise(() => {}),
+};
+
+/** Replaces the fixed reply to the questions whose grammar holds `marker`. */
+export function answering(marker: string, reply: Reply): Reply {
+  return (completion) => (completion.grammar.includes(marker) ? reply : fixed)(completion);
+}
+
+/** A stand-in model behind the real engine. It streams a word each `msPerWord`. */
+export function standIn(reply: Reply = fixed, msPerWord = 0) {
+  const asked: Completion[] = [];
+  const release = jest.fn(async () => {});
+  const model: GrammarModel = {
+    release,
+    async complete(completion, signal, onToken) {
+      asked.push(completion);
+      let text = '';
+      for (const word of (await reply(completion)).split(/(?=\s)/)) {
+        if (msPerWord) await new Promise((resume) => setTimeout(resume, msPerWord));
+        if (signal.aborted) break;
+        text += word;
+        onToken(word);
+      }
+      return text;
+    },
+  };
+  return { engine: grammarEngine(model), asked, release };
+}
