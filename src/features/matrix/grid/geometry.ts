@@ -3,7 +3,7 @@ export const CELL_GAP = 6;
 export const GLIDE_MS = 260;
 
 const NARROWEST_COLUMN = { phone: 70, wide: 116 };
-const WIDEST_COLUMN = 180;
+const WIDEST_COLUMN = 240;
 const WIDE_SCREEN = 700;
 const LARGEST_COLUMN_SCALE = 1.8;
 

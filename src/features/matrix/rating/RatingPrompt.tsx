@@ -13,8 +13,8 @@ import { InnerScroll } from '../InnerScroll';
 
 const TITLE = { size: 17, line: 23 };
 const LABEL_LINE = 18;
-/** Shown even where that makes the whole sheet scroll. */
-const FEWEST_LINES = 6;
+/** Shown even where that makes the whole sheet scroll. The cut line shows that more follows. */
+const FEWEST_LINES = 7.3;
 /** What the rest of the sheet needs of the screen's height. */
 const CONTROLS_HEIGHT = 330;
 

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { tapFeedback } from '@/components/platform/tapFeedback';
@@ -43,7 +43,6 @@ export function RatingSheet({
   const words = useWords();
   const { hypothesis, evidence, rating, note: savedNote } = cellFacts(board, cell);
   const note = useRatingNote(board.id, cell, savedNote);
-  const [focusNote, setFocusNote] = useState(false);
 
   // It returns no promise, so the buttons take the next tap without waiting for the write.
   const rate = useLatest((value: RatingValue): void => {
@@ -53,10 +52,7 @@ export function RatingSheet({
       if (saved && note.changed) note.markSaved();
     });
   });
-  const showNote = useLatest(() => {
-    setFocusNote(true);
-    note.show();
-  });
+  const showNote = useLatest(note.show);
   const close = useLatest(() => {
     note.discard();
     onClose();
@@ -98,7 +94,7 @@ export function RatingSheet({
           placeholder="Why this rating?"
           hint={rating ? undefined : 'The note is saved with the rating that you choose.'}
           multiline
-          autoFocus={focusNote}
+          autoFocus={note.asked}
           value={note.text}
           onChangeText={note.set}
           error={note.problem}

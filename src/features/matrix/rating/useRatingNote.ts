@@ -6,7 +6,12 @@ import { TEXT_RULES, textProblem } from '@/features/journal/limits';
 import { useDraft } from '@/features/store/useDraft';
 
 const notesSchema = z.record(z.string(), z.string());
-const NO_NOTES: z.infer<typeof notesSchema> = {};
+type Notes = z.infer<typeof notesSchema>;
+const NO_NOTES: Notes = {};
+
+function without(notes: Notes, key: string): Notes {
+  return Object.fromEntries(Object.entries(notes).filter(([each]) => each !== key));
+}
 
 interface RatingNote {
   text: string;
@@ -14,6 +19,8 @@ interface RatingNote {
   changed: boolean;
   problem: string | undefined;
   shown: boolean;
+  /** The user opened the field, so it should take the focus. */
+  asked: boolean;
   show: () => void;
   set: (text: string) => void;
   /** Call it once the note is saved. */
@@ -26,24 +33,25 @@ export function useRatingNote(boardId: string, cell: Cell, saved: string = ''): 
   const drafts = useDraft(`rating-notes:${boardId}`, notesSchema, NO_NOTES);
   const key = `${cell.hypothesisId}:${cell.evidenceId}`;
   const [openedFor, setOpenedFor] = useState<string>();
-  const { [key]: typed, ...others } = drafts.value;
+  const typed = drafts.value[key];
   // Undoing a mistaken rating takes its note off the board, so the field offers it again.
   const [savedHere, setSavedHere] = useState(NO_NOTES);
   const remember = (note: string): void => setSavedHere((all) => ({ ...all, [key]: note }));
   const text = typed ?? (saved || (savedHere[key] ?? ''));
   const discard = (): void => {
-    if (typed !== undefined) drafts.set(others);
+    if (typed !== undefined) drafts.set(without(drafts.value, key));
   };
   return {
     text,
     changed: text !== saved,
     problem: textProblem(TEXT_RULES.note, text),
     shown: openedFor === key || text !== '',
+    asked: openedFor === key && text === '',
     show: () => setOpenedFor(key),
     set: (next) => {
       setOpenedFor(key);
       remember('');
-      drafts.set(next === saved ? others : { ...others, [key]: next });
+      drafts.set(next === saved ? without(drafts.value, key) : { ...drafts.value, [key]: next });
     },
     markSaved: () => {
       remember(text);
