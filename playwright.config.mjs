@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/lib/browser.mjs';
@@ -6,6 +8,8 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/serveApp.mjs',
   fullyParallel: true,
+  // The default counts the host's cores, however few of them a container may use.
+  workers: Math.ceil(availableParallelism() / 2),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Generous, because the other checks share the processor.
