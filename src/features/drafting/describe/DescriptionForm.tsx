@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { space } from '@/components/theme';
 import { textProblem } from '@/features/journal/limits';
 import { useWords } from '@/features/vocabulary/useWords';
 
@@ -71,7 +72,9 @@ export function DescriptionForm({
           <Text variant="small" tone="muted" strong>
             For example
           </Text>
-          <Text variant="small">{EXAMPLE}</Text>
+          <Text variant="small" style={styles.example}>
+            {EXAMPLE}
+          </Text>
           <Button label="Use this example" compact onPress={() => onChange(EXAMPLE)} />
         </Card>
       )}
@@ -80,4 +83,7 @@ export function DescriptionForm({
   );
 }
 
-const styles = StyleSheet.create({ field: { minHeight: 170 } });
+const styles = StyleSheet.create({
+  field: { minHeight: 170 },
+  example: { marginBottom: space.sm },
+});

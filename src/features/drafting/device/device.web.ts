@@ -10,6 +10,8 @@ const MAX_BYTES = 2e9;
 const MEMORY_64 = new Uint8Array([0, 97, 115, 109, 1, 0, 0, 0, 5, 3, 1, 4, 1]);
 
 export const device: Device = {
+  caveat:
+    'In a browser, a model this size needs a graphics card (WebGPU) to finish in time. Without one, choose a much smaller model, such as SmolLM2-360M-Instruct.',
   canRunModel: () =>
     typeof WebAssembly === 'object' &&
     'Suspending' in WebAssembly &&

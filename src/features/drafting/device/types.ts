@@ -17,6 +17,8 @@ export interface PickedFile extends ModelFile {
 
 /** What drafting needs from a phone or a browser. */
 export interface Device {
+  /** What to know before downloading a model for this kind of device. */
+  caveat?: string;
   /** Cheap, and loads no engine. */
   canRunModel: () => boolean;
   /** False where the operating system provides the model. */

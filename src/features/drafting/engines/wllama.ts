@@ -7,7 +7,9 @@ import { CONTEXT_TOKENS, type GrammarModel } from './grammarEngine';
 
 /** A reply can only be stopped between batches of the prompt. */
 const BATCH_TOKENS = 32;
-const MAX_THREADS = 4;
+
+/** All of a few cores, or half of many, since the rest are often shared or slow. */
+const threadCount = (cores: number): number => Math.max(Math.min(cores, 4), Math.floor(cores / 2));
 
 const ignore = (): void => {};
 /** The engine's messages can quote the prompt. */
@@ -25,8 +27,7 @@ export async function loadWllama(file: Blob, { signal }: Loading): Promise<Gramm
       n_ctx: CONTEXT_TOKENS,
       n_batch: BATCH_TOKENS,
       n_parallel: 1,
-      // One core is left for the screen.
-      n_threads: Math.max(1, Math.min(MAX_THREADS, navigator.hardwareConcurrency - 1)),
+      n_threads: threadCount(navigator.hardwareConcurrency),
       jinja: true,
       default_template_kwargs: { enable_thinking: false },
     });

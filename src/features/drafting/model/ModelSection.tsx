@@ -13,6 +13,8 @@ import { formatSize, RECOMMENDED } from './describeFile';
 import { FileStatus } from './FileStatus';
 import { useModelFile } from './useModelFile';
 
+const WHERE_TO_GET = `Recommended: ${RECOMMENDED.name}, ${formatSize(RECOMMENDED.bytes)}, from ${RECOMMENDED.page}`;
+
 /** For Settings: the model in use, and ways to replace or remove its file. */
 export function ModelSection(): ReactNode {
   const available = useSetting('aiAvailable');
@@ -34,7 +36,7 @@ export function ModelSection(): ReactNode {
           <ListRow
             icon={FolderOpen}
             label={file ? 'Replace model file' : 'Choose model file'}
-            detail={`Recommended: ${RECOMMENDED.name}, ${formatSize(RECOMMENDED.bytes)}, from ${RECOMMENDED.page}`}
+            detail={file ? undefined : WHERE_TO_GET}
             disabledReason={disabledReason}
             onPress={model.choose}
           />

@@ -1,15 +1,18 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { space } from '@/components/theme';
 import { showToast } from '@/components/toast';
 
+import { device } from '../device/device';
 import { SCREEN_TITLE } from '../messages';
 import { formatSize, RECOMMENDED } from './describeFile';
 import { FileStatus } from './FileStatus';
@@ -45,7 +48,7 @@ export function ModelSetup({ model }: { model: ModelFileControl }): ReactNode {
       </Text>
       <FileStatus model={model} />
       <Card>
-        <Column gap="xxs">
+        <Column gap="xs" style={styles.step}>
           <Text variant="small" tone="accent" strong>
             1 · Download this file
           </Text>
@@ -59,7 +62,7 @@ export function ModelSetup({ model }: { model: ModelFileControl }): ReactNode {
         <Button label="Open in your browser" icon={ExternalLink} onPress={openDownloadPage} />
       </Card>
       <Card>
-        <Column gap="xxs">
+        <Column gap="xs">
           <Text variant="small" tone="accent" strong>
             2 · Choose it below
           </Text>
@@ -69,6 +72,9 @@ export function ModelSetup({ model }: { model: ModelFileControl }): ReactNode {
           </Text>
         </Column>
       </Card>
+      {device.caveat && <Notice message={device.caveat} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ step: { marginBottom: space.sm } });

@@ -170,3 +170,12 @@ test('whatever a model writes, a draft is either refused or a valid board', asyn
     { numRuns: 40 },
   );
 });
+
+test("an example's subject is dropped, unless it is the user's subject too", async () => {
+  const engine = () =>
+    standIn(answering('Question: ', () => 'Question: Why is the bike noisy?')).engine;
+  expect((await draft(engine())).board?.title).toBe('My sourdough has stopped rising');
+  expect((await draft(engine(), SITUATION.replace('oven', 'bike'))).board?.title).toBe(
+    'Why is the bike noisy?',
+  );
+});

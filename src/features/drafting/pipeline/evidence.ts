@@ -4,10 +4,10 @@ import type { Clause } from './clauses';
 import type { Conversation } from './conversation';
 import type { Frame } from './frame';
 import { EVIDENCE, SETTLE_AT } from './limits';
-import { copiesAnExample } from './preamble';
+import { echoesAnExample } from './preamble';
 import { ASK, LEADS } from './prompts';
 import type { DraftEvidence } from './types';
-import { afterLead, tidy, withoutRepeats } from './wording';
+import { afterLead, saysTheSame, tidy, withoutRepeats } from './wording';
 
 const CHECK_LENGTH = 100;
 const CHECK_TEMPERATURES = [0.3, 0.9, 1.1];
@@ -41,23 +41,31 @@ async function pickClauses(talk: Conversation, statements: Clause[]): Promise<Dr
 async function addChecks(
   talk: Conversation,
   { title }: Frame,
-  statements: Clause[],
+  clauses: Clause[],
 ): Promise<DraftEvidence[]> {
+  const statements = clauses.filter(({ isStatement }) => isStatement);
   const lead = LEADS.check;
   const quotes = statements.map(({ text }) => text);
+  const missing = EVIDENCE.min - quotes.length;
   let checks: string[] = [];
   for (const temperature of CHECK_TEMPERATURES) {
+    const withNew = (lines: string[]): string[] => {
+      const fresh = afterLead(lines, lead)
+        .filter(
+          (line) =>
+            !echoesAnExample(line, clauses) && !quotes.some((text) => saysTheSame(text, line)),
+        )
+        .map((line) => tidy(line, TEXT_RULES.evidenceTitle.max));
+      return withoutRepeats([...checks, ...fresh]).slice(0, missing);
+    };
     const reply = { kind: 'lines', count: EVIDENCE.min, lead, maxLength: CHECK_LENGTH } as const;
-    const lines = afterLead(await talk.ask(ASK.checks(title), reply, { temperature }), lead);
-    const titles = lines
-      .filter((line) => !copiesAnExample(line))
-      .map((line) => tidy(line, TEXT_RULES.evidenceTitle.max));
-    checks = withoutRepeats([...quotes, ...checks, ...titles]).filter(
-      (line) => !quotes.includes(line),
-    );
-    if (quotes.length + checks.length >= EVIDENCE.min) {
-      const written = checks.map((check) => ({ title: check, quoted: false }));
-      return [...statements.map(quote), ...written].slice(0, EVIDENCE.max);
+    const enough = (lines: string[]): boolean => withNew(lines).length === missing;
+    checks = withNew(await talk.ask(ASK.checks(title), reply, { temperature, enough }));
+    if (checks.length === missing) {
+      return [
+        ...statements.map(quote),
+        ...checks.map((check) => ({ title: check, quoted: false })),
+      ];
     }
   }
   throw new Error('The model gave too little evidence');
@@ -69,7 +77,7 @@ export function gatherEvidence(
   clauses: Clause[],
 ): Promise<DraftEvidence[]> {
   const statements = clauses.filter(({ isStatement }) => isStatement);
-  if (statements.length < EVIDENCE.min) return addChecks(talk, frame, statements);
+  if (statements.length < EVIDENCE.min) return addChecks(talk, frame, clauses);
   const observations = statements.filter(({ text }) => !WONDERING.test(text));
   return pickClauses(talk, observations.length >= EVIDENCE.min ? observations : statements);
 }

@@ -3,8 +3,8 @@ import { TEXT_RULES } from '@/features/journal/limits';
 import type { Clause } from './clauses';
 import type { Conversation } from './conversation';
 import type { Frame } from './frame';
-import { HYPOTHESES, SETTLE_AT } from './limits';
-import { copiesAnExample } from './preamble';
+import { HYPOTHESES, OVERRUN, SETTLE_AT } from './limits';
+import { echoesAnExample } from './preamble';
 import { ASK, LEADS } from './prompts';
 import { afterLead, saysTheSame, tidy, withoutRepeats } from './wording';
 
@@ -29,10 +29,16 @@ export async function proposeHypotheses(
   // The question is no answer to a puzzle, but is one of a decision's options.
   const known = kind === 'causes' ? [title, ...facts] : facts;
   const isNew = (line: string): boolean =>
-    !copiesAnExample(line) && !known.some((text) => saysTheSame(text, line));
+    !echoesAnExample(line, clauses) && !known.some((text) => saysTheSame(text, line));
   // An option keeps its lead, which makes it a claim that can turn out right or wrong.
   const toTitle = (line: string): string =>
     tidy(kind === 'options' ? lead + line : line, maxLength);
+  const reply = {
+    kind: 'lines',
+    count: HYPOTHESES.wanted,
+    lead,
+    maxLength: maxLength + OVERRUN,
+  } as const;
   let kept: string[] = [];
 
   for (const [round, temperature] of TEMPERATURES[again ? 'again' : 'first'].entries()) {
@@ -49,7 +55,6 @@ export async function proposeHypotheses(
     const isEnough = (): boolean =>
       kept.length >= (talk.isPast(SETTLE_AT.hypotheses) ? HYPOTHESES.min : wanted);
     if (isEnough()) break;
-    const reply = { kind: 'lines', count: HYPOTHESES.wanted, lead, maxLength } as const;
     const enough = (lines: string[]): boolean => {
       take(lines);
       return isEnough();

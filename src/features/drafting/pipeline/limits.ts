@@ -7,3 +7,6 @@ export const TIMEOUT_MS = 30_000;
 
 /** The share of the timeout at which each step settles for less, so that a slow device finishes. */
 export const SETTLE_AT = { hypotheses: 0.6, evidence: 0.8, ratings: 0.93 } as const;
+
+/** Characters that a line may run past its limit, so that it is then cut at a word. */
+export const OVERRUN = 30;

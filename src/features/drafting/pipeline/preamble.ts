@@ -1,8 +1,10 @@
 import type { Message } from '../engines/engine';
+import type { Clause } from './clauses';
 import { ASK, exchange, INSTRUCTIONS, LEADS, type Kind } from './prompts';
-import { saysTheSame } from './wording';
 
 interface Example {
+  /** Words that give the example away. */
+  subject: RegExp;
   note: string[];
   title: string;
   kind: Kind;
@@ -15,6 +17,7 @@ interface Example {
 const EXAMPLES: Example[] = [
   {
     note: ['choir attendance is way down since we moved to mondays'],
+    subject: /choir|singer|conductor/i,
     title: 'Why is choir attendance down?',
     kind: 'causes',
     rivals: [
@@ -36,6 +39,7 @@ const EXAMPLES: Example[] = [
       'The hospital is hiring',
       'Should I retrain?',
     ],
+    subject: /nurs|retrain|shop job|care work/i,
     title: 'Should I retrain as a nurse?',
     kind: 'options',
     rivals: [
@@ -59,6 +63,7 @@ const EXAMPLES: Example[] = [
       'The front wheel wobbles',
       'I ride in the rain',
     ],
+    subject: /bike|bicycle|cycling|saddle/i,
     title: 'Why does the bike squeak?',
     kind: 'causes',
     rivals: [
@@ -81,7 +86,6 @@ const led = (lead: string, lines: string[]): string => lines.map((line) => lead 
 function workedExample({ note, title, kind, rivals, evidence, verdicts }: Example): Message[] {
   return [
     ...exchange(ASK.title(note), LEADS.title + title),
-    ...exchange(ASK.kind, kind),
     ...exchange(ASK.rivals(title, kind), led(LEADS[kind], rivals)),
     ...(typeof evidence === 'string'
       ? exchange(ASK.facts, evidence)
@@ -96,9 +100,9 @@ export const PREAMBLE: readonly Message[] = [
   ...EXAMPLES.flatMap(workedExample),
 ];
 
-const EXAMPLE_ANSWERS = EXAMPLES.flatMap(({ rivals, evidence }) => [rivals, evidence].flat());
-
-/** A small model sometimes answers with a line from the examples. */
-export function copiesAnExample(line: string): boolean {
-  return EXAMPLE_ANSWERS.some((answer) => saysTheSame(answer, line));
+/** A small model sometimes carries on about an example's subject instead of the user's. */
+export function echoesAnExample(line: string, clauses: Clause[]): boolean {
+  return EXAMPLES.some(
+    ({ subject }) => subject.test(line) && !clauses.some(({ text }) => subject.test(text)),
+  );
 }

@@ -30,7 +30,7 @@ export const asData = (text: string): string => text.replace(/([<[])(?=\S)/g, '$
 export const ASK = {
   title: (clauses: string[]): string =>
     `Note:\n${clauses.map((clause, index) => `${index + 1}. ${asData(clause)}`).join('\n')}\nWhat is the question?`,
-  kind: 'Does that call for causes or options?',
+  kind: 'Is the person looking for causes or for options? Answer in one word.',
   rivals: (title: string, kind: Kind): string => `${asData(title)} Give four different ${kind}.`,
   facts: 'Which lines are facts?',
   checks: (title: string): string => `${asData(title)} Which facts would settle it?`,

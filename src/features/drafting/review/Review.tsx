@@ -109,6 +109,16 @@ export function Review({
           ))}
         </Section>
       )}
+      {hasSuggestions && (
+        <Notice
+          icon={Sparkles}
+          message={smallModel ? `${GUESSES} ${SMALL_MODEL}` : GUESSES}
+          action={{
+            label: 'Clear suggested ratings',
+            onPress: () => edit(clearSuggestions(proposal)),
+          }}
+        />
+      )}
       {hypotheses.length > 0 && (
         <Section title={words.Hypotheses}>
           {hypotheses.map((each, row) => (
@@ -127,16 +137,6 @@ export function Review({
             </View>
           ))}
         </Section>
-      )}
-      {hasSuggestions && (
-        <Notice
-          icon={Sparkles}
-          message={smallModel ? `${GUESSES} ${SMALL_MODEL}` : GUESSES}
-          action={{
-            label: 'Clear suggested ratings',
-            onPress: () => edit(clearSuggestions(proposal)),
-          }}
-        />
       )}
       {sheet && (
         <ReviewSheets
