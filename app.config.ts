@@ -51,6 +51,8 @@ const config: ExpoConfig = {
     './plugins/withoutPush',
     './plugins/withoutAndroidBackup',
     './plugins/withModelFolder',
+    // An app built with Xcode 27 is stopped at launch unless it uses UIKit's scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#7A5200' }],
     [

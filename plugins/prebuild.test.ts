@@ -79,9 +79,18 @@ describe('a release build', () => {
     expect(entitlements).not.toMatch(/aps-environment|icloud/i);
   });
 
+  it('starts from a UIKit scene, as iOS 27 requires', () => {
+    expect(release.read('ios/HypothesisDecisionLog/Info.plist')).toContain(
+      '<string>EXExpoAppSceneDelegate</string>',
+    );
+    const delegate = release.read('ios/HypothesisDecisionLog/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('UIWindow(frame:');
+  });
+
   it('keeps the model file out of iCloud backup', () => {
     expect(release.read('ios/HypothesisDecisionLog/AppDelegate.swift')).toMatch(
-      /didFinishLaunchingWithOptions[^{]*\{[^]*"models"[^]*isExcludedFromBackup = true[^]*startReactNative/,
+      /didFinishLaunchingWithOptions[^{]*\{[^]*"models"[^]*isExcludedFromBackup = true[^]*ExpoReactNativeFactory\(/,
     );
   });
 
