@@ -70,6 +70,18 @@ describe('MMKV', () => {
     await expect(store.write([['a', '1']])).rejects.toThrow('Could not write a');
   });
 
+  test('lists and clears its own keys only, beside the indexes that iOS always writes', async () => {
+    const store = openMmkv(testId());
+    const listKeys = global.getAllKeysMMKV;
+    jest
+      .spyOn(global, 'getAllKeysMMKV')
+      .mockImplementation((id) => [...listKeys(id), 'stringIndex', 'boolIndex']);
+    await store.write([['a', '1']]);
+    expect(await store.keys()).toEqual(['a']);
+    await store.clear();
+    expect(await store.keys()).toEqual([]);
+  });
+
   test('writes over the page that clearing leaves behind', async () => {
     const store = openMmkv(testId());
     const clears = jest.spyOn(global, 'clearMMKV').mock;

@@ -8,9 +8,10 @@ const FILLER_LENGTH = 32 * 1024;
 export function openMmkv(id: string): KeyValueStore {
   // With indexing on, each write on Android reads and sorts every key.
   const mmkv = new MMKVLoader().withInstanceID(id).disableIndexing().initialize();
-  // The library keeps a marker of its own under the instance's id.
+  // The library's own records: a marker, and the indexes that iOS writes even with indexing off.
+  const ownKeys = [id, 'stringIndex', 'boolIndex'];
   const keys = async (): Promise<string[]> =>
-    ((await mmkv.indexer.getKeys()) ?? []).filter((key) => key !== id);
+    ((await mmkv.indexer.getKeys()) ?? []).filter((key) => !ownKeys.includes(key));
   return {
     keys,
     get: async (key) => mmkv.getString(key) ?? undefined,
