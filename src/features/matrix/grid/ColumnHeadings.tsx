@@ -43,12 +43,9 @@ export function ColumnHeadings({
 
   // One height for every column, mounted or not, so that scrolling across moves nothing down.
   const longest = evidence.reduce((a, b) => (a.title.length >= b.title.length ? a : b));
+  const linesNeeded = estimateLines(longest.title, CAPTION.size * scale, pitch - PADDING.end);
   const linesThatFit = Math.ceil((screen.height * HEIGHT_SHARE) / (CAPTION.line * scale));
-  const lines = Math.min(
-    MOST_LINES,
-    estimateLines(longest.title, CAPTION.size * scale, pitch - PADDING.end),
-    linesThatFit,
-  );
+  const lines = Math.min(MOST_LINES, linesNeeded, linesThatFit);
   const height = Math.max(size.target, (lines + 1) * CAPTION.line * scale + 2 * PADDING.vertical);
 
   return (
