@@ -23,7 +23,15 @@ test('Acceptance 3: Ranking', async ({ page }) => {
   await expectAccessible(page);
 
   await cellAt(page, board, 0, 2).click();
-  await page.getByTestId('rate-strongFor').click();
+  const glides = await page.getByTestId('rate-strongFor').evaluate(async (choice: HTMLElement) => {
+    choice.click();
+    await new Promise(requestAnimationFrame);
+    return Array.from(
+      document.querySelectorAll('.matrix-row'),
+      (row) => row.getAnimations().length,
+    );
+  });
+  expect(glides).toEqual([1, 1, 0]);
   await expectOrder(page, ['H1', 'H2', 'H3']);
   await expect(page.getByRole('img', { name: 'Rank 1, tied' })).toHaveText(['1Tied', '1Tied']);
 });

@@ -25,43 +25,18 @@ interface GridRowProps extends RowHeadingProps, Span {
 
 // The compiler does not memoise the items of a list, and a tap should render only its own row.
 export const GridRow = memo(function GridRow({
-  boardId,
-  readOnly,
-  hypothesis,
-  settled,
-  rank,
-  tied,
-  leading,
-  posterior,
-  falsifier,
-  open,
   evidence,
   start,
   end,
   columns: { pitch, viewWidth },
   tabStop,
   currentColumn,
+  ...row
 }: GridRowProps): ReactNode {
+  const { hypothesis, leading, open } = row;
   const styles = useStyles();
   const height = size.target * Math.max(1, useTextScale() * CELL_GROWTH);
   const width = pitch - CELL_GAP;
-  // Named one by one, so that scrolling, which changes only the span, leaves the heading alone.
-  const heading = (
-    <RowHeading
-      {...{
-        boardId,
-        readOnly,
-        hypothesis,
-        settled,
-        rank,
-        tied,
-        leading,
-        posterior,
-        falsifier,
-        open,
-      }}
-    />
-  );
   const cells = evidence
     .slice(start, end)
     .map((item, index) => (
@@ -80,7 +55,12 @@ export const GridRow = memo(function GridRow({
       />
     ));
   return (
-    <RowFrame id={hypothesis.id} highlighted={leading} viewWidth={viewWidth} heading={heading}>
+    <RowFrame
+      id={hypothesis.id}
+      highlighted={leading}
+      viewWidth={viewWidth}
+      heading={<RowHeading {...row} />}
+    >
       {evidence.length > 0 && (
         <View style={[styles.cells, { height, paddingLeft: GUTTER + start * pitch }]}>
           {cells}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useTextScale } from '@/components/platform/textSize';
@@ -22,9 +22,15 @@ export function useGridView(columnCount: number): GridViewState {
     column: 0,
     rows: { start: 0, end: Math.ceil(height / TYPICAL_ROW_HEIGHT) },
   });
+  // Most scroll events change nothing, and React skips a state that is the very same object.
+  const reported = useRef(view);
+  const onView = (next: GridView): void => {
+    if (!sameView(reported.current, next)) reported.current = next;
+    setView(reported.current);
+  };
   return {
     view,
     columns: layOutColumns(columnCount, view.width, textScale),
-    onView: (next) => setView((last) => (sameView(last, next) ? last : next)),
+    onView,
   };
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, type ScaledSize } from 'react-native';
 
 import { useTextScale } from '@/components/platform/textSize';
 import { Span, Text } from '@/components/Text';
@@ -18,10 +18,7 @@ const FEWEST_LINES = 7.3;
 /** What the rest of the sheet needs of the screen's height. */
 const CONTROLS_HEIGHT = 330;
 
-/** Room for a board's longest titles, so that a sheet that visits many cells keeps one height. */
-export function usePromptHeight({ hypotheses, evidence }: Board): number {
-  const scale = useTextScale();
-  const screen = useWindowDimensions();
+function promptHeight({ hypotheses, evidence }: Board, screen: ScaledSize, scale: number): number {
   const width = Math.min(screen.width, size.column) - 2 * space.lg;
   const mostLines = (items: { title: string }[]): number =>
     Math.max(...items.map(({ title }) => estimateLines(title, TITLE.size * scale, width)));
@@ -29,6 +26,14 @@ export function usePromptHeight({ hypotheses, evidence }: Board): number {
     (lines * TITLE.line + 2 * LABEL_LINE) * scale + space.md;
   const room = Math.max(heightOf(FEWEST_LINES), screen.height - CONTROLS_HEIGHT * scale);
   return Math.ceil(Math.min(heightOf(mostLines(hypotheses) + mostLines(evidence)), room));
+}
+
+/** Room for a board's longest titles, so that a sheet that visits many cells keeps one height. */
+export function usePromptHeight(board: Board): number {
+  const scale = useTextScale();
+  const screen = useWindowDimensions();
+  // The compiler does not memoise a number, and this one reads every title.
+  return useMemo(() => promptHeight(board, screen, scale), [board, screen, scale]);
 }
 
 interface RatingPromptProps {
