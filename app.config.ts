@@ -64,7 +64,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/adaptive-icon.png', backgroundColor: NIGHT },
       },
     ],
-    ['llama.rn', { enableEntitlements: false }],
+    // Given OpenCL, it would run on an Adreno GPU, which supports few quantisations.
+    ['llama.rn', { enableEntitlements: false, enableOpenCLAndHexagon: false }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };

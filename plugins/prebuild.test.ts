@@ -72,6 +72,10 @@ describe('a release build', () => {
     });
   });
 
+  it('leaves the model on the processor on Android', () => {
+    expect(release.read('android/app/src/main/AndroidManifest.xml')).not.toContain('libOpenCL');
+  });
+
   it('has no push or iCloud entitlement on iOS', () => {
     const entitlements = release.read(
       'ios/HypothesisDecisionLog/HypothesisDecisionLog.entitlements',
