@@ -10,7 +10,8 @@ export { ErrorScreen as ErrorBoundary } from '@/components/ErrorScreen';
 function Screens(): ReactNode {
   useAiAvailability();
   useReminders();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  // From iOS 26 a swipe anywhere goes back, even one that begins on a slider. The edge still does.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }
 
 export default function RootLayout(): ReactNode {
