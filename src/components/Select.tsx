@@ -22,7 +22,7 @@ export function Select<Value extends string>({
     <Field {...frame}>
       <View style={[field.box, styles.box]}>
         <Picker
-          aria-label={frame.label}
+          accessibilityLabel={frame.label}
           mode="dropdown"
           selectedValue={value}
           onValueChange={(chosen) => onChange(chosen)}
