@@ -23,7 +23,8 @@ export function SheetLayer({
       id,
       <View
         role="dialog"
-        aria-modal
+        // Unlike `aria-modal`, this reaches the native view, and keeps it from being flattened.
+        accessibilityViewIsModal
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         testID={testID}
