@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
@@ -88,4 +89,22 @@ test('bad text is explained, and a second tap is ignored until the first has set
   await act(async () => settle());
   press('Save');
   expect(onSubmit).toHaveBeenCalledTimes(2);
+});
+
+test('a field takes the focus at once, or after the keyboard of the last one has left', async () => {
+  openRename();
+  expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', true);
+  screen.unmount();
+
+  let leave = () => {};
+  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+  jest
+    .mocked(KeyboardController.dismiss)
+    .mockReturnValueOnce(new Promise((done) => (leave = done)));
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  openRename();
+  expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', false);
+  expect(focus).not.toHaveBeenCalled();
+  await act(async () => leave());
+  expect(focus).toHaveBeenCalledTimes(1);
 });

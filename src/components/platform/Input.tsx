@@ -1,6 +1,17 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { startTransition, use, useOptimistic, type ComponentType, type ReactNode } from 'react';
+import {
+  startTransition,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useOptimistic,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { SheetContext } from '../sheet/context';
 import type { InputProps } from './types';
@@ -20,11 +31,29 @@ export function Input({
  * A sheet's content hears of its owner's state one render late. In that render the field would be
  * set back to its old text, which drops keys and moves the caret, so it shows the new text at once.
  */
-function SheetInput({ value, onChangeText, ...rest }: InputProps): ReactNode {
+function SheetInput({ ref, value, onChangeText, autoFocus, ...rest }: InputProps): ReactNode {
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current as TextInput);
+
+  // A sheet rises only when told that the keyboard has appeared, and Android says nothing when
+  // one passes straight from another field. So that one leaves first.
+  const [waiting] = useState(() => autoFocus && KeyboardController.isVisible());
+  useEffect(() => {
+    if (waiting) void KeyboardController.dismiss().then(() => field.current?.focus());
+  }, [waiting]);
+
   const [shown, show] = useOptimistic(value);
   const change = (text: string): void => {
     onChangeText?.(text);
     startTransition(() => show(text));
   };
-  return <LiftingInput value={shown} onChangeText={change} {...rest} />;
+  return (
+    <LiftingInput
+      ref={field}
+      autoFocus={autoFocus && !waiting}
+      value={shown}
+      onChangeText={change}
+      {...rest}
+    />
+  );
 }
