@@ -1,5 +1,8 @@
 const BATCH_SIZE = 50;
 
+/** Hears how far a task has got, from 0 to 1. */
+export type OnProgress = (fraction: number) => void;
+
 /**
  * Maps a long list a batch at a time, giving the screen a turn in between. A failure is thrown
  * once its batch has settled, so that nothing is still running when the caller hears of it.
@@ -7,7 +10,7 @@ const BATCH_SIZE = 50;
 export async function inBatches<Item, Result>(
   items: readonly Item[],
   task: (item: Item) => Promise<Result>,
-  onProgress?: (fraction: number) => void,
+  onProgress?: OnProgress,
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (let start = 0; start < items.length; start += BATCH_SIZE) {

@@ -17,8 +17,6 @@ import { setStrictBayes, updateSettings } from './settings';
 import { useJournalState } from './state';
 import { saveAsTemplate } from './templates';
 
-jest.mock('@/utils/ids', () => ({ newId: jest.requireActual('@test/builders').testId }));
-
 const state = useJournalState.getState;
 const board = boardOf({ Secret: '. .', Rival: '+ .' }, { title: 'Secret plan' });
 const { id } = board;

@@ -3,51 +3,48 @@ import { MAX_BOARDS } from '@/features/journal/limits';
 import { Refusal } from '@/features/journal/refusal';
 import type { Board } from '@/features/journal/schema';
 import { boardFromSeed, type BoardSeed, type NewBoardContext } from '@/features/journal/seed';
-import { inBatches } from '@/utils/batches';
+import { inBatches, type OnProgress } from '@/utils/batches';
 import { newId } from '@/utils/ids';
 import { formatCount } from '@/utils/text';
 
-import { attempt } from './failures';
+import { attempt, BOARD_GONE } from './failures';
 import { startHistory } from './history';
 import { journal } from './journal';
 import { forgetBoard, keepBoard } from './loadedBoards';
 import { publishSummaries } from './summaries';
 
-type OnProgress = (fraction: number) => void;
-
-function addBoard(make: (context: NewBoardContext) => Promise<Board>): Promise<string | undefined> {
-  return attempt<string | undefined>(async () => {
-    const { boards, settings } = journal();
-    if (boards.count >= MAX_BOARDS) {
-      throw new Refusal(`A journal holds at most ${formatCount(MAX_BOARDS)} boards.`);
-    }
-    const board = await make({ now: new Date(), newId, bayesMode: settings.latest.strictBayes });
-    await boards.save(board);
-    keepBoard(board);
-    await publishSummaries();
-    return board.id;
-  }, undefined);
+async function addBoard(make: (context: NewBoardContext) => Board): Promise<string> {
+  const { boards, settings } = journal();
+  if (boards.count >= MAX_BOARDS) {
+    throw new Refusal(`A journal holds at most ${formatCount(MAX_BOARDS)} boards.`);
+  }
+  const board = make({ now: new Date(), newId, bayesMode: settings.latest.strictBayes });
+  await boards.save(board);
+  keepBoard(board);
+  await publishSummaries();
+  return board.id;
 }
 
 /** Resolves to the new board's id once it is saved, or to nothing after a toast. */
 export function createBoard(seed: BoardSeed, origin: Board['origin']): Promise<string | undefined> {
-  return addBoard(async (context) => boardFromSeed(seed, origin, context));
+  return attempt(() => addBoard((context) => boardFromSeed(seed, origin, context)), undefined);
 }
 
 export function duplicateBoard(id: string): Promise<string | undefined> {
-  return addBoard(async (context) => {
+  return attempt(async () => {
     const board = await journal().boards.read(id);
-    if (!board) throw new Refusal('That board is no longer in the journal.');
-    return copyBoard(board, context);
-  });
+    if (!board) throw new Refusal(BOARD_GONE);
+    return addBoard((context) => copyBoard(board, context));
+  }, undefined);
 }
 
 export function deleteBoard(id: string): Promise<boolean> {
   return attempt(async () => {
     const { boards, drafts } = journal();
+    // Drafts go first: after an interruption, nothing would lead to them.
+    drafts.discardAbout(id);
     await boards.delete(id);
     forgetBoard(id);
-    drafts.discardAbout(id);
     await publishSummaries();
     // The stored index still holds the board's title.
     await boards.saveIndex();
@@ -65,10 +62,14 @@ export async function readBoards(ids: string[], onProgress?: OnProgress): Promis
 
 /** Stores boards as they are, over any with the same id. It can be repeated after a failure. */
 export async function putBoards(incoming: Board[], onProgress?: OnProgress): Promise<boolean> {
-  const { boards, loaded } = journal();
-  const put = (board: Board): Promise<boolean> =>
-    loaded.get(board.id)?.set(startHistory(board), 'onceSaved') ??
-    boards.save(board).then(() => true);
+  const { boards, drafts, loaded } = journal();
+  const put = async (board: Board): Promise<boolean> => {
+    const saved = await (loaded.get(board.id)?.set(startHistory(board), 'onceSaved') ??
+      boards.save(board).then(() => true));
+    // They were typed over the board that this one replaces.
+    if (saved) drafts.discardAbout(board.id);
+    return saved;
+  };
   const saved = await attempt(
     async () => (await inBatches(incoming, put, onProgress)).every(Boolean),
     false,

@@ -10,8 +10,6 @@ import { updateSettings } from './settings';
 import { useJournalState } from './state';
 import { saveAsTemplate } from './templates';
 
-jest.mock('@/utils/ids', () => ({ newId: jest.requireActual('@test/builders').testId }));
-
 const state = useJournalState.getState;
 const titles = () =>
   state()

@@ -1,32 +1,42 @@
 import { Refusal } from '@/features/journal/refusal';
 import type { Board } from '@/features/journal/schema';
 
-import { attempt } from './failures';
-import { advance, stepBack, stepForward, type History } from './history';
+import { attempt, BOARD_GONE } from './failures';
+import { advance, rewrite, stepBack, stepForward, type History } from './history';
 import { journal } from './journal';
 import { holdBoard, loadBoard } from './loadedBoards';
-import type { Showing } from './savedValue';
+import type { SavedValue, Showing } from './savedValue';
 import { publishSummaries } from './summaries';
 
 /** One of the journal's pure edits. It throws a `Refusal` when the rules forbid it. */
 export type Edit = (board: Board, now: Date) => Board;
 
-function change(
+type Step = (history: History) => History;
+
+/** Gives `task` the board's latest history, or nothing when the board is gone. */
+async function withHistory<T>(
   id: string,
-  step: (history: History) => History,
-  showing: Showing,
-): Promise<boolean> {
+  task: (history: SavedValue<History> | undefined) => Promise<T>,
+): Promise<T> {
   const release = holdBoard(id);
-  return attempt(async () => {
-    // No await for a loaded board: the edit must show in the tap's own frame.
-    const value = journal().loaded.get(id) ?? (await loadBoard(id));
-    if (!value) throw new Refusal('That board is no longer in the journal.');
-    const next = step(value.latest);
-    return next === value.latest || value.set(next, showing);
-  }, false).finally(release);
+  try {
+    // No await for a loaded board: an edit must show in the tap's own frame.
+    const history = journal().loaded.get(id) ?? (await loadBoard(id));
+    return await task(journal().boards.has(id) ? history : undefined);
+  } finally {
+    release();
+  }
 }
 
-function applying(edit: Edit): (history: History) => History {
+function change(id: string, step: Step, showing: Showing): Promise<boolean> {
+  const apply = (history: SavedValue<History> | undefined): Promise<boolean> => {
+    if (!history) throw new Refusal(BOARD_GONE);
+    return history.set(step(history.latest), showing);
+  };
+  return attempt(() => withHistory(id, apply), false);
+}
+
+function applying(edit: Edit): Step {
   return (history) => {
     const now = new Date();
     const next = edit(history.board, now);
@@ -49,6 +59,14 @@ export async function commitBoard(id: string, edit: Edit): Promise<boolean> {
   const saved = await change(id, applying(edit), 'onceSaved');
   await publishSummaries();
   return saved;
+}
+
+/** For a setting: changes the board and its undo steps alike, and no date. It may be gone. */
+export function reviseBoard(id: string, revise: (board: Board) => Board): Promise<boolean> {
+  return withHistory(
+    id,
+    async (history) => history?.set(rewrite(history.latest, revise), 'onceSaved') ?? true,
+  );
 }
 
 export function undo(id: string): Promise<boolean> {

@@ -3,6 +3,8 @@ import { Refusal } from '@/features/journal/refusal';
 const STORAGE_FAILED =
   "Couldn't save that change. The device may be out of space. Everything saved before is safe.";
 
+export const BOARD_GONE = 'That board is no longer in the journal.';
+
 const listeners = new Set<(message: string) => void>();
 
 /** Hears why an action was refused or not saved. The message still needs the vocabulary. */

@@ -13,8 +13,6 @@ import { updateSettings } from './settings';
 import { useJournalState } from './state';
 import { saveAsTemplate } from './templates';
 
-jest.mock('@/utils/ids', () => ({ newId: jest.requireActual('@test/builders').testId }));
-
 const FAULTS = 10_000;
 const ACTIONS_A_RUN = 10;
 const state = useJournalState.getState;

@@ -19,6 +19,12 @@ export function advance({ board, past }: History, next: Board): History {
   return { board: next, past: [...past.slice(1 - UNDO_STEPS), board], future: [] };
 }
 
+export function rewrite(history: History, revise: (board: Board) => Board): History {
+  const board = revise(history.board);
+  if (board === history.board) return history;
+  return { board, past: history.past.map(revise), future: history.future.map(revise) };
+}
+
 export function stepBack(history: History): History {
   const { board, past, future } = history;
   const previous = past[past.length - 1];

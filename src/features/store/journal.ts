@@ -7,6 +7,7 @@ import type { History } from './history';
 import { Boards } from './repository/boards';
 import { Drafts } from './repository/drafts';
 import { SETTINGS_KEY, TEMPLATES_KEY } from './repository/keys';
+import { lease, type Lease } from './repository/lease';
 import { Records, type Trouble } from './repository/records';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from './repository/settingsSchema';
 import { SavedValue } from './savedValue';
@@ -15,6 +16,7 @@ import type { DeviceStorage } from './storage/keyValue';
 
 interface OpenJournal {
   storage: DeviceStorage;
+  store: Lease;
   boards: Boards;
   drafts: Drafts;
   settings: SavedValue<Settings>;
@@ -32,16 +34,18 @@ export function journal(): OpenJournal {
 
 export async function openJournal(storage: DeviceStorage): Promise<void> {
   const { setState } = useJournalState;
-  const keys = await storage.store.keys();
-  const records = new Records(storage.store, keys, (troubles) => setState({ troubles }));
+  const store = lease(storage.store);
+  const keys = await store.keys();
+  const records = new Records(store, keys, (troubles) => setState({ troubles }));
   const [boards, drafts, settings, templates] = await Promise.all([
     Boards.open(records, keys),
-    Drafts.open(storage.store, keys),
+    Drafts.open(store, keys),
     records.read(SETTINGS_KEY, settingsSchema),
     records.read(TEMPLATES_KEY, z.array(templateSchema)),
   ]);
   current = {
     storage,
+    store,
     boards,
     drafts,
     settings: new SavedValue(
@@ -71,10 +75,12 @@ export async function checkpoint(): Promise<void> {
 /** Clears every record, draft and undo step, the safety copy and whatever was set aside. */
 export function deleteEverything(): Promise<boolean> {
   return attempt(async () => {
-    const { boards, storage, settings } = journal();
+    const { storage, store, settings, loaded } = journal();
     const { aiAvailable } = settings.latest;
-    await boards.whenSettled(() => storage.store.clear());
-    await openJournal({ ...storage, restored: 0 });
+    store.end();
+    loaded.clear();
+    // After a failure too, so that the screens show whatever is left.
+    await store.clear().finally(() => openJournal({ ...storage, restored: 0 }));
     // This describes the device, not the user.
     if (aiAvailable) await journal().settings.set({ ...DEFAULT_SETTINGS, aiAvailable }, 'atOnce');
     return true;

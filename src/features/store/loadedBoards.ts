@@ -28,7 +28,9 @@ export function forgetBoard(id: string): void {
 
 /** Boards that nothing holds make way, so a board's undo steps last until another is opened. */
 export function keepBoard(board: Board): SavedValue<History> {
-  const { boards, loaded } = journal();
+  const { boards, drafts, loaded } = journal();
+  // Only now, when no undo step can bring their subjects back.
+  drafts.discardOrphans(board);
   for (const [id, other] of loaded) if (!holders.has(id) && other.isSaved) forgetBoard(id);
   const kept = new SavedValue(
     startHistory(board),
@@ -42,7 +44,9 @@ export function keepBoard(board: Board): SavedValue<History> {
 export async function loadBoard(id: string): Promise<SavedValue<History> | undefined> {
   const { boards, loaded } = journal();
   if (loaded.has(id)) return loaded.get(id);
+  const revision = boards.revisionOf(id);
   const board = await boards.read(id);
-  // Another caller may have loaded and edited it meanwhile.
-  return loaded.get(id) ?? (board && keepBoard(board));
+  // It may have been loaded, replaced or deleted meanwhile.
+  if (loaded.has(id) || boards.revisionOf(id) !== revision) return loadBoard(id);
+  return board && keepBoard(board);
 }

@@ -6,8 +6,6 @@ import { ratingAt } from '@/features/journal/ratings';
 import { readBoards } from './boards';
 import { useJournalState } from './state';
 
-jest.mock('@/utils/ids', () => ({}));
-
 // The fixture is what a released app wrote. Never edit it: migrate it.
 test('a journal stored by version 1 opens whole', async () => {
   const disk = new PhoneDisk();

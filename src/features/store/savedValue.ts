@@ -25,6 +25,7 @@ export class SavedValue<T> {
 
   /** Resolves to whether the change reached storage. */
   set(next: T, showing: Showing): Promise<boolean> {
+    if (next === this.latest) return this.isSaved ? Promise.resolve(true) : this.lastWrite;
     this.latest = next;
     if (showing === 'atOnce') this.show(next);
     const write: Promise<boolean> = this.write(next).then(

@@ -1,8 +1,10 @@
 import { setBayesMode } from '@/features/journal/board';
+import { inBatches } from '@/utils/batches';
 
-import { putBoards, readBoards } from './boards';
+import { reviseBoard } from './edits';
 import { attempt } from './failures';
 import { journal } from './journal';
+import type { Boards } from './repository/boards';
 import type { Settings } from './repository/settingsSchema';
 import { useJournalState } from './state';
 
@@ -21,17 +23,34 @@ export function dismissNotice(name: string): Promise<boolean> {
   return updateSettings({ dismissed: { ...dismissed, [name]: new Date().toISOString() } });
 }
 
-/** The setting changes last, so that after an interruption the same toggle finishes the job. */
-export function setStrictBayes(on: boolean): Promise<boolean> {
-  return attempt(async () => {
-    const { boards } = journal();
-    const open = await boards.whenSettled(() =>
-      boards.summaries().filter(({ status }) => status === 'open'),
-    );
-    const behind = (await readBoards(open.map(({ id }) => id))).filter(
-      ({ bayesMode }) => bayesMode !== on,
-    );
-    const switched = await putBoards(behind.map((board) => setBayesMode(board, on)));
-    return switched && updateSettings({ strictBayes: on });
-  }, false);
+/** Stops at the first board that can't be saved. `done` holds those that need no second look. */
+async function switchOpenBoards(boards: Boards, on: boolean, done: Set<string>): Promise<boolean> {
+  const summaries = await boards.whenSettled(() => boards.summaries());
+  let saved = true;
+  await inBatches(
+    summaries.filter(({ id, status }) => status === 'open' && !done.has(id)),
+    async ({ id }) => {
+      done.add(id);
+      if (saved && !(await reviseBoard(id, (board) => setBayesMode(board, on)))) saved = false;
+    },
+  );
+  return saved;
+}
+
+/** The setting changes late, so that after an interruption the same toggle finishes the job. */
+export async function setStrictBayes(on: boolean): Promise<boolean> {
+  const { boards } = journal();
+  const done = new Set<string>();
+  const saved = await attempt(
+    async () =>
+      (await switchOpenBoards(boards, on, done)) &&
+      // Delete all may have come in between.
+      boards === journal().boards &&
+      (await updateSettings({ strictBayes: on })) &&
+      // Boards that were created or reopened meanwhile took the old setting.
+      switchOpenBoards(boards, on, done),
+    false,
+  );
+  await boards.saveIndex();
+  return saved;
 }

@@ -20,6 +20,8 @@ export class Boards {
   private sorted: BoardSummary[] | undefined;
   /** Boards whose summary is right in memory but not yet in the stored index. */
   private readonly unindexed = new Set<string>();
+  private readonly revisions = new Map<string, number>();
+  private readonly deleting = new Set<string>();
   private readonly writes = new Set<Promise<unknown>>();
 
   private constructor(private readonly records: Records) {}
@@ -57,12 +59,29 @@ export class Boards {
 
   save(board: Board): Promise<void> {
     const write = this.records.write(BOARD + board.id, board, [[DIRTY + board.id, '1']]);
-    return this.track(write.then(() => this.list(board.id, board)));
+    return this.track(
+      board.id,
+      write.then(() => this.list(board.id, board)),
+    );
   }
 
   delete(id: string): Promise<void> {
+    this.deleting.add(id);
     const write = this.records.store.write([[BOARD + id, null]]);
-    return this.track(write.then(() => this.list(id, undefined)));
+    return this.track(
+      id,
+      write.then(() => this.list(id, undefined)),
+    ).finally(() => this.deleting.delete(id));
+  }
+
+  /** False from the moment that its deletion starts, when saving it would bring it back. */
+  has(id: string): boolean {
+    return this.index.has(id) && !this.deleting.has(id);
+  }
+
+  /** Rises as each write to the board starts, to tell when one has overtaken a read. */
+  revisionOf(id: string): number {
+    return this.revisions.get(id) ?? 0;
   }
 
   /** Runs `task` at a moment when no write is under way. */
@@ -91,7 +110,8 @@ export class Boards {
     this.sorted = undefined;
   }
 
-  private track(write: Promise<void>): Promise<void> {
+  private track(id: string, write: Promise<void>): Promise<void> {
+    this.revisions.set(id, this.revisionOf(id) + 1);
     const settled: Promise<unknown> = write
       .catch(() => undefined)
       .then(() => this.writes.delete(settled));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Board } from '@/features/journal/schema';
 import { inBatches } from '@/utils/batches';
 
 import type { Change, KeyValueStore } from '../storage/keyValue';
@@ -33,9 +34,21 @@ export class Drafts {
     if (this.values.delete(name)) this.write([[DRAFT + name, null]]);
   }
 
-  /** Discards each draft whose name holds this id. */
-  discardAbout(id: string): void {
-    for (const name of [...this.values.keys()]) if (name.includes(id)) this.discard(name);
+  discardAbout(boardId: string): void {
+    for (const name of this.namesAbout(boardId)) this.discard(name);
+  }
+
+  /** Discards the drafts about a hypothesis, evidence or a conclusion that the board has lost. */
+  discardOrphans({ id, hypotheses, evidence, conclusion }: Board): void {
+    const parts = [...hypotheses, ...evidence].map((part) => part.id);
+    const endings = [id, ...parts, ...(conclusion ? [conclusion.concludedAt] : [])];
+    for (const name of this.namesAbout(id)) {
+      if (!endings.some((ending) => name.endsWith(ending))) this.discard(name);
+    }
+  }
+
+  private namesAbout(boardId: string): string[] {
+    return [...this.values.keys()].filter((name) => name.includes(boardId));
   }
 
   private write(changes: Change[]): void {

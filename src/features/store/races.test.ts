@@ -1,0 +1,137 @@
+import { boardOf, concluded } from '@test/builders';
+import { PhoneDisk } from '@test/phoneDisk';
+
+import { renameBoard } from '@/features/journal/board';
+import { reopen } from '@/features/journal/conclusion';
+import { setPriors } from '@/features/journal/priors';
+
+import { createBoard, deleteBoard, duplicateBoard, putBoards, readBoards } from './boards';
+import { commitBoard, editBoard, undo } from './edits';
+import { checkpoint, deleteEverything, journal } from './journal';
+import { loadBoard } from './loadedBoards';
+import { setStrictBayes, updateSettings } from './settings';
+import { useJournalState } from './state';
+import { saveAsTemplate } from './templates';
+
+const state = useJournalState.getState;
+const board = boardOf({ A: '+', B: '-' }, { title: 'Secret plan' });
+const closed = concluded(boardOf({ A: '+', B: '-' }));
+const { id } = board;
+const edit = () => editBoard(id, (each) => setPriors(each, [0.75, 0.25]));
+const stored = () => readBoards(state().summaries.map((summary) => summary.id));
+
+type Action = () => unknown;
+
+/**
+ * Starts `second` at every moment of `first` in turn, with the board in memory and without. Each
+ * time it gives `check` what the running app held, then what the next launch finds.
+ */
+async function interleave(first: Action, second: Action, check: (disk: PhoneDisk) => unknown) {
+  for (const loaded of [true, false]) {
+    for (let delay = 0, overlapped = true; overlapped; delay++) {
+      const disk = new PhoneDisk({ boards: [board, closed] });
+      await disk.launch();
+      await commitBoard(id, (each) => renameBoard(each, 'Secret plans'));
+      if (!loaded) await loadBoard(closed.id);
+
+      const running = Promise.resolve(first()).then(() => (overlapped = false));
+      for (let tick = 0; tick < delay; tick++) await Promise.resolve();
+      const overlaps = overlapped;
+      await Promise.all([running, second()]);
+      overlapped = overlaps;
+
+      for (const [each, history] of Object.entries(state().loaded)) {
+        expect([history.board]).toEqual(await readBoards([each]));
+      }
+      await check(disk);
+      await disk.launch();
+      await check(disk);
+    }
+  }
+}
+
+async function inEitherOrder(a: Action, b: Action, check: (disk: PhoneDisk) => unknown) {
+  await interleave(a, b, check);
+  await interleave(b, a, check);
+}
+
+function expectNoTrace(disk: PhoneDisk) {
+  expect(JSON.stringify([[...disk.main], [...disk.copy], state()])).not.toMatch(/secret/i);
+}
+
+const WRITERS: [string, Action][] = [
+  ['an edit', edit],
+  ['the Bayes toggle', () => setStrictBayes(true)],
+  ['a checkpoint', checkpoint],
+];
+
+test.each(WRITERS)('%s never brings back a board that is being deleted', (_, writer) =>
+  inEitherOrder(() => deleteBoard(id), writer, expectNoTrace),
+);
+
+test.each([...WRITERS, ['a duplicate', () => duplicateBoard(id)]])(
+  '%s leaves nothing behind Delete all',
+  (_, writer) => inEitherOrder(deleteEverything, writer, expectNoTrace),
+);
+
+test.each<[string, Action]>([
+  ['an import', () => putBoards([board])],
+  ['a template', () => saveAsTemplate(board, 'Secret')],
+  ['a draft', () => journal().drafts.set('description', 'Secret')],
+])('%s under way leaves nothing behind Delete all', (_, writer) =>
+  interleave(writer, deleteEverything, expectNoTrace),
+);
+
+test('a setting changed during Delete all brings no other back', async () => {
+  await new PhoneDisk({ settings: { plainEnglish: true } }).launch();
+  await Promise.all([deleteEverything(), updateSettings({ aiAvailable: true })]);
+  expect(state().settings.plainEnglish).toBe(false);
+});
+
+test('a board that is opened while an import replaces it shows the imported one', () =>
+  inEitherOrder(
+    () => loadBoard(id),
+    () => putBoards([{ ...board, title: 'Imported' }]),
+    async () => expect((await loadBoard(id)).latest.board.title).toBe('Imported'),
+  ));
+
+describe('the Bayes toggle', () => {
+  const toggle = () => setStrictBayes(true);
+  const expectAllOpenSwitched = async () => {
+    const open = (await stored()).filter(({ conclusion }) => !conclusion);
+    expect(open.map(({ bayesMode }) => bayesMode)).not.toContain(false);
+  };
+
+  test('loses no edit', () =>
+    inEitherOrder(toggle, edit, async () =>
+      expect(await readBoards([id])).toMatchObject([
+        { bayesMode: true, hypotheses: [{ prior: 0.75 }, { prior: 0.25 }] },
+      ]),
+    ));
+
+  test('loses no conclusion', () =>
+    inEitherOrder(
+      toggle,
+      () => commitBoard(id, (each) => concluded(each)),
+      async () => expect((await readBoards([id]))[0].conclusion).toBeDefined(),
+    ));
+
+  test.each<[string, Action]>([
+    ['created', () => createBoard({ title: 'New', hypotheses: [], evidence: [] }, 'blank')],
+    ['duplicated', () => duplicateBoard(closed.id)],
+    [
+      'reopened',
+      () => commitBoard(closed.id, (each) => reopen(each, journal().settings.latest.strictBayes)),
+    ],
+  ])('reaches a board that is %s meanwhile', (_, action) =>
+    inEitherOrder(toggle, action, expectAllOpenSwitched),
+  );
+
+  test('keeps the undo steps, and is not itself undone', async () => {
+    await new PhoneDisk({ boards: [board] }).launch();
+    await edit();
+    await toggle();
+    await undo(id);
+    expect(await stored()).toEqual([{ ...board, bayesMode: true }]);
+  });
+});
