@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { DISMISS_MODE } from './platform/keyboard';
 import { readableColumn, space } from './theme';
 
 interface ListProps<Item> {
@@ -36,6 +37,7 @@ export function List<Item>({
       initialNumToRender={7}
       windowSize={filtering ? 1.5 : 3}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_MODE}
       contentContainerStyle={styles.content}
     />
   );

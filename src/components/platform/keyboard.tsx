@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import type { AboveKeyboardProps, KeyboardScrollProps } from './types';
+
+/** For a list, whose last rows the keyboard would otherwise cover. */
+export const DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'on-drag';
 
 export function KeyboardScroll({ clearance, ...rest }: KeyboardScrollProps): ReactNode {
   return (

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import type { AboveKeyboardProps, KeyboardScrollProps } from './types';
 
 // A browser keeps the focused field in view by itself.
+
+export const DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'none';
 
 export function KeyboardScroll({ clearance: _clearance, ...rest }: KeyboardScrollProps): ReactNode {
   // Focusable, so that a page of text alone can be scrolled by keyboard.
