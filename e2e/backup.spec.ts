@@ -53,6 +53,23 @@ test('A backup imports, exports the same, and Delete all leaves no text behind',
     );
   });
 
+  await test.step('where several differ, each is chosen by itself', async () => {
+    const retitled = backupText((b) => b.boards.forEach((board) => (board.title = 'Changed')));
+    await chooseBackup(page, retitled);
+    await page.getByRole('checkbox', { name: /sourdough/ }).click();
+    await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+    await expectAccessible(page);
+    await screenshots(page, 'import-conflicts');
+    await page.getByTestId('import-confirm').click();
+    await expect(page.getByTestId('import-done')).toContainText(
+      "Replaced 1 board. Kept this device's copy of 2 boards.",
+    );
+    await chooseBackup(page, backupText());
+    await page.getByTestId('import-use-backup').click();
+    await page.getByTestId('import-confirm').click();
+    await expect(page.getByTestId('import-done')).toContainText('Replaced 1 board.');
+  });
+
   await test.step('after a reload, the export is the same data', async () => {
     await page.reload();
     const exported = await downloadFrom(page.getByTestId('export-backup'));

@@ -12,13 +12,18 @@ import {
 } from '@/features/journal/hypotheses';
 import { setPriors } from '@/features/journal/priors';
 import { RATING_VALUES } from '@/features/journal/ratings';
+import { Refusal } from '@/features/journal/refusal';
 import type { Board } from '@/features/journal/schema';
 import type { Edit } from '@/features/store/edits';
 
-import { ARGUMENT, testId } from './builders';
+import { ARGUMENT, NOW, testId } from './builders';
 import { generateBoard, pick, seededRandom, type Random } from './generate';
 
-const TEXTS = ['Émile', 'H10', 'H2', 'apple', '👍 שלום', '<b>bold</b>', 'a "quoted" \\ line'];
+const TEXTS = [
+  ...['Émile', 'H10', 'H2', 'apple', '👍 שלום', '<b>bold</b>', 'a "quoted" \\ line'],
+  // Text that normalising, trimming or an encoder might change.
+  ...[' \u0301e\u0301\u2000', 'half \ud83d', 'nul \0 \u2028 \ufffd', '\u0344'.repeat(40)],
+];
 
 /** One of the edits of an open board. It may be one that the rules refuse. */
 export function randomEdit(random: Random, board: Board): Edit {
@@ -44,6 +49,18 @@ export function randomEdit(random: Random, board: Board): Edit {
     (b) => renameBoard(b, title),
     (b) => setQuestion(b, title),
   ]);
+}
+
+/** The board after that many random edits, less those that the rules refuse. */
+export function randomlyEdited(random: Random, board: Board, edits: number): Board {
+  for (let step = 0; step < edits; step++) {
+    try {
+      board = randomEdit(random, board)(board, NOW);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  return board;
 }
 
 export const anyRandom = fc.integer().map(seededRandom);

@@ -31,3 +31,8 @@ export function formatDay(day: Day, today?: Day): string {
   const short = `${Number(date)} ${MONTHS[Number(month) - 1]}`;
   return today?.startsWith(year) ? short : `${short} ${year}`;
 }
+
+/** The local day on which an ISO instant falls, as `formatDay` writes it. */
+export function formatDayOf(instant: string, today?: Day): string {
+  return formatDay(dayOf(new Date(instant)), today);
+}

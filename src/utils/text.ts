@@ -5,7 +5,12 @@ export function cleanText(text: string): string {
 
 /** Length in code points, so that an emoji counts once and padding not at all. */
 export function textLength(text: string): number {
-  return Array.from(cleanText(text)).length;
+  const cleaned = cleanText(text);
+  // Not `Array.from`, which needs gigabytes for a text that fills an imported file.
+  let length = 0;
+  for (let at = 0; at < cleaned.length; length++)
+    at += (cleaned.codePointAt(at) ?? 0) > 0xffff ? 2 : 1;
+  return length;
 }
 
 /** Drops case and accents, for searching. */

@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import { useSetting } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
-import { dayOf, formatDay } from '@/utils/days';
+import { formatDayOf } from '@/utils/days';
 
 import { DeleteAllSheet } from './DeleteAllSheet';
 import { EVICTION_NOTE } from './ExportNudge';
@@ -29,7 +29,7 @@ const RESULTS = {
 function exportDetail(progress: number | undefined, lastExportAt: string | undefined): string {
   if (progress !== undefined) return `Exporting… ${Math.round(progress * 100)}%`;
   if (!lastExportAt) return 'Never exported';
-  return `Last started ${formatDay(dayOf(new Date(lastExportAt)))}`;
+  return `Last started ${formatDayOf(lastExportAt)}`;
 }
 
 /** The part of Settings that exports, imports and deletes the journal. */

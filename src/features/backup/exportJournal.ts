@@ -2,6 +2,7 @@ import { readBoards } from '@/features/store/boards';
 import { readRaw } from '@/features/store/journal';
 import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
+import type { OnProgress } from '@/utils/batches';
 import { dayOf } from '@/utils/days';
 
 import type { DeviceFiles } from './files/types';
@@ -19,10 +20,7 @@ export interface ExportResult {
   leftOut: number;
 }
 
-export async function exportJournal(
-  files: Files,
-  onProgress?: (fraction: number) => void,
-): Promise<ExportResult> {
+export async function exportJournal(files: Files, onProgress?: OnProgress): Promise<ExportResult> {
   const now = new Date();
   const { summaries, templates, settings } = useJournalState.getState();
   const { plainEnglish, strictBayes } = settings;

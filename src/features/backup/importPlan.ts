@@ -5,7 +5,8 @@ import { putBoards, readBoards } from '@/features/store/boards';
 import { BOARD } from '@/features/store/repository/keys';
 import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
-import { changeTemplates } from '@/features/store/templates';
+import { putTemplates } from '@/features/store/templates';
+import type { OnProgress } from '@/utils/batches';
 import { formatCount, plural } from '@/utils/text';
 
 import { flatten } from './format/flatten';
@@ -29,8 +30,8 @@ export interface ImportPlan {
   settings?: Backup['settings'];
 }
 
-/** Which copy stays where the two differ. */
-export type Preference = 'device' | 'backup';
+/** Of the backup's boards and templates that differ, those chosen to replace the device's. */
+export type Replacing = ReadonlySet<Board | Template>;
 
 function compare<Item extends { id: string }>(
   incoming: Item[],
@@ -50,10 +51,7 @@ function compare<Item extends { id: string }>(
 }
 
 /** Works out what importing would change, without changing anything. */
-export async function planImport(
-  backup: Backup,
-  onProgress?: (fraction: number) => void,
-): Promise<ImportPlan> {
+export async function planImport(backup: Backup, onProgress?: OnProgress): Promise<ImportPlan> {
   const stored = new Set(useJournalState.getState().summaries.map(({ id }) => id));
   const shared = backup.boards.map(({ id }) => id).filter((id) => stored.has(id));
   const existing = await readBoards(shared, onProgress);
@@ -77,25 +75,26 @@ export async function planImport(
   };
 }
 
-function replacements<Item>({ differing }: Comparison<Item>, prefer: Preference): Item[] {
-  return prefer === 'backup' ? differing.map(({ backup }) => backup) : [];
+export function differingCopies({ boards, templates }: ImportPlan): Replacing {
+  return new Set([...boards.differing, ...templates.differing].map(({ backup }) => backup));
+}
+
+export function replacements<Item extends Board | Template>(
+  { differing }: Comparison<Item>,
+  replacing: Replacing,
+): Item[] {
+  return differing.map(({ backup }) => backup).filter((backup) => replacing.has(backup));
 }
 
 /** Resolves to whether all of it was saved. After a failure, importing again finishes the job. */
 export async function applyImport(
   { boards, templates, settings }: ImportPlan,
-  prefer: Preference,
-  onProgress?: (fraction: number) => void,
+  replacing: Replacing,
+  onProgress?: OnProgress,
 ): Promise<boolean> {
   // Settings go first: on a second try the journal is no longer empty.
   if (settings && !(await updateSettings(settings))) return false;
-
-  const replaced = new Map(replacements(templates, prefer).map((each) => [each.id, each]));
-  const merge = (all: Template[]): Template[] => [
-    ...all.map((each) => replaced.get(each.id) ?? each),
-    ...templates.added,
-  ];
-  if (replaced.size + templates.added.length > 0 && !(await changeTemplates(merge))) return false;
-
-  return putBoards([...boards.added, ...replacements(boards, prefer)], onProgress);
+  const incoming = [...templates.added, ...replacements(templates, replacing)];
+  if (incoming.length > 0 && !(await putTemplates(incoming))) return false;
+  return putBoards([...boards.added, ...replacements(boards, replacing)], onProgress);
 }

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { renameBoard } from '@/features/journal/board';
-import { Refusal } from '@/features/journal/refusal';
 import type { Board } from '@/features/journal/schema';
 import { templateFromBoard } from '@/features/journal/template';
 import { readBoards } from '@/features/store/boards';
@@ -10,16 +9,16 @@ import { deleteEverything, openJournal } from '@/features/store/journal';
 import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { renameTemplate } from '@/features/store/templates';
-import { anyRandom, randomEdit } from '@test/arbitraries';
+import { anyRandom, randomlyEdited } from '@test/arbitraries';
 import { backupText, textFile } from '@test/backups';
 import { boardOf, NOW, storedRecords, testId, type JournalContents } from '@test/builders';
 import fixture from '@test/fixtures/backup-v1.json';
-import { generateJournal, type Random } from '@test/generate';
+import { generateJournal } from '@test/generate';
 import { memoryStore } from '@test/memoryStore';
 
 import { exportJournal, exportTroubles } from './exportJournal';
 import { readBackup } from './format/readBackup';
-import { applyImport, planImport, type Preference } from './importPlan';
+import { applyImport, differingCopies, planImport } from './importPlan';
 import { previewLines, resultMessage } from './importWords';
 
 const state = useJournalState.getState;
@@ -42,19 +41,7 @@ async function exported() {
 
 const contentOf = (text: string) => ({ ...JSON.parse(text), exportedAt: undefined });
 const planFor = async (text: string) => planImport(await readBackup(textFile(text)));
-const importText = async (text: string, prefer: Preference = 'device') =>
-  applyImport(await planFor(text), prefer);
-
-function edited(random: Random, board: Board) {
-  for (let step = 0; step < 25; step++) {
-    try {
-      board = randomEdit(random, board)(board, NOW);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-    }
-  }
-  return board;
-}
+const importText = async (text: string) => applyImport(await planFor(text), new Set());
 
 test('export, wipe and import leave any journal as it was', async () => {
   const anyText = fc.string({ unit: 'binary', maxLength: 20 });
@@ -69,7 +56,7 @@ test('export, wipe and import leave any journal as it was', async () => {
         const titled = renameBoard(boardOf({ H1: '+' }), `Is it ${text}`);
         const boards = [
           titled,
-          ...generateJournal(random, count, 0.3).map((b) => edited(random, b)),
+          ...generateJournal(random, count, 0.3).map((b) => randomlyEdited(random, b, 25)),
         ];
         const templates = [templateFromBoard(titled, `${text}!`, testId(), NOW)];
         await open({ boards, templates, settings });
@@ -106,14 +93,13 @@ test('a preview changes nothing, and importing twice adds nothing', async () => 
 
   await importText(backupText());
   const once = new Map(data);
-  expect(previewLines(await planFor(backupText()))).toContain(
-    'Already here: 3 boards and 1 template',
-  );
-  await importText(backupText(), 'backup');
+  const again = await planFor(backupText());
+  expect(previewLines(again)).toContain('Already here: 3 boards and 1 template');
+  await applyImport(again, differingCopies(again));
   expect(data).toEqual(once);
 });
 
-test.each<[Preference, string, string, string]>([
+test.each([
   ['device', 'Mine', 'Mine', "Kept this device's copy of 1 board and 1 template."],
   [
     'backup',
@@ -130,13 +116,41 @@ test.each<[Preference, string, string, string]>([
   await updateSettings({ plainEnglish: false });
 
   const plan = await planFor(backupText());
-  await applyImport(plan, prefer);
+  const replacing = prefer === 'backup' ? differingCopies(plan) : new Set<Board>();
+  await applyImport(plan, replacing);
 
-  expect(resultMessage(plan, prefer)).toContain(message);
+  expect(resultMessage(plan, replacing)).toContain(message);
   expect((await readBoards([id]))[0].title).toBe(title);
   expect(state().loaded[id]?.board.title).toBe(title);
   expect(state().templates.map((each) => each.name)).toEqual([name]);
   expect(state().settings.plainEnglish).toBe(false);
+});
+
+test('each copy that differs is chosen by itself', async () => {
+  const ids = fixture.boards.map(({ id }) => id);
+  await open();
+  await importText(backupText());
+  for (const id of ids) await commitBoard(id, (board) => renameBoard(board, 'Mine'));
+
+  const plan = await planFor(backupText());
+  const replacing = new Set([plan.boards.differing[1].backup]);
+  await applyImport(plan, replacing);
+
+  expect((await readBoards(ids)).map(({ title }) => title)).toEqual([
+    'Mine',
+    fixture.boards[1].title,
+    'Mine',
+  ]);
+  expect(resultMessage(plan, replacing)).toBe(
+    "Nothing new to add. Replaced 1 board. Kept this device's copy of 2 boards.",
+  );
+});
+
+test('a plan that is applied twice leaves a journal that can still be exported and imported', async () => {
+  await open();
+  const plan = await planFor(backupText());
+  await Promise.all([applyImport(plan, new Set()), applyImport(plan, new Set())]);
+  expect(contentOf(await exported())).toEqual(contentOf(backupText()));
 });
 
 test('an import interrupted at any write is finished by running it again', async () => {
@@ -169,7 +183,7 @@ test("a newer version's board is not overwritten, is missed by an export, and co
 
   const plan = await planFor(backupText());
   expect(plan.blocked).toBe(1);
-  expect(await applyImport(plan, 'backup')).toBe(true);
+  expect(await applyImport(plan, differingCopies(plan))).toBe(true);
   expect(state().summaries).toHaveLength(2);
   expect(data.get(key)).toBe(text);
 

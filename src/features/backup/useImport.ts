@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
 
 import { announceOnPhone } from '@/components/platform/announce';
+import type { OnProgress } from '@/utils/batches';
 
 import { deviceFiles } from './files/deviceFiles';
 import { BadBackup } from './format/problems';
 import { readBackup } from './format/readBackup';
-import { applyImport, planImport, type ImportPlan, type Preference } from './importPlan';
+import { applyImport, planImport, type ImportPlan, type Replacing } from './importPlan';
 import { resultMessage } from './importWords';
 
 export type ImportUnderWay =
@@ -19,7 +20,7 @@ const UNREADABLE = "Couldn't read that file. Check that it is on this device, an
 const INTERRUPTED =
   'The import stopped part-way, perhaps for lack of space. What was saved is safe. Import the same file again to finish.';
 
-async function checkPickedFile(onProgress: (fraction: number) => void): Promise<ImportState> {
+async function checkPickedFile(onProgress: OnProgress): Promise<ImportState> {
   try {
     const file = await deviceFiles.pick();
     if (!file) return undefined;
@@ -38,7 +39,7 @@ async function checkPickedFile(onProgress: (fraction: number) => void): Promise<
 interface Import {
   state: ImportState;
   start: () => void;
-  confirm: (plan: ImportPlan, prefer: Preference) => Promise<void>;
+  confirm: (plan: ImportPlan, replacing: Replacing) => Promise<void>;
   /** Drops a check, a preview or a result. Writing can't be stopped. */
   close: () => void;
 }
@@ -66,13 +67,13 @@ export function useImport(): Import {
         showIfCurrent,
       );
     },
-    async confirm(plan, prefer) {
+    async confirm(plan, replacing) {
       const onProgress = (progress: number): void => setState({ stage: 'writing', progress });
       onProgress(0);
-      const saved = await applyImport(plan, prefer, onProgress);
+      const saved = await applyImport(plan, replacing, onProgress);
       show(
         saved
-          ? { stage: 'done', message: resultMessage(plan, prefer) }
+          ? { stage: 'done', message: resultMessage(plan, replacing) }
           : { stage: 'error', message: INTERRUPTED },
       );
     },

@@ -4,10 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { Segmented } from '@/components/Segmented';
 import { Sheet } from '@/components/Sheet';
+import { ShowMore } from '@/components/ShowMore';
 import { Text } from '@/components/Text';
 import {
   bucketLabel,
@@ -19,8 +19,6 @@ import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
 import { formatCount } from '@/utils/text';
 
 import { percent } from './sentences';
-
-const PAGE = 20;
 
 type Filter = 'all' | 'right' | 'wrong';
 
@@ -45,7 +43,6 @@ interface BucketSheetProps {
 /** The decisions behind one dot, the latest first. */
 export function BucketSheet({ bucket, onClose }: BucketSheetProps): ReactNode {
   const [filter, setFilter] = useState<Filter>('all');
-  const [limit, setLimit] = useState(PAGE);
   const { index, count, hits, calls } = bucket;
   const matching = calls.filter((call) => filter === 'all' || outcomeOf(call) === filter).reverse();
   const openBoard = (id: string): void => {
@@ -68,23 +65,21 @@ export function BucketSheet({ bucket, onClose }: BucketSheetProps): ReactNode {
           onChange={setFilter}
         />
       )}
-      <View>
-        {matching.slice(0, limit).map((call) => (
-          <ListRow
-            key={call.board.id}
-            icon={call.hit ? Check : X}
-            label={call.board.title}
-            detail={`${OUTCOME_LABELS[outcomeOf(call)]} at ${call.confidence}% · ${call.board.leader}`}
-            onPress={() => openBoard(call.board.id)}
-          />
-        ))}
-      </View>
-      {matching.length > limit && (
-        <Button
-          label={`Show more (${formatCount(matching.length - limit)} left)`}
-          onPress={() => setLimit(2 * limit)}
-        />
-      )}
+      <ShowMore items={matching}>
+        {(shown) => (
+          <View>
+            {shown.map((call) => (
+              <ListRow
+                key={call.board.id}
+                icon={call.hit ? Check : X}
+                label={call.board.title}
+                detail={`${OUTCOME_LABELS[outcomeOf(call)]} at ${call.confidence}% · ${call.board.leader}`}
+                onPress={() => openBoard(call.board.id)}
+              />
+            ))}
+          </View>
+        )}
+      </ShowMore>
     </Sheet>
   );
 }

@@ -18,6 +18,10 @@ test.each([
   [/no gap stands out/, callsAt(80, 10, 8)],
   [/chance could still explain/, callsAt(80, 10, 6)],
   [/been overconfident, .* explain\.$/, callsAt(90, 20, 10)],
+  [
+    /chance could still explain.* sure of the opposite/,
+    [...callsAt(30, 50, 5), ...callsAt(70, 50, 25)],
+  ],
   [/been underconfident/, callsAt(55, 30, 30)],
   [/been overconfident.* sure of the opposite/, callsAt(10, 20, 10)],
 ])('the sentence is only as strong as the data: %s', (wording, calls) => {

@@ -29,15 +29,15 @@ export function verdictSentence(calls: Call[], wholeRecord: boolean): string {
   if (verdict === 'tooEarly') {
     return `It is too early to tell: a pattern takes ${FEWEST_FOR_VERDICT} decisions.`;
   }
+  const folded = calls.some(({ confidence }) => confidence < 50)
+    ? ' Under 50% counts as being sure of the opposite.'
+    : '';
   if (verdict === 'couldBeChance') {
     const { meanConfidence, hitRate } = totalsOf(calls);
     return percent(meanConfidence) === percent(hitRate)
       ? `Over ${decisions}, no gap stands out from chance so far.`
-      : `Over ${decisions}, chance could still explain that gap.`;
+      : `Over ${decisions}, chance could still explain that gap.${folded}`;
   }
-  const folded = calls.some(({ confidence }) => confidence < 50)
-    ? ' Under 50% counts as being sure of the opposite.'
-    : '';
   return `Over ${decisions}, you have been ${verdict}, by more than chance would explain.${folded}`;
 }
 

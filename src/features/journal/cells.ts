@@ -1,7 +1,8 @@
 import { columnOf } from './board';
 import { changeHypothesis } from './hypotheses';
+import { ratingNotesProblem } from './limits';
 import { packRating, spliceRow, type RatingValue } from './ratings';
-import { checkedNote } from './refusal';
+import { checkedNote, refuseIf } from './refusal';
 import type { Board, Hypothesis } from './schema';
 
 export interface Cell {
@@ -24,13 +25,15 @@ export function notesWith(
 /** Rating a suggested cell confirms it. With `note` left out, the cell keeps the one it has. */
 export function rateCell(board: Board, cell: Cell, value: RatingValue, note?: string): Board {
   const code = packRating({ value, suggested: false });
-  return changeHypothesis(board, cell.hypothesisId, (hypothesis) => ({
+  const rated = changeHypothesis(board, cell.hypothesisId, (hypothesis) => ({
     ratings: spliceRow(hypothesis.ratings, columnOf(board, cell.evidenceId), code),
     ratingNotes:
       note === undefined
         ? hypothesis.ratingNotes
         : notesWith(hypothesis, cell.evidenceId, checkedNote(note)),
   }));
+  if (note) refuseIf(ratingNotesProblem(rated.hypotheses));
+  return rated;
 }
 
 /** The note belongs to the rating, and goes with it. */

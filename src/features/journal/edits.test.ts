@@ -1,4 +1,4 @@
-import { anyBoard, anyRandom, randomEdit } from '@test/arbitraries';
+import { anyBoard, anyRandom, randomlyEdited } from '@test/arbitraries';
 import { ARGUMENT, boardOf, concluded, NOW, testId } from '@test/builders';
 import fc from 'fast-check';
 
@@ -8,7 +8,6 @@ import { copyBoard } from './copy';
 import { addEvidence, deleteEvidence, editEvidence } from './evidence';
 import { addHypotheses, deleteHypothesis, editHypothesis, reinstate, ruleOut } from './hypotheses';
 import { ratingAt } from './ratings';
-import { Refusal } from './refusal';
 import { boardSchema } from './schema';
 import { tallyOf } from './scores';
 import { templateFromBoard } from './template';
@@ -19,15 +18,6 @@ const [e1, e2, e3] = board.evidence.map(({ id }) => id);
 const values = ({ hypotheses }) =>
   hypotheses.map(({ ratings }) => [...ratings].map((_, at) => ratingAt(ratings, at)?.value));
 const many = (count) => Array.from({ length: count }, () => ({ title: 'More' }));
-
-function unlessRefused(edit, before) {
-  try {
-    return edit(before, NOW);
-  } catch (error) {
-    if (error instanceof Refusal) return before;
-    throw error;
-  }
-}
 
 test('new rows and columns start unrated, and deleting a column keeps the rest in place', () => {
   const grown = addEvidence(addHypotheses(board, many(1), testId), many(1), testId);
@@ -82,6 +72,13 @@ test('a list that would pass a limit is refused whole, with the limit named', ()
   expect(() => addEvidence(board, many(298), testId)).toThrow(/at most 300 .* room for 297/);
 });
 
+test('a row added after an imported one with the highest order can be read back', () => {
+  const [first, second] = board.hypotheses;
+  const imported = { ...board, hypotheses: [first, { ...second, order: Number.MAX_SAFE_INTEGER }] };
+  const { hypotheses } = boardSchema.parse(addHypotheses(imported, many(1), testId));
+  expect(hypotheses.map(({ order }) => order)).toEqual([0, 1, 2]);
+});
+
 test('a copy is open, with the same reasoning and none of the ids', () => {
   const noted = rateCell(board, { hypothesisId: a, evidenceId: e1 }, 'for', 'Why');
   const original = concluded(editEvidence(noted, e1, { falsifiesHypothesisIds: [b] }));
@@ -104,9 +101,7 @@ test('a template keeps titles and falsifiers only', () => {
 test('no run of edits makes a board that cannot be read back', () => {
   fc.assert(
     fc.property(anyBoard, anyRandom, (start, random) => {
-      let edited = start;
-      for (let step = 0; step < 30; step++)
-        edited = unlessRefused(randomEdit(random, edited), edited);
+      const edited = randomlyEdited(random, start, 30);
       expect(boardSchema.parse(JSON.parse(JSON.stringify(edited)))).toEqual(edited);
     }),
   );
@@ -116,7 +111,7 @@ test('nothing but the title of a concluded board can be edited', () => {
   const closed = concluded(board);
   fc.assert(
     fc.property(anyRandom, (random) => {
-      const after = unlessRefused(randomEdit(random, closed), closed);
+      const after = randomlyEdited(random, closed, 1);
       expect({ ...after, title: closed.title }).toEqual(closed);
     }),
     { numRuns: 200 },

@@ -2,7 +2,7 @@ import { isDay } from '@/utils/days';
 
 import { columnOf, hypothesisOf, requireOpen, type NewId } from './board';
 import { notesWith } from './cells';
-import { MAX_EVIDENCE, TEXT_RULES } from './limits';
+import { MAX_EVIDENCE, roomProblem, TEXT_RULES } from './limits';
 import { spliceRow, UNRATED } from './ratings';
 import { checkedNote, checkedText, Refusal, refuseIf } from './refusal';
 import type { Board, Evidence } from './schema';
@@ -23,9 +23,7 @@ function checked(board: Board, input: EvidenceInput): EvidenceDetails {
 }
 
 export function evidenceRoomProblem(board: Board, adding: number): string | undefined {
-  const room = MAX_EVIDENCE - board.evidence.length;
-  if (adding <= room) return undefined;
-  return `A board holds at most ${MAX_EVIDENCE} {pieces}. There is room for ${room || 'no'} more.`;
+  return roomProblem(MAX_EVIDENCE, '{pieces}', board.evidence.length, adding);
 }
 
 export function addEvidence(board: Board, inputs: EvidenceInput[], newId: NewId): Board {

@@ -15,7 +15,9 @@ export const dayField = z.string().refine(isDay, 'Expected a real date, written 
 /** Kept in UTC with milliseconds, so that instants compare correctly as strings. */
 export const instantField = z.iso
   .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  // A zone can push the first or last year into a form that could not be read back.
+  .refine((text) => /^\d/.test(text), 'It must fall in the years 0 to 9999.');
 
 export function textField(rule: TextRule): z.ZodString {
   return z

@@ -1,5 +1,5 @@
 import { hypothesisOf, requireOpen, type NewId } from './board';
-import { MAX_HYPOTHESES, TEXT_RULES } from './limits';
+import { MAX_HYPOTHESES, roomProblem, TEXT_RULES } from './limits';
 import { rebalancePriors } from './priors';
 import { UNRATED } from './ratings';
 import { checkedNote, checkedText, refuseIf } from './refusal';
@@ -27,23 +27,24 @@ export function changeHypothesis(
 }
 
 export function hypothesisRoomProblem(board: Board, adding: number): string | undefined {
-  const room = MAX_HYPOTHESES - board.hypotheses.length;
-  if (adding <= room) return undefined;
-  return `A board holds at most ${MAX_HYPOTHESES} {hypotheses}. There is room for ${room || 'no'} more.`;
+  return roomProblem(MAX_HYPOTHESES, '{hypotheses}', board.hypotheses.length, adding);
 }
 
 export function addHypotheses(board: Board, texts: HypothesisText[], newId: NewId): Board {
   requireOpen(board);
   refuseIf(hypothesisRoomProblem(board, texts.length));
-  const nextOrder = Math.max(-1, ...board.hypotheses.map(({ order }) => order)) + 1;
+  // An imported row may hold the highest order that can be stored.
+  const kept = board.hypotheses.map((each, order) =>
+    each.order === order ? each : { ...each, order },
+  );
   const added = texts.map((text, index): Hypothesis => ({
     id: newId(),
     ...checked(text),
     status: 'active',
-    order: nextOrder + index,
+    order: kept.length + index,
     ratings: UNRATED.repeat(board.evidence.length),
   }));
-  return { ...board, hypotheses: rebalancePriors([...board.hypotheses, ...added]) };
+  return { ...board, hypotheses: rebalancePriors([...kept, ...added]) };
 }
 
 /** Fields left out keep their text. */

@@ -3,6 +3,8 @@ import { formatCount, plural, textLength } from '@/utils/text';
 export const MAX_BOARDS = 10_000;
 export const MAX_HYPOTHESES = 30;
 export const MAX_EVIDENCE = 300;
+/** All of a board's rating notes together, so that any board fits in one backup file. */
+export const MAX_RATING_NOTES_LENGTH = 10_000_000;
 export const MIN_PRIOR = 0.01;
 
 export interface TextRule {
@@ -31,4 +33,24 @@ export function textProblem({ min, max }: TextRule, text: string): string | unde
   return min === 1
     ? "This can't be empty."
     : `${plural(min - length, 'more character')} needed. The minimum is ${min}.`;
+}
+
+export function roomProblem(
+  most: number,
+  things: string,
+  held: number,
+  adding: number,
+): string | undefined {
+  const room = most - held;
+  if (adding <= room) return undefined;
+  return `A board holds at most ${most} ${things}. There is room for ${room || 'no'} more.`;
+}
+
+export function ratingNotesProblem(
+  rows: { ratingNotes?: Record<string, string> }[],
+): string | undefined {
+  const notes = rows.flatMap(({ ratingNotes }) => Object.values(ratingNotes ?? {}));
+  const length = notes.reduce((total, note) => total + textLength(note), 0);
+  if (length <= MAX_RATING_NOTES_LENGTH) return undefined;
+  return `A board's rating notes hold at most ${formatCount(MAX_RATING_NOTES_LENGTH)} characters in all.`;
 }

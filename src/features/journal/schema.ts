@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { dayField, idField, instantField, noteField, optional, textField } from './fields';
-import { MAX_EVIDENCE, MAX_HYPOTHESES, MIN_PRIOR, TEXT_RULES } from './limits';
+import { MAX_EVIDENCE, MAX_HYPOTHESES, MIN_PRIOR, ratingNotesProblem, TEXT_RULES } from './limits';
 import { PACKED_ROW, ratingAt } from './ratings';
 
 export const hypothesisSchema = z.object({
@@ -80,6 +80,8 @@ function* contradictions({ hypotheses, evidence, conclusion }: Board): Generator
   const rows = new Map(hypotheses.map((hypothesis) => [hypothesis.id, hypothesis]));
   const columns = new Map(evidence.map(({ id }, column) => [id, column]));
   if (rows.size < hypotheses.length || columns.size < evidence.length) yield 'An id is used twice.';
+  const tooLong = ratingNotesProblem(hypotheses);
+  if (tooLong) yield tooLong;
 
   for (const { id, ratings, ratingNotes, status, steelMan } of hypotheses) {
     if (ratings.length !== evidence.length) yield `Hypothesis ${id} has the wrong number of cells.`;
@@ -101,5 +103,8 @@ function* contradictions({ hypotheses, evidence, conclusion }: Board): Generator
   if (!outcome !== !resolvedAt) yield 'The conclusion has only one of outcome and resolvedAt.';
   if (trueHypothesis && trueHypothesis !== 'none' && !rows.has(trueHypothesis)) {
     yield 'The conclusion names a true hypothesis that is not on its board.';
+  }
+  if (trueHypothesis && (outcome !== 'wrong' || trueHypothesis === hypothesisId)) {
+    yield 'The conclusion names a true hypothesis that contradicts its outcome.';
   }
 }

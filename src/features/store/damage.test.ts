@@ -126,6 +126,29 @@ describe('the safety copy', () => {
     expect(titles()).toEqual(['Renamed', 'Second']);
   });
 
+  test.each(['before', 'after'])(
+    'brings back a record found damaged %s a checkpoint',
+    async (when) => {
+      const damaged = disk.main.get(firstKey).slice(0, 90);
+      disk.main.set(firstKey, damaged);
+      await disk.launch();
+      if (when === 'after') await checkpoint();
+      expect(await readBoards([first.id])).toEqual([]);
+      await checkpoint();
+      await disk.launch();
+      expect([await readBoards([first.id]), state().restored]).toEqual([[first], 1]);
+      expect(await Promise.all(state().troubles.map(readRaw))).toEqual([damaged]);
+    },
+  );
+
+  test('lets go of a record that is just as damaged in the copy', async () => {
+    for (const store of [disk.main, disk.copy]) store.set(firstKey, 'garbled');
+    await disk.launch();
+    await readBoards([first.id]);
+    await disk.launch();
+    expect([titles(), state().restored, state().troubles.length]).toEqual([['Second'], 0, 1]);
+  });
+
   test('is filled again after its own loss', async () => {
     disk.copy.clear();
     await disk.launch();

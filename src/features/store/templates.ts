@@ -10,13 +10,20 @@ export function useTemplates(): Template[] {
   return useJournalState((state) => state.templates);
 }
 
-export function changeTemplates(change: (templates: Template[]) => Template[]): Promise<boolean> {
+function changeTemplates(change: (templates: Template[]) => Template[]): Promise<boolean> {
   const { templates } = journal();
   return attempt(() => templates.set(change(templates.latest), 'onceSaved'), false);
 }
 
 export function saveAsTemplate(board: Board, name: string): Promise<boolean> {
   return changeTemplates((all) => [...all, templateFromBoard(board, name, newId(), new Date())]);
+}
+
+/** Stores templates as they are, in the place of any with the same id. */
+export function putTemplates(incoming: Template[]): Promise<boolean> {
+  return changeTemplates((all) => [
+    ...new Map([...all, ...incoming].map((each) => [each.id, each])).values(),
+  ]);
 }
 
 export function renameTemplate(id: string, name: string): Promise<boolean> {

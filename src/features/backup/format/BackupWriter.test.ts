@@ -1,10 +1,20 @@
 import { textFile } from '@test/backups';
 import { NOW } from '@test/builders';
-import { generateJournal, seededRandom } from '@test/generate';
+import { generateBoard, generateJournal, seededRandom } from '@test/generate';
+
+import { rateCell } from '@/features/journal/cells';
+import {
+  MAX_EVIDENCE,
+  MAX_HYPOTHESES,
+  MAX_RATING_NOTES_LENGTH,
+  TEXT_RULES,
+} from '@/features/journal/limits';
+import { boardSchema } from '@/features/journal/schema';
 
 import { BackupWriter } from './BackupWriter';
 import { flatten } from './flatten';
 import { readBackup } from './readBackup';
+import { MAX_FILE_BYTES } from './records';
 
 const header = {
   exportedAt: NOW.toISOString(),
@@ -41,4 +51,30 @@ test('a journal past the limit becomes several files, each complete and within i
   const backups = await Promise.all(files.map(({ text }) => readBackup(textFile(text))));
   for (const backup of backups) expect(backup).toMatchObject(header);
   expect(backups.flatMap((backup) => backup.boards)).toEqual(boards);
+});
+
+test('the largest board that the rules allow fits in one file', () => {
+  // JSON spells a control character in six bytes, the most that any takes.
+  const text = '\u0001'.repeat(TEXT_RULES.note.max);
+  const plain = generateBoard(seededRandom(1), MAX_HYPOTHESES, MAX_EVIDENCE);
+  const notesEach = MAX_RATING_NOTES_LENGTH / text.length / 10;
+  const ratingNotes = Object.fromEntries(
+    plain.evidence.slice(0, notesEach).map(({ id }) => [id, text]),
+  );
+  const full = {
+    ...plain,
+    evidence: plain.evidence.map((item) => ({ ...item, source: text })),
+    hypotheses: plain.hypotheses.map((hypothesis, row) => ({
+      ...hypothesis,
+      ...{ notes: text, falsifier: text, steelMan: text },
+      ratingNotes: row < 10 ? ratingNotes : undefined,
+    })),
+  };
+  // The titles and the board's own texts add under 1 MB at their longest.
+  expect(JSON.stringify(flatten(full)).length).toBeLessThan(MAX_FILE_BYTES - 1e6);
+
+  const cell = { hypothesisId: full.hypotheses[10].id, evidenceId: full.evidence[0].id };
+  expect(() => rateCell(full, cell, 'for', 'x')).toThrow('at most 10,000,000 characters');
+  full.hypotheses[10].ratingNotes = { [cell.evidenceId]: 'x' };
+  expect(() => boardSchema.parse(full)).toThrow('at most 10,000,000 characters');
 });

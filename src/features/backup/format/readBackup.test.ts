@@ -125,6 +125,8 @@ describe('a wrong record is named, with its cause', () => {
     ['conclusions', 1, 'confidence', 101, 'at most 100'],
     ['conclusions', 1, 'confidence', 0.65, 'a whole number'],
     ['conclusions', 2, 'confidence', '70', 'a number'],
+    ['templates', 1, 'createdAt', '9999-12-31T23:30:00-01:00', 'years 0 to 9999'],
+    ['boards', 1, 'updatedAt', '0000-01-01T00:30:00+01:00', 'years 0 to 9999'],
     ['templates', 1, 'hypotheses', [{}], '"hypotheses.0.title" is missing'],
   ])('%s %i with a bad %s', async (list, place, field, value, cause) => {
     const message = await refusal(backupText((b) => (b[list][place - 1][field] = value)));
@@ -156,6 +158,11 @@ describe('a wrong record is named, with its cause', () => {
     ['ruled out with no steelMan', (b) => delete b.hypotheses[2].steelMan],
     ['falsifies a hypothesis that', (b) => (b.evidence[1].falsifiesHypothesisIds = [UNKNOWN])],
     ['not name an active hypothesis', (b) => (b.conclusions[0].hypothesisId = UNKNOWN)],
+    ['true hypothesis that', (b) => (b.conclusions[1].outcome = 'right')],
+    [
+      'true hypothesis that',
+      (b) => (b.conclusions[1].trueHypothesis = b.conclusions[1].hypothesisId),
+    ],
     ['only one of outcome and resolvedAt', (b) => delete b.conclusions[1].resolvedAt],
   ])('%s', async (cause, edit) => {
     expect(await refusal(backupText(edit))).toContain(cause);

@@ -1,6 +1,6 @@
 import { MAX_BOARDS } from '@/features/journal/limits';
 import type { Board } from '@/features/journal/schema';
-import { inBatches } from '@/utils/batches';
+import { inBatches, type OnProgress } from '@/utils/batches';
 import { formatCount } from '@/utils/text';
 
 import { assemble, checkedUnique, type BoardEntries } from './assemble';
@@ -14,8 +14,6 @@ import {
   type BackupFile,
   type ListName,
 } from './records';
-
-type OnProgress = (fraction: number) => void;
 
 function checkedFile(json: unknown): BackupFile {
   if (fieldOf(json, 'format') !== FORMAT) throw new BadBackup(NOT_A_BACKUP);

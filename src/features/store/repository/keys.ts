@@ -1,4 +1,7 @@
+import { z } from 'zod';
+
 import type { CopyPolicy } from '../storage/safetyCopy';
+import { decode } from './format';
 
 export const INDEX_KEY = 'boards';
 export const TEMPLATES_KEY = 'templates';
@@ -21,5 +24,6 @@ export function namesUnder(prefix: string, keys: string[]): string[] {
 export const SAFETY_COPY_POLICY: CopyPolicy = {
   isCopied: (key) =>
     [BOARD, SET_ASIDE, TEMPLATES_KEY, SETTINGS_KEY].some((prefix) => key.startsWith(prefix)),
+  isIntact: (text) => decode(text, z.unknown()).fault !== 'unreadable',
   derivedKey: INDEX_KEY,
 };

@@ -6,6 +6,8 @@ const DELETED = 'deleted';
 
 export interface CopyPolicy {
   isCopied: (key: string) => boolean;
+  /** Text that fails this never replaces what the copy holds. */
+  isIntact: (text: string) => boolean;
   /** Derived from the copied records, so out of date once any of them is restored. */
   derivedKey: string;
 }
@@ -34,9 +36,16 @@ export async function withSafetyCopy(
   async function write(changes: readonly Change[]): Promise<void> {
     const copied = changes.filter(([key]) => policy.isCopied(key));
     for (const [key] of copied) changed.add(key);
-    const deletions = copied.filter(([, value]) => value === null);
-    if (deletions.length > 0) await copy.write(deletions.map(([key]) => [key, DELETED]));
+    for (const [key, value] of copied) {
+      if (value === null && !(await canMend(key, copied))) await copy.write([[key, DELETED]]);
+    }
     await main.write(changes);
+  }
+
+  /** A record that is being set aside is not deleted: the next launch restores a different copy. */
+  async function canMend(key: string, changes: Change[]): Promise<boolean> {
+    const text = await main.get(key);
+    return changes.some(([, value]) => value === text) && text !== (await copy.get(key));
   }
 
   async function checkpoint(): Promise<void> {
@@ -45,7 +54,9 @@ export async function withSafetyCopy(
     await main.write([commit]);
     for (const key of changed) {
       const value = await main.get(key);
-      if (value !== undefined && value !== (await copy.get(key))) await copy.write([[key, value]]);
+      const kept = await copy.get(key);
+      if (value === undefined || value === kept) continue;
+      if (kept === undefined || policy.isIntact(value)) await copy.write([[key, value]]);
     }
     await copy.write([commit]);
     changed.clear();
