@@ -12,6 +12,12 @@ const shared = {
 const node = {
   ...shared,
   displayName: 'node',
+  // Compiled as for a server, so Node runs its own classes and async functions, not stand-ins.
+  transform: {
+    '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+  },
+  // Looking a global up through the sandbox is slow, and the simulations do it millions of times.
+  sandboxInjectedGlobals: ['Math', 'JSON', 'Object', 'Array', 'Promise', 'Map', 'Set'],
   testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
 };
 

@@ -1,5 +1,5 @@
 import { randomEdit } from '@test/arbitraries';
-import { concluded } from '@test/builders';
+import { concluded, testId } from '@test/builders';
 import { generateBoard, pick, seededRandom } from '@test/generate';
 import { PhoneDisk } from '@test/phoneDisk';
 
@@ -17,17 +17,12 @@ const FAULTS = 10_000;
 const ACTIONS_A_RUN = 10;
 const state = useJournalState.getState;
 
-// Key order and absent fields differ between a board as edited and as read back.
-const canonical = (value) =>
-  JSON.stringify(value, (_, each) =>
-    each?.constructor === Object ? Object.fromEntries(Object.entries(each).sort(byKey)) : each,
-  );
-const byKey = ([a], [b]) => (a < b ? -1 : 1);
+const byId = (boards) => Object.fromEntries(boards.map((board) => [board.id, board]));
 
 /** Runs one random action, and records in `told` what the user has been told is saved. */
-async function act(random, told, disk) {
+async function act(random, told, disk, samples) {
   const board = pick(random, [...told.boards.values()]);
-  const incoming = generateBoard(random, 2, 2);
+  const incoming = { ...pick(random, samples), id: testId() };
   const shown = async (saved, id) => {
     if (await saved) told.boards.set(id, state().loaded[id].board);
   };
@@ -65,9 +60,9 @@ async function act(random, told, disk) {
 }
 
 /** Plays a seed's actions with a fault at its nth write. Says whether the run got that far. */
-async function play(seed, faultAt, fault) {
+async function play(seed, samples, faultAt, fault) {
   const random = seededRandom(seed);
-  const boards = [generateBoard(random, 2, 2), generateBoard(random, 3, 1)];
+  const boards = samples.slice(0, 2);
   const told = { boards: new Map(boards.map((b) => [b.id, b])), templates: 0, plainEnglish: false };
   const disk = new PhoneDisk({ boards });
   await disk.launch();
@@ -77,7 +72,8 @@ async function play(seed, faultAt, fault) {
   disk.beforeChange = () => {
     if (writes++ === faultAt || dead()) throw new Error(fault);
   };
-  for (let step = 0; step < ACTIONS_A_RUN && !dead(); step++) await act(random, told, disk);
+  for (let step = 0; step < ACTIONS_A_RUN && !dead(); step++)
+    await act(random, told, disk, samples);
 
   disk.free();
   await disk.launch();
@@ -86,16 +82,16 @@ async function play(seed, faultAt, fault) {
   const context = { seed, faultAt, fault };
   expect({
     ...context,
-    boards: found.map(canonical).sort(),
-    index: summaries.map(canonical),
+    boards: byId(found),
+    index: summaries,
     troubles: [...troubles, ...state().troubles],
     templates: templates.length,
     plainEnglish: settings.plainEnglish,
     listed: journal().boards.count,
   }).toEqual({
     ...context,
-    boards: [...told.boards.values()].map(canonical).sort(),
-    index: found.map(summarise).map(canonical),
+    boards: Object.fromEntries(told.boards),
+    index: found.map(summarise),
     troubles: [],
     templates: told.templates,
     plainEnglish: told.plainEnglish,
@@ -107,8 +103,14 @@ async function play(seed, faultAt, fault) {
 test(`after each of ${FAULTS} failed or killed writes, storage holds just what was acknowledged`, async () => {
   let faults = 0;
   for (let seed = 1; faults < FAULTS; seed++) {
+    const random = seededRandom(-seed);
+    const samples = [
+      generateBoard(random, 2, 2),
+      generateBoard(random, 3, 1),
+      generateBoard(random, 2, 2),
+    ];
     for (const fault of ['fail', 'kill']) {
-      for (let faultAt = 0; await play(seed, faultAt, fault); faultAt++) faults++;
+      for (let faultAt = 0; await play(seed, samples, faultAt, fault); faultAt++) faults++;
     }
   }
 }, 300_000);

@@ -51,8 +51,7 @@ export class Boards {
   }
 
   async read(id: string): Promise<Board | undefined> {
-    const schema = boardSchema.refine((board) => board.id === id);
-    const board = await this.records.read(BOARD + id, schema);
+    const board = await this.records.read(BOARD + id, boardSchema, (found) => found.id === id);
     if (!board && this.index.has(id)) this.list(id, undefined);
     return board;
   }

@@ -12,10 +12,16 @@ export function encode(data: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data });
 }
 
-export function decode<T>(text: string, schema: z.ZodType<T>): Decoded<T> {
+export function decode<T>(
+  text: string,
+  schema: z.ZodType<T>,
+  belongs: (value: T) => boolean = () => true,
+): Decoded<T> {
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
-    return version > FORMAT_VERSION ? { fault: 'newer' } : { value: schema.parse(data) };
+    if (version > FORMAT_VERSION) return { fault: 'newer' };
+    const value = schema.parse(data);
+    return belongs(value) ? { value } : { fault: 'unreadable' };
   } catch {
     return { fault: 'unreadable' };
   }

@@ -27,10 +27,15 @@ export class Records {
     onTroubles(this.found);
   }
 
-  async read<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> {
+  /** `belongs` says whether a sound value is the one that this key should hold. */
+  async read<T>(
+    key: string,
+    schema: z.ZodType<T>,
+    belongs?: (value: T) => boolean,
+  ): Promise<T | undefined> {
     const text = await this.store.get(key);
     if (text === undefined || this.isTroubled(key)) return undefined;
-    const { value, fault } = decode(text, schema);
+    const { value, fault } = decode(text, schema, belongs);
     if (fault) this.report([...this.found, { key, fault }]);
     if (fault === 'unreadable') await this.setAside(key, text);
     return value;
