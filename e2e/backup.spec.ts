@@ -1,4 +1,4 @@
-import { backupText } from '@test/backups';
+import { backupText, contentOf } from '@test/backups';
 import { boardOf, concluded, storedRecords } from '@test/builders';
 
 import { expectAccessible } from './support/accessibility';
@@ -6,8 +6,6 @@ import { chooseBackup, downloadFrom } from './support/backups';
 import { seedRecords, storedValues } from './support/journal';
 import { screenshots } from './support/screenshots';
 import { expect, test } from './support/test';
-
-const contentOf = (text: string) => ({ ...JSON.parse(text), exportedAt: undefined });
 
 test('A backup imports, exports the same, and Delete all leaves no text behind', async ({
   page,

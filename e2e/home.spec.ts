@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { boardOf, concluded, NOW } from '@test/builders';
+import { boardOf, concluded, daysAfter, NOW } from '@test/builders';
 import { generateJournal, seededRandom } from '@test/generate';
 
 import { expectAccessible } from './support/accessibility';
@@ -10,7 +10,7 @@ import { screenshots } from './support/screenshots';
 import { expect, test } from './support/test';
 
 const cards = (page: Page) => page.getByTestId(/^board-[0-9a-f-]{36}$/);
-const daysAgo = (days: number) => new Date(NOW.getTime() - days * 86_400_000);
+const daysAgo = (days: number) => daysAfter(NOW, -days);
 
 const boards = [
   boardOf(

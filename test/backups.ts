@@ -18,3 +18,8 @@ export function textFile(content: string | Buffer): TextFile {
   const bytes = Buffer.from(content);
   return { bytes: bytes.length, read: async () => bytes.toString('utf8') };
 }
+
+/** A backup's data, without the one field that differs between two exports of it. */
+export function contentOf(text: string): Fields {
+  return { ...JSON.parse(text), exportedAt: undefined };
+}

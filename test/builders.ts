@@ -12,6 +12,11 @@ import { addDays, dayOf } from '@/utils/days';
 export const NOW = new Date('2026-06-01T12:00:00.000Z');
 export const ARGUMENT = 'I leaned on what was easiest to find out.';
 
+/** Counts days of 24 hours, so that a fixture is the same in every time zone. */
+export function daysAfter(instant: Date, days: number): Date {
+  return new Date(instant.getTime() + days * 86_400_000);
+}
+
 let lastId = 0;
 export function testId(): string {
   return `00000000-0000-4000-8000-${String(++lastId).padStart(12, '0')}`;
@@ -67,7 +72,7 @@ export function concluded(
   };
   const awaiting = conclude(board, input, at);
   if (!outcome) return awaiting;
-  return resolve(awaiting, { outcome }, new Date(at.getTime() + 30 * 86_400_000));
+  return resolve(awaiting, { outcome }, daysAfter(at, 30));
 }
 
 export interface JournalContents {

@@ -1,7 +1,7 @@
 import type { Call } from '@/features/journal/calibration';
 import type { Board } from '@/features/journal/schema';
 
-import { boardOf, concluded, NOW } from './builders';
+import { boardOf, concluded, daysAfter, NOW } from './builders';
 
 /** `count` calls at one confidence, of which the first `hits` came true. */
 export function callsAt(confidence: number, count: number, hits: number): Call[] {
@@ -39,7 +39,7 @@ export function resolvedBoards(calls: Call[]): Board[] {
     concluded(boardOf({ Yes: '+', No: '-' }, { title: `Call ${index + 1}` }), {
       confidence,
       outcome: hit ? 'right' : 'wrong',
-      at: new Date(NOW.getTime() - (29 + calls.length - index) * 86_400_000),
+      at: daysAfter(NOW, index - calls.length - 29),
     }),
   );
 }

@@ -2,7 +2,7 @@ import { RATING_VALUES } from '@/features/journal/ratings';
 import type { Board } from '@/features/journal/schema';
 import { boardFromSeed } from '@/features/journal/seed';
 
-import { concluded, NOW, testId } from './builders';
+import { concluded, daysAfter, NOW, testId } from './builders';
 
 export type Random = () => number;
 
@@ -52,7 +52,7 @@ export function generateBoard(
 /** Small boards over the five years before `NOW`. Of those not `resolved`, half are open. */
 export function generateJournal(random: Random, count: number, resolved = 0.6): Board[] {
   return Array.from({ length: count }, () => {
-    const at = new Date(NOW.getTime() - (30 + random() * 1800) * 86_400_000);
+    const at = daysAfter(NOW, -(30 + random() * 1800));
     const board = generateBoard(random, pick(random, [3, 4, 5]), pick(random, [5, 7, 9]), 1, at);
     const confidence = 5 * (6 + Math.floor(random() * 15));
     if (random() >= resolved) return random() < 0.5 ? board : concluded(board, { confidence, at });

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
+import { Labelled } from './Labelled';
 import { rowStyle } from './ListRow';
-import { Column } from './Stack';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
 import { makeStyles } from './theme';
 
 interface CheckboxProps {
@@ -32,14 +31,12 @@ export function Checkbox({ label, detail, value, onChange, ...rest }: CheckboxPr
       <View style={[styles.box, value && styles.checked]}>
         {value && <Icon icon={Check} tone="onAccent" size={16} />}
       </View>
-      <Column gap="xxs" fill>
-        <Text tone={rest.disabled ? 'muted' : 'text'}>{label}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+      <Labelled
+        label={label}
+        detail={detail}
+        strong={false}
+        tone={rest.disabled ? 'muted' : 'text'}
+      />
     </Tappable>
   );
 }

@@ -8,13 +8,14 @@ interface LabelledProps {
   label: string;
   detail?: string;
   tone?: Tone;
+  strong?: boolean;
 }
 
-/** The words of a row: a strong line, and a quiet one beneath. */
-export function Labelled({ label, detail, tone }: LabelledProps): ReactNode {
+/** The words of a row: a main line, and a quiet one beneath. */
+export function Labelled({ label, detail, tone, strong = true }: LabelledProps): ReactNode {
   return (
     <Column gap="xxs" fill>
-      <Text strong tone={tone}>
+      <Text strong={strong} tone={tone}>
         {label}
       </Text>
       {detail ? (

@@ -23,6 +23,7 @@ export function addDays(day: Day, count: number): Day {
   return dayOf(addDaysToDate(dateOf(day), count));
 }
 
+// date-fns's `format` would bring its whole locale and parser of patterns for these twelve words.
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** "6 Oct 2026", or "6 Oct" when `today` is given and falls in the same year. */

@@ -30,7 +30,12 @@ export function compareText(a: string, b: string): number {
 
 /** 10000 becomes "10,000". */
 export function formatCount(count: number): string {
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+  return count.toLocaleString('en-US');
+}
+
+/** 49.5 becomes "50%". */
+export function percent(value: number): string {
+  return `${Math.round(value)}%`;
 }
 
 /** "1 board", "2 boards". */

@@ -10,7 +10,7 @@ type Reply = (completion: Completion) => string | Promise<string>;
 
 export const fixed: Reply = ({ grammar }) => fixedReply(grammar);
 
-/** The spec's ways for a model to fail. */
+/** The ways in which a model can fail. */
 export const FAILURES: Record<string, Reply> = {
   garbage: () => '}{ ¯\\_(ツ)_/¯ 404',
   refusal: () => "I'm sorry, but I can't help with that.",

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +13,7 @@ import { space } from '@/components/theme';
 import { useSetting } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { formatDayOf } from '@/utils/days';
+import { percent } from '@/utils/text';
 
 import { DeleteAllSheet } from './DeleteAllSheet';
 import { EVICTION_NOTE } from './ExportNudge';
@@ -27,7 +28,7 @@ const RESULTS = {
 } as const satisfies Record<ImportResult['stage'], unknown>;
 
 function exportDetail(progress: number | undefined, lastExportAt: string | undefined): string {
-  if (progress !== undefined) return `Exporting… ${Math.round(progress * 100)}%`;
+  if (progress !== undefined) return `Exporting… ${percent(progress * 100)}`;
   if (!lastExportAt) return 'Never exported';
   return `Last started ${formatDayOf(lastExportAt)}`;
 }

@@ -10,7 +10,7 @@ import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { renameTemplate } from '@/features/store/templates';
 import { anyRandom, randomlyEdited } from '@test/arbitraries';
-import { backupText, textFile } from '@test/backups';
+import { backupText, contentOf, textFile } from '@test/backups';
 import { boardOf, NOW, storedRecords, testId, type JournalContents } from '@test/builders';
 import fixture from '@test/fixtures/backup-v1.json';
 import { generateJournal } from '@test/generate';
@@ -39,7 +39,6 @@ async function exported() {
   return files.offer.mock.calls[0][1];
 }
 
-const contentOf = (text: string) => ({ ...JSON.parse(text), exportedAt: undefined });
 const planFor = async (text: string) => planImport(await readBackup(textFile(text)));
 const importText = async (text: string) => applyImport(await planFor(text), new Set());
 

@@ -8,7 +8,7 @@ import { MenuSheet } from '@/components/MenuSheet';
 import { PromptSheet } from '@/components/PromptSheet';
 import { showToast } from '@/components/toast';
 import { renameBoard, type BoardStatus } from '@/features/journal/board';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
+import { checksFor, TEXT_RULES } from '@/features/journal/limits';
 import type { BoardSummary } from '@/features/journal/summary';
 import { deleteBoard, duplicateBoard } from '@/features/store/boards';
 import { commitBoard } from '@/features/store/edits';
@@ -39,8 +39,7 @@ export function BoardMenu({ summary: { id, title, status }, onClose }: BoardMenu
         title="Rename board"
         label="Title"
         initialValue={title}
-        maxLength={TEXT_RULES.boardTitle.max}
-        validate={(text) => textProblem(TEXT_RULES.boardTitle, text)}
+        {...checksFor(TEXT_RULES.boardTitle)}
         onSubmit={(text) =>
           finish(
             commitBoard(id, (board) => renameBoard(board, text)),

@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import type { Example } from '@/features/journal/example';
 import type { BoardSeed } from '@/features/journal/seed';
-import type { Template } from '@/features/journal/template';
-import { seedFromTemplate } from '@/features/journal/templateSeed';
+import { seedFromTemplate, type Template } from '@/features/journal/template';
 
 export const newBoardFormSchema = z.object({
   title: z.string(),

@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { formatBrier, runningBrier } from '@/features/journal/brier';
 import type { Decision } from '@/features/journal/calibration';
-import { dayOf, formatDay } from '@/utils/days';
+import { formatDayOf } from '@/utils/days';
 
 import { Canvas, ChartLabel, useChartWidth, useStrokes } from './chartParts';
 
@@ -17,7 +17,8 @@ const COIN_TOSS = 0.25;
 const MOST_POINTS = 120;
 
 function dateAt(decisions: Decision[], index: number): string {
-  return formatDay(dayOf(new Date(decisions[index]?.resolvedAt ?? 0)));
+  const decision = decisions[index];
+  return decision ? formatDayOf(decision.resolvedAt) : '';
 }
 
 /** The score as it stood after each check-in, evenly spaced. It needs two decisions or more. */

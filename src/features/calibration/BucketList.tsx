@@ -9,9 +9,9 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
 import { bucketLabel, type Bucket, type Decision } from '@/features/journal/calibration';
+import { percent } from '@/utils/text';
 
 import { BucketSheet } from './BucketSheet';
-import { percent } from './sentences';
 
 /** The chart as rows, the surest first. Each opens to its decisions. */
 export function BucketList({ buckets }: { buckets: Bucket<Decision>[] }): ReactNode {

@@ -16,9 +16,7 @@ import {
   type Decision,
 } from '@/features/journal/calibration';
 import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
-import { formatCount } from '@/utils/text';
-
-import { percent } from './sentences';
+import { formatCount, percent } from '@/utils/text';
 
 type Filter = 'all' | 'right' | 'wrong';
 

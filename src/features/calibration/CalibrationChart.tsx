@@ -6,10 +6,10 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { bucketLabel, hitRateInterval, type Bucket } from '@/features/journal/calibration';
 import { FEWEST_FOR_VERDICT } from '@/features/journal/verdict';
+import { percent } from '@/utils/text';
 
 import { Canvas, ChartLabel, useChartWidth, useStrokes } from './chartParts';
 import { Legend } from './Legend';
-import { percent } from './sentences';
 
 const TICKS = [0, 25, 50, 75, 100];
 const MARGIN = { left: 44, right: 16, top: 34, bottom: 46 };

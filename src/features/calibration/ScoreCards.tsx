@@ -7,9 +7,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatBrier } from '@/features/journal/brier';
 import { totalsOf, type Call } from '@/features/journal/calibration';
-import { plural } from '@/utils/text';
-
-import { percent } from './sentences';
+import { percent, plural } from '@/utils/text';
 
 export function BrierCard({ calls, leftOut }: { calls: Call[]; leftOut?: string }): ReactNode {
   return (

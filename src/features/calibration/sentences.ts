@@ -3,11 +3,7 @@ import { isDue } from '@/features/journal/checkInDates';
 import type { BoardSummary } from '@/features/journal/summary';
 import { FEWEST_FOR_VERDICT, verdictOf } from '@/features/journal/verdict';
 import type { Day } from '@/utils/days';
-import { formatCount, plural } from '@/utils/text';
-
-export function percent(value: number): string {
-  return `${Math.round(value)}%`;
-}
+import { formatCount, percent, plural } from '@/utils/text';
 
 export function headline(calls: Call[]): string {
   const { count, hits, meanConfidence, hitRate } = totalsOf(calls);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { bucketLabel, bucketOf, type Bucket } from '@/features/journal/calibration';
-import { formatCount } from '@/utils/text';
+import { formatCount, percent } from '@/utils/text';
 
 /** Fewer would be an anecdote, and would anchor the user on it. */
 const FEWEST_TO_QUOTE = 5;
@@ -18,7 +18,7 @@ export function BucketRecord({ buckets, confidence }: BucketRecordProps): ReactN
   const bucket = buckets.find(({ index }) => index === bucketOf(confidence));
   if (!bucket || bucket.count < FEWEST_TO_QUOTE) return null;
   const { index, hits, count, hitRate } = bucket;
-  const record = `${formatCount(hits)} of ${formatCount(count)} times (${Math.round(hitRate)}%)`;
+  const record = `${formatCount(hits)} of ${formatCount(count)} times (${percent(hitRate)})`;
   return (
     <Notice
       icon={ChartLine}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ChoiceList, type Choice } from '@/components/ChoiceList';
 import { Text } from '@/components/Text';
 import { rankRows, type RankedRow } from '@/features/journal/rank';
+import { describeScores } from '@/features/vocabulary/describeScores';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { chosenIn, type StepProps } from './answers';
@@ -13,7 +14,7 @@ function choiceFor({ hypothesis, tally, rank, tied }: RankedRow): Choice<string>
   return {
     value: hypothesis.id,
     label: hypothesis.title,
-    detail: `${standing} · Refutation ${tally.refutation} · Support ${tally.support}`,
+    detail: `${standing} · ${describeScores(tally)}`,
     disabled: !rank,
   };
 }

@@ -15,14 +15,14 @@ import { space } from '@/components/theme';
 import { hypothesisOf } from '@/features/journal/board';
 import { isDue } from '@/features/journal/checkInDates';
 import type { Board, Conclusion } from '@/features/journal/schema';
-import { formatDay, type Day } from '@/utils/days';
+import { formatDay, formatDayOf, type Day } from '@/utils/days';
 import { useToday } from '@/utils/useToday';
 
-import { ConclusionBadges, ForecastRecord, formatInstant, OutcomeRecord } from './ConclusionRecord';
+import { ConclusionBadges, ForecastRecord, OutcomeRecord } from './ConclusionRecord';
 import { ReopenSheet } from './ReopenSheet';
 
 function timing(conclusion: Conclusion, today: Day): string {
-  if (conclusion.resolvedAt) return `Checked in ${formatInstant(conclusion.resolvedAt, today)}`;
+  if (conclusion.resolvedAt) return `Checked in ${formatDayOf(conclusion.resolvedAt, today)}`;
   if (conclusion.checkInDate === today) return 'Check-in due today';
   const day = formatDay(conclusion.checkInDate, today);
   return isDue(conclusion, today) ? `Check-in due since ${day}` : `Check-in on ${day}`;

@@ -7,7 +7,7 @@ import { hypothesisOf } from '@/features/journal/board';
 import type { Board, Conclusion } from '@/features/journal/schema';
 import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
 import { useWords } from '@/features/vocabulary/useWords';
-import { dayOf, formatDay, type Day } from '@/utils/days';
+import { formatDay, formatDayOf } from '@/utils/days';
 import { useToday } from '@/utils/useToday';
 
 import { Quote } from './Quote';
@@ -15,10 +15,6 @@ import { Quote } from './Quote';
 export interface ConcludedProps {
   board: Board;
   conclusion: Conclusion;
-}
-
-export function formatInstant(instant: string, today: Day): string {
-  return formatDay(dayOf(new Date(instant)), today);
 }
 
 export function ConclusionBadges({
@@ -43,7 +39,7 @@ export function ForecastRecord({ board, conclusion }: ConcludedProps): ReactNode
   return (
     <>
       <Text variant="small" tone="muted">
-        {`${board.title} · concluded ${formatInstant(concludedAt, today)}${postponed}`}
+        {`${board.title} · concluded ${formatDayOf(concludedAt, today)}${postponed}`}
       </Text>
       <Quote large label="You concluded" text={hypothesisOf(board, hypothesisId).title}>
         <ConclusionBadges {...conclusion} />

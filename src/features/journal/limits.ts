@@ -35,6 +35,14 @@ export function textProblem({ min, max }: TextRule, text: string): string | unde
     : `${plural(min - length, 'more character')} needed. The minimum is ${min}.`;
 }
 
+/** A rule as the props of a field that checks its own text. */
+export function checksFor(rule: TextRule): {
+  maxLength: number;
+  validate: (text: string) => string | undefined;
+} {
+  return { maxLength: rule.max, validate: (text) => textProblem(rule, text) };
+}
+
 export function roomProblem(
   most: number,
   things: string,

@@ -4,6 +4,7 @@ import { idField, instantField, textField } from './fields';
 import { MAX_HYPOTHESES, TEXT_RULES } from './limits';
 import { checkedText, Refusal } from './refusal';
 import { hypothesisSchema, type Board } from './schema';
+import type { BoardSeed } from './seed';
 
 export const templateSchema = z.object({
   id: idField,
@@ -24,6 +25,10 @@ export function templateFromBoard(board: Board, name: string, id: string, now: D
     hypotheses: board.hypotheses.map(({ title, falsifier }) => ({ title, falsifier })),
     createdAt: now.toISOString(),
   };
+}
+
+export function seedFromTemplate({ name, hypotheses }: Template): BoardSeed {
+  return { title: name, hypotheses, evidence: [] };
 }
 
 export function withName(template: Template, name: string): Template {

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { goHome } from '@/components/goBack';
 import { Screen } from '@/components/Screen';
 import type { Board } from '@/features/journal/schema';
 import { useBoard } from '@/features/store/useBoard';
@@ -36,7 +36,7 @@ export function WithBoard({ id, children }: WithBoardProps): ReactNode {
   return (
     <Screen title="Board">
       <EmptyState icon={SearchX} {...ABSENCES[board]}>
-        <Button label="Go to your boards" variant="primary" onPress={() => router.dismissTo('/')} />
+        <Button label="Go to your boards" variant="primary" onPress={goHome} />
       </EmptyState>
     </Screen>
   );

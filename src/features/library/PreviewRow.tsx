@@ -11,7 +11,9 @@ import { falsifierState } from '@/features/journal/board';
 import type { RankedRow } from '@/features/journal/rank';
 import { ratingAt } from '@/features/journal/ratings';
 import type { Board } from '@/features/journal/schema';
-import { FALSIFIER_LABELS, RATING_LABELS } from '@/features/vocabulary/labels';
+import { describeRating } from '@/features/vocabulary/describeRating';
+import { describeScores } from '@/features/vocabulary/describeScores';
+import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
 import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 import { useWords } from '@/features/vocabulary/useWords';
 
@@ -27,17 +29,16 @@ export function PreviewRow({
 }): ReactNode {
   const words = useWords();
   const cell = { flexGrow: 1, flexBasis: CELL_WIDTH * useTextScale() };
-  const values = board.evidence.map((_, column) => ratingAt(hypothesis.ratings, column)?.value);
-  const spoken = values.map(
-    (value, column) =>
-      `${words.Evidence} ${column + 1}: ${value ? RATING_LABELS[value] : 'Unrated'}`,
+  const ratings = board.evidence.map((_, column) => ratingAt(hypothesis.ratings, column));
+  const spoken = ratings.map(
+    (rating, column) => `${words.Evidence} ${column + 1}: ${describeRating(rating)}`,
   );
   return (
     <Column gap="xs" style={styles.row}>
       <Text strong>{hypothesis.title}</Text>
       <Row wrap>
         <Text variant="small" tone="muted">
-          Refutation {tally.refutation} · Support {tally.support}
+          {describeScores(tally)}
         </Text>
         {tally.oneSided && <Badge label="One-sided" tone="accent" />}
         {falsifierState(board, hypothesis) === 'observed' && (
@@ -45,8 +46,8 @@ export function PreviewRow({
         )}
       </Row>
       <Row accessible role="img" aria-label={spoken.join('. ')} wrap gap="xs" style={styles.cells}>
-        {values.map((value, column) => (
-          <ScaleMark key={column} mark={value && RATING_MARKS[value]} style={cell} />
+        {ratings.map((rating, column) => (
+          <ScaleMark key={column} mark={rating && RATING_MARKS[rating.value]} style={cell} />
         ))}
       </Row>
     </Column>

@@ -7,9 +7,8 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { startFromHome } from '@/components/goBack';
 import { MenuSheet } from '@/components/MenuSheet';
 import { PromptSheet } from '@/components/PromptSheet';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
-import type { Template } from '@/features/journal/template';
-import { seedFromTemplate } from '@/features/journal/templateSeed';
+import { checksFor, TEXT_RULES } from '@/features/journal/limits';
+import { seedFromTemplate, type Template } from '@/features/journal/template';
 import { createBoard } from '@/features/store/boards';
 import { deleteTemplate, renameTemplate } from '@/features/store/templates';
 
@@ -55,9 +54,8 @@ export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps):
           title="New board from template"
           label="Title"
           initialValue={name}
-          maxLength={TEXT_RULES.boardTitle.max}
           submitLabel="Create board"
-          validate={(text) => textProblem(TEXT_RULES.boardTitle, text)}
+          {...checksFor(TEXT_RULES.boardTitle)}
           onSubmit={start}
           onClose={close}
         />
@@ -68,8 +66,7 @@ export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps):
           title="Rename template"
           label="Name"
           initialValue={name}
-          maxLength={TEXT_RULES.templateName.max}
-          validate={(text) => textProblem(TEXT_RULES.templateName, text)}
+          {...checksFor(TEXT_RULES.templateName)}
           onSubmit={(text) => renameTemplate(id, text).then(closeIfSaved)}
           onClose={close}
         />
