@@ -75,6 +75,19 @@ test('export, wipe and import leave any journal as it was', async () => {
   );
 });
 
+test('an export holds every board of a journal that is read in several batches', async () => {
+  const board = boardOf({});
+  const boards = Array.from({ length: 201 }, () => ({ ...board, id: testId() }));
+  await open({ boards });
+  expect((await readBackup(textFile(await exported()))).boards).toEqual(boards);
+});
+
+test('a journal that holds only a template keeps its settings', async () => {
+  await open({ templates: [templateFromBoard(boardOf({ H1: '' }), 'Mine', testId(), NOW)] });
+  await importText(backupText());
+  expect([state().summaries.length, state().settings.plainEnglish]).toEqual([3, false]);
+});
+
 test('the version 1 fixture exports again as it came', async () => {
   await open();
   await importText(backupText());

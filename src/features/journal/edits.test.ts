@@ -90,6 +90,16 @@ test('a copy is open, with the same reasoning and none of the ids', () => {
   expect(JSON.stringify(copy)).not.toMatch(new RegExp([board.id, a, b, e1, e2, e3].join('|')));
 });
 
+test('a copy keeps a title that has no room for "(copy)"', () => {
+  const title = 'x'.repeat(74);
+  const context = { now: NOW, newId: testId, bayesMode: false };
+  expect(copyBoard({ ...board, title }, context).title).toBe(title);
+});
+
+test('evidence cannot be dated on a day that does not exist', () => {
+  expect(() => editEvidence(board, e1, { observedAt: '2026-02-30' })).toThrow('not a real date');
+});
+
 test('a template keeps titles and falsifiers only', () => {
   const full = editHypothesis(board, a, { falsifier: 'It rains', notes: 'Private' });
   expect(templateFromBoard(full, 'Weather', testId(), NOW).hypotheses).toEqual([

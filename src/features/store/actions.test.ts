@@ -12,7 +12,7 @@ import { createBoard, deleteBoard, putBoards, readBoards } from './boards';
 import { commitBoard, editBoard, redo, undo } from './edits';
 import { onFailure } from './failures';
 import { checkpoint, deleteEverything, journal } from './journal';
-import { loadBoard } from './loadedBoards';
+import { holdBoard, loadBoard } from './loadedBoards';
 import { setStrictBayes, updateSettings } from './settings';
 import { useJournalState } from './state';
 import { saveAsTemplate } from './templates';
@@ -65,6 +65,13 @@ describe('an edit', () => {
     expect((await stored()).hypotheses[0].ratings).toBe('.d');
   });
 
+  test('that fails takes back no edit that was saved before it', async () => {
+    await editBoard(id, rating(0));
+    disk.fill();
+    await editBoard(id, rating(1));
+    expect(shown().hypotheses[0].ratings).toBe('d.');
+  });
+
   test('whose write fails is saved by the next, which carries it', async () => {
     disk.beforeChange = jest.fn().mockImplementationOnce(() => {
       throw new Error('Busy');
@@ -99,6 +106,35 @@ test('a conclusion shows only once saved, and a second tap adds nothing', async 
   expect(shown().conclusion).toBeUndefined();
   expect(await Promise.all(taps)).toEqual([true, false]);
   expect(state().summaries[0].status).toBe('concluded');
+});
+
+test('the latest updated board is listed first', async () => {
+  const [older, newer] = ['2020', '2021'].map((year) => ({
+    ...boardOf({}),
+    updatedAt: `${year}-01-01T00:00:00.000Z`,
+  }));
+  await putBoards([newer, older]);
+  await commitBoard(older.id, (each) => renameBoard(each, 'Touched'));
+  expect(state().summaries.map((each) => each.id)).toEqual([older.id, id, newer.id]);
+});
+
+test('a board makes way for the next one loaded, unless a screen holds it', async () => {
+  const [second, third] = [boardOf({}), boardOf({})];
+  await putBoards([second, third]);
+  const release = holdBoard(id);
+  await loadBoard(second.id);
+  await loadBoard(third.id);
+  expect(Object.keys(state().loaded)).toEqual([id, third.id]);
+  release();
+});
+
+test('an index that could not be saved is saved at the next checkpoint', async () => {
+  await commitBoard(id, (each) => renameBoard(each, 'Renamed'));
+  disk.fill();
+  await checkpoint();
+  disk.free();
+  await checkpoint();
+  expect(disk.main.get('boards')).toMatch('Renamed');
 });
 
 describe('undo', () => {
