@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { EVIDENCE, HYPOTHESES } from '@/features/drafting/pipeline/limits';
+import { exchange } from '@/features/drafting/pipeline/prompts';
 import type { DraftBoard } from '@/features/drafting/pipeline/types';
 import { RATING_VALUES } from '@/features/journal/ratings';
 
@@ -10,18 +11,36 @@ const MAX_TOKENS = 1800;
 
 const INSTRUCTIONS = `Turn the user's situation into an Analysis of Competing Hypotheses board. Reply with JSON only: {"hypotheses": [2 to 6 short rival hypotheses], "evidence": [3 to 10 facts from the situation], "ratings": [{"hypothesis": index from 0, "evidence": index from 0, "value": one of ${RATING_VALUES.join(', ')}}, one for every pair]}`;
 
+// Without a worked example a small model writes noise, which would flatter the pipeline.
+const EXAMPLE = exchange(
+  'My bike has started to squeak. The chain was oiled last week. It is louder when I brake. The front wheel wobbles.',
+  JSON.stringify({
+    hypotheses: ['The chain is dry', 'The brake pads are worn', 'A wheel bearing is failing'],
+    evidence: [
+      'The chain was oiled last week',
+      'It is louder when I brake',
+      'The front wheel wobbles',
+    ],
+    ratings: [
+      ['strongAgainst', 'against', 'neutral'],
+      ['neutral', 'strongFor', 'neutral'],
+      ['neutral', 'against', 'for'],
+    ].flatMap((row, hypothesis) => row.map((value, evidence) => ({ hypothesis, evidence, value }))),
+  }).replace(/[:,]/g, '$& '),
+);
+
 const text = (content: string): string => JSON.stringify(content);
 const list = (item: string, { min, max }: { min: number; max: number }): string =>
   `"[" ${item} (", " ${item}){${min - 1},${max - 1}} "]"`;
 
 /** The baseline gets a grammar too, so that it is not judged on its punctuation. */
-function grammar(hypotheses: string, evidence: string): string {
-  const ratings = list('rating', { min: 1, max: HYPOTHESES.max * EVIDENCE.max });
+function grammar(hypotheses: string, evidence: string, cells: number): string {
+  const ratings = list('rating', { min: 1, max: cells });
   return [
     `root ::= ${text('{"hypotheses": ')} ${hypotheses} ${text(', "evidence": ')} ${evidence} ${text(', "ratings": ')} ${ratings} "}"`,
     `rating ::= ${text('{"hypothesis": ')} [0-5] ${text(', "evidence": ')} [0-9] ${text(', "value": "')} value ${text('"}')}`,
     `value ::= ${RATING_VALUES.map(text).join(' | ')}`,
-    String.raw`string ::= "\"" [^"\\\x00-\x1f]{1,120} "\""`,
+    String.raw`string ::= "\"" [^\x00-\x2f:\x5b-\x5d] [^"\\\x00-\x1f]{0,119} "\""`,
   ].join('\n');
 }
 
@@ -35,10 +54,15 @@ const replySchema = z.object({
 
 /** The obvious way: one prompt that asks for the whole board as JSON. It has no time limit. */
 export function baseline({ model, seed }: MethodSetup): Method {
-  const open = grammar(list('string', HYPOTHESES), list('string', EVIDENCE));
+  const open = grammar(
+    list('string', HYPOTHESES),
+    list('string', EVIDENCE),
+    HYPOTHESES.max * EVIDENCE.max,
+  );
   const complete = (situation: string, rules: string, maxTokens: number): Promise<string> => {
     const messages = [
       { role: 'system', content: INSTRUCTIONS } as const,
+      ...EXAMPLE,
       { role: 'user', content: situation } as const,
     ];
     const completion = { messages, grammar: rules, maxTokens, temperature: 0.3, seed };
@@ -66,7 +90,12 @@ export function baseline({ model, seed }: MethodSetup): Method {
     draft: (situation) => draft(situation, open),
     async rate(situation, { hypotheses, evidence }) {
       const fixed = (items: string[]): string => text(`[${items.map(text).join(', ')}]`);
-      return (await draft(situation, grammar(fixed(hypotheses), fixed(evidence)))).ratings;
+      return (
+        await draft(
+          situation,
+          grammar(fixed(hypotheses), fixed(evidence), hypotheses.length * evidence.length),
+        )
+      ).ratings;
     },
   };
 }
