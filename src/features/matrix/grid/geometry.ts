@@ -10,7 +10,7 @@ const LARGEST_COLUMN_SCALE = 1.8;
 /** A board up to this size is mounted whole, so that scrolling it renders nothing. */
 const SMALL_BOARD_CELLS = 150;
 const SPARE_ROWS = 1;
-const SPARE_COLUMNS = 2;
+const SPARE_COLUMNS = 1;
 
 export interface Columns {
   count: number;

@@ -33,3 +33,14 @@
 body .matrix :is(button, [role='columnheader']):focus-visible {
   outline-offset: -2px;
 }
+
+/* A fling mounts a screenful of cells in one frame. These spare each a measuring and a paint layer. */
+.matrix [role='gridcell'] {
+  contain: size layout;
+}
+
+.matrix [role='gridcell'] > :first-child,
+.matrix [role='gridcell'] [dir] {
+  position: static;
+  z-index: auto;
+}
