@@ -1,10 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionRow } from './ActionRow';
 import { goBack } from './goBack';
 import { AboveKeyboard, KeyboardScroll } from './platform/keyboard';
+import { shieldLastTap } from './platform/lastTap';
 import { Page } from './platform/Page';
 import { ScreenHeader } from './ScreenHeader';
 import { makeStyles, readableColumn, space } from './theme';
@@ -41,6 +43,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const focused = useIsFocused();
+  useLayoutEffect(shieldLastTap, [focused]);
   const column = !wide && styles.column;
   // On a tab, the tab bar already clears the home indicator.
   const bottomInset = tab ? 0 : insets.bottom;

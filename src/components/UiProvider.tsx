@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Shell } from './platform/Shell';
+import { TapShield } from './platform/TapShield';
 import { ThemeContext, themes, type Theme } from './theme';
 import { useAppFonts } from './useAppFonts';
 
@@ -39,7 +40,9 @@ export function UiProvider({ ready = true, children }: UiProviderProps): ReactNo
         <ThemeContext value={theme}>
           <ThemeProvider value={navigationTheme(theme)}>
             <StatusBar style="auto" />
-            <Shell>{shown && children}</Shell>
+            <TapShield>
+              <Shell>{shown && children}</Shell>
+            </TapShield>
           </ThemeProvider>
         </ThemeContext>
       </SafeAreaProvider>

@@ -8,6 +8,7 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual('../sheetWithFooter'),
 }));
 // renderRouter installs Reanimated's mock, which lacks this hook.
 jest.mock('react-native-reanimated/mock', () => ({

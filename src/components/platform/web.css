@@ -16,6 +16,10 @@ body
   outline-offset: -2px;
 }
 
+body [role='main']:focus-visible {
+  outline: none;
+}
+
 body button {
   text-align: start;
 }
@@ -31,6 +35,11 @@ body textarea {
   pointer-events: none;
 }
 
+.tap-shield {
+  position: fixed;
+  z-index: 2;
+}
+
 body .sheet {
   position: fixed;
   inset: 0;
@@ -41,6 +50,11 @@ body .sheet {
 /* A field that takes focus while the sheet slides in would scroll a box that only hides overflow. */
 .sheet [style*='overflow: hidden'] {
   overflow: clip !important;
+}
+
+/* Keeps a focused field clear of the buttons that are pinned over the sheet's content. */
+.sheet * {
+  scroll-margin-bottom: 96px;
 }
 
 .announcer {

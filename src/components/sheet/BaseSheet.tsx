@@ -1,16 +1,20 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { use, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionRow, InActionRow } from '../ActionRow';
 import { IconButton } from '../IconButton';
+import { shieldLastTap } from '../platform/lastTap';
 import { SheetLayer } from '../platform/SheetLayer';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { space } from '../theme';
-import { SheetContentContext, SheetContext } from './context';
+import { size, space } from '../theme';
+import { PinnedFooterContext, SheetContentContext, SheetContext } from './context';
 import { SheetFrame } from './SheetFrame';
+
+/** Buttons that need more of the screen's height than this scroll with the content. */
+const MOST_PINNED = 0.2;
 
 export interface BaseSheetProps {
   title: string;
@@ -18,7 +22,7 @@ export interface BaseSheetProps {
   onClose: () => void;
   /** Takes the title's place beside Close. The title is then only spoken. */
   header?: ReactNode;
-  /** Buttons under the content. They wrap when narrow. */
+  /** Buttons that stay under the thumb while the content scrolls. They wrap when narrow. */
   footer?: ReactNode;
   children?: ReactNode;
   testID?: string;
@@ -44,6 +48,19 @@ export function BaseSheet({
   const navigation = use(NavigationContext);
   useEffect(() => navigation?.addListener('blur', () => latestOnClose.current()), [navigation]);
 
+  useLayoutEffect(() => {
+    shieldLastTap();
+    return shieldLastTap;
+  }, []);
+
+  const [footerHeight, setFooterHeight] = useState<number>(size.control);
+  const pinned = footerHeight <= useWindowDimensions().height * MOST_PINNED;
+  const buttons = footer ? (
+    <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      <ActionRow>{footer}</ActionRow>
+    </View>
+  ) : null;
+
   const content = (
     <InActionRow value={false}>
       <Row style={styles.header}>
@@ -57,7 +74,8 @@ export function BaseSheet({
         <IconButton icon={X} tone="muted" label="Close" onPress={requestClose} />
       </Row>
       {children}
-      {footer ? <ActionRow>{footer}</ActionRow> : null}
+      {/* The library's own allowance for a footer does not resize the sheet in a browser. */}
+      {pinned && buttons ? <View style={{ height: footerHeight }} /> : buttons}
     </InActionRow>
   );
 
@@ -65,7 +83,13 @@ export function BaseSheet({
     <SheetLayer label={title} onRequestClose={requestClose} testID={testID}>
       <SheetContext value={requestClose}>
         <SheetContentContext value={content}>
-          <SheetFrame swipeToClose={swipeToClose} onSwipedAway={requestClose} />
+          <PinnedFooterContext value={pinned ? buttons : null}>
+            <SheetFrame
+              swipeToClose={swipeToClose}
+
+              onSwipedAway={requestClose}
+            />
+          </PinnedFooterContext>
         </SheetContentContext>
       </SheetContext>
     </SheetLayer>

@@ -1,7 +1,9 @@
 import BottomSheet, {
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { use, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DRAG_BY_CONTENT } from '../platform/SheetLayer';
 import { makeStyles, radius, size, space } from '../theme';
-import { SheetContentContext, SheetContext } from './context';
+import { PinnedFooterContext, SheetContentContext, SheetContext } from './context';
 
 // Reanimated skips the motion by itself under Reduce Motion.
 const MOTION = { duration: 180 };
@@ -39,6 +41,7 @@ export function SheetFrame({ swipeToClose, onSwipedAway }: SheetFrameProps): Rea
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      footerComponent={Footer}
       onClose={onSwipedAway}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -52,6 +55,18 @@ export function SheetFrame({ swipeToClose, onSwipedAway }: SheetFrameProps): Rea
 
 function Content(): ReactNode {
   return use(SheetContentContext);
+}
+
+function Footer(position: BottomSheetFooterProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const buttons = use(PinnedFooterContext);
+  if (!buttons) return null;
+  return (
+    <BottomSheetFooter {...position}>
+      <View style={[styles.footer, { paddingBottom: space.lg + insets.bottom }]}>{buttons}</View>
+    </BottomSheetFooter>
+  );
 }
 
 function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
@@ -81,6 +96,7 @@ function Handle(): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   content: { gap: space.md, paddingHorizontal: space.lg },
+  footer: { paddingTop: space.sm, paddingHorizontal: space.lg, backgroundColor: colors.surface },
   scrim: { flex: 1, backgroundColor: colors.scrim, cursor: 'auto' },
   background: {
     pointerEvents: 'none',

@@ -16,7 +16,6 @@ import { useSummaries } from '@/features/store/useSummaries';
 
 import { ForecastRecord, OutcomeRecord, type ConcludedProps } from './ConclusionRecord';
 import { NextCheckIn } from './NextCheckIn';
-import { OnwardButton } from './OnwardButton';
 import { Question } from './Question';
 import { perspective, scoreEffect } from './scoreEffect';
 
@@ -45,7 +44,7 @@ export function CheckInResult({
   const [next] = awaitingCheckIn(others);
 
   return (
-    <Screen title="Check-in" footer={<OnwardButton label="Done" onPress={goBack} />}>
+    <Screen title="Check-in" footer={<Button label="Done" variant="primary" onPress={goBack} />}>
       <Question main title={HEADLINES[outcome]} help={call && perspective(call)} />
       <Card testID="score-effect">
         {score ? (

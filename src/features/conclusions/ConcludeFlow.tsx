@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { announce } from '@/components/platform/announce';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -29,7 +30,6 @@ import {
 import { ChooseStep } from './ChooseStep';
 import { ForecastStep } from './ForecastStep';
 import { showBoard } from './navigation';
-import { OnwardButton } from './OnwardButton';
 import { PreMortemStep } from './PreMortemStep';
 import { ReviewStep } from './ReviewStep';
 import { useAndroidBack } from './useAndroidBack';
@@ -85,7 +85,8 @@ export function ConcludeFlow({ board, onConcluded }: ConcludeProps): ReactNode {
       onBack={stepBack ?? leave}
       actions={step > 0 && <IconButton icon={X} label="Finish later" onPress={leave} />}
       footer={
-        <OnwardButton
+        <Button
+          variant="primary"
           label={last ? 'Save' : 'Next'}
           disabledReason={problem && say(words, problem)}
           onPress={last ? save : () => goTo(step + 1)}
