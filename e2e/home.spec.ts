@@ -90,6 +90,8 @@ test('a new board needs a title, keeps what was typed, and is made once', async 
   await expect(cards(page)).toHaveText([/^<b>Why<\/b> is it damp\?People give up/]);
   await button(page, 'New board').click();
   await expect(title).toHaveValue('');
+  await expectFitsSmallPhone(page);
+  await expect(button(page, 'Create board')).toBeInViewport({ ratio: 1 });
 });
 
 test('home lists the latest first, searches, and leads to a due check-in', async ({ page }) => {
@@ -124,11 +126,18 @@ test('home lists the latest first, searches, and leads to a due check-in', async
 
 test('a board is renamed, duplicated and deleted from its menu', async ({ page }) => {
   await openHome(page);
-  await button(page, 'Options for Damp patch in the back room').click();
+  const options = button(page, 'Options for Damp patch in the back room');
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await options.click();
   await expectAccessible(page);
   await button(page, 'Rename').click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('The damp');
+  await title.fill('The damp');
   await expectAccessible(page);
+  await page.goBack();
+  await page.goForward();
+  await options.click();
+  await button(page, 'Rename').click();
+  await expect(title).toHaveValue('The damp');
   await page.keyboard.press('Escape');
   await button(page, 'Keep editing').click();
   await page.keyboard.press('Enter');
@@ -180,6 +189,15 @@ test('a sheet closes on a swipe or a tap outside, but not over unsaved text', as
   await button(page, 'Discard').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(options).toBeFocused();
+
+  await options.click();
+  await button(page, 'Rename').click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Why the assay drifts');
+  // Save lies over the tab bar, which the second tap must not reach.
+  await page.getByRole('textbox', { name: 'Title' }).fill('Why it drifts');
+  await button(page, 'Save').dblclick({ delay: 50 });
+  await expect(page.getByTestId('toast')).toHaveText('Board renamed');
+  await expect(page).toHaveURL('/');
 });
 
 test('a long journal mounts few cards, and all of it can be reached', async ({ page }) => {

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import type { TextKeeper } from '@/utils/text';
+
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
@@ -9,13 +11,14 @@ interface PromptSheetProps {
   title: string;
   label: string;
   initialValue?: string;
+  keeper?: TextKeeper;
   hint?: string;
   multiline?: boolean;
   maxLength?: number;
   submitLabel?: string;
   /** Returns what is wrong with the text, if anything. */
   validate: (text: string) => string | undefined;
-  /** Gets valid text. The sheet stays open until its owner unmounts it. */
+  /** Gets valid text, and gives `false` if it wasn't saved. The owner closes the sheet. */
   onSubmit: (text: string) => unknown;
   onClose: () => void;
 }
@@ -24,30 +27,39 @@ interface PromptSheetProps {
 export function PromptSheet({
   title,
   initialValue = '',
+  keeper,
   submitLabel = 'Save',
   validate,
   onSubmit,
   onClose,
   ...field
 }: PromptSheetProps): ReactNode {
-  const [text, setText] = useState(initialValue);
+  const [text, setText] = useState(() => keeper?.read() ?? initialValue);
   const [tried, setTried] = useState(false);
-  const { press: submit } = useSinglePress(() => {
+  const { press: submit } = useSinglePress(async () => {
     setTried(true);
-    return validate(text) ? undefined : onSubmit(text);
+    if (!validate(text) && (await onSubmit(text)) !== false) keeper?.discard();
   });
+  const change = (next: string): void => {
+    setText(next);
+    keeper?.keep(next);
+  };
+  const close = (): void => {
+    keeper?.discard();
+    onClose();
+  };
   return (
     <Sheet
       title={title}
       dirty={text !== initialValue}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={submitLabel} variant="primary" onPress={submit} />}
     >
       <TextField
         {...field}
         autoFocus
         value={text}
-        onChangeText={setText}
+        onChangeText={change}
         onSubmitEditing={field.multiline ? undefined : submit}
         error={tried ? validate(text) : undefined}
       />

@@ -42,3 +42,22 @@ export function percent(value: number): string {
 export function plural(count: number, one: string, many: string = `${one}s`): string {
   return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Someone's words for use within an English line, which Hebrew or Arabic would turn around. */
+export function embedded(text: string): string {
+  // A left-to-right mark settles the line's direction, and the isolate gives the words their own.
+  return RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text;
+}
+
+export function quoted(text: string): string {
+  return `“${embedded(text)}”`;
+}
+
+/** Where unsaved text waits, should its field be taken away by a browser's Back or a restart. */
+export interface TextKeeper {
+  read: () => string | undefined;
+  keep: (text: string) => void;
+  discard: () => void;
+}

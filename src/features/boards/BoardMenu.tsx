@@ -12,6 +12,8 @@ import { checksFor, TEXT_RULES } from '@/features/journal/limits';
 import type { BoardSummary } from '@/features/journal/summary';
 import { deleteBoard, duplicateBoard } from '@/features/store/boards';
 import { commitBoard } from '@/features/store/edits';
+import { textKeeper } from '@/features/store/textKeeper';
+import { quoted } from '@/utils/text';
 
 const ALSO_LOST: Record<BoardStatus, string> = {
   open: '',
@@ -27,10 +29,11 @@ interface BoardMenuProps {
 export function BoardMenu({ summary: { id, title, status }, onClose }: BoardMenuProps): ReactNode {
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
 
-  const finish = async (work: Promise<unknown>, message: string): Promise<void> => {
-    if (!(await work)) return;
+  const finish = async (work: Promise<unknown>, message: string): Promise<boolean> => {
+    if (!(await work)) return false;
     onClose();
     showToast(message);
+    return true;
   };
 
   if (step === 'rename') {
@@ -39,6 +42,7 @@ export function BoardMenu({ summary: { id, title, status }, onClose }: BoardMenu
         title="Rename board"
         label="Title"
         initialValue={title}
+        keeper={textKeeper(`title:${id}`, title)}
         {...checksFor(TEXT_RULES.boardTitle)}
         onSubmit={(text) =>
           finish(
@@ -54,7 +58,7 @@ export function BoardMenu({ summary: { id, title, status }, onClose }: BoardMenu
     return (
       <ConfirmSheet
         title="Delete this board?"
-        message={`“${title}” will be deleted for good.${ALSO_LOST[status]}`}
+        message={`${quoted(title)} will be deleted for good.${ALSO_LOST[status]}`}
         confirmLabel="Delete board"
         danger
         onConfirm={() => finish(deleteBoard(id), 'Board deleted')}

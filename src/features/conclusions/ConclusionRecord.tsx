@@ -8,6 +8,7 @@ import type { Board, Conclusion } from '@/features/journal/schema';
 import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
 import { useWords } from '@/features/vocabulary/useWords';
 import { formatDay, formatDayOf } from '@/utils/days';
+import { embedded } from '@/utils/text';
 import { useToday } from '@/utils/useToday';
 
 import { Quote } from './Quote';
@@ -39,7 +40,7 @@ export function ForecastRecord({ board, conclusion }: ConcludedProps): ReactNode
   return (
     <>
       <Text variant="small" tone="muted">
-        {`${board.title} · concluded ${formatDayOf(concludedAt, today)}${postponed}`}
+        {`${embedded(board.title)} · concluded ${formatDayOf(concludedAt, today)}${postponed}`}
       </Text>
       <Quote large label="You concluded" text={hypothesisOf(board, hypothesisId).title}>
         <ConclusionBadges {...conclusion} />

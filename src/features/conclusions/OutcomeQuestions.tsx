@@ -12,6 +12,7 @@ import { rankRows } from '@/features/journal/rank';
 import type { Outcome } from '@/features/journal/schema';
 import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
 import { useWords } from '@/features/vocabulary/useWords';
+import { embedded } from '@/utils/text';
 
 import { SteelManRecord, type ConcludedProps } from './ConclusionRecord';
 import { UNSURE, type OutcomeAnswers } from './outcomeAnswers';
@@ -85,7 +86,7 @@ export function OutcomeQuestions({
         <>
           <Question
             title="Did your falsifier appear?"
-            help={`Optional. You said this would prove it wrong: ${chosen.falsifier}`}
+            help={`Optional. You said this would prove it wrong: ${embedded(chosen.falsifier)}`}
           />
           <Segmented
             label="Did your falsifier appear?"

@@ -2,7 +2,7 @@ import { leadersOf } from '@/features/journal/rank';
 import type { Board, Hypothesis } from '@/features/journal/schema';
 import { tallyOf } from '@/features/journal/scores';
 import type { Words } from '@/features/vocabulary/words';
-import { plural } from '@/utils/text';
+import { plural, quoted } from '@/utils/text';
 
 export interface Caution {
   label: string;
@@ -21,12 +21,12 @@ export function cautionsAbout(board: Board, chosen: Hypothesis, words: Words): C
   if (rival && leaders.includes(chosen)) {
     cautions.push({
       label: 'Tied for the lead',
-      detail: `The ${words.matrix} does not separate it from “${rival.title}”.`,
+      detail: `The ${words.matrix} does not separate it from ${quoted(rival.title)}.`,
     });
   } else if (rival) {
     cautions.push({
       label: 'Not the leader',
-      detail: `“${rival.title}” ranks higher. You may know something that the ${words.matrix} doesn't.`,
+      detail: `${quoted(rival.title)} ranks higher. You may know something that the ${words.matrix} doesn't.`,
     });
   }
   if (oneSided) {

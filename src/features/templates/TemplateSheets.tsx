@@ -11,6 +11,8 @@ import { checksFor, TEXT_RULES } from '@/features/journal/limits';
 import { seedFromTemplate, type Template } from '@/features/journal/template';
 import { createBoard } from '@/features/store/boards';
 import { deleteTemplate, renameTemplate } from '@/features/store/templates';
+import { textKeeper } from '@/features/store/textKeeper';
+import { quoted } from '@/utils/text';
 
 export type TemplateStep = 'menu' | 'use' | 'rename' | 'delete';
 
@@ -24,15 +26,17 @@ interface TemplateSheetsProps {
 export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps): ReactNode {
   const { id, name } = template;
   const close = (): void => onStep(undefined);
-  const closeIfSaved = (saved: boolean): void => {
+  const closeIfSaved = (saved: boolean): boolean => {
     if (saved) close();
+    return saved;
   };
 
-  const start = async (title: string): Promise<void> => {
+  const start = async (title: string): Promise<boolean> => {
     const boardId = await createBoard({ ...seedFromTemplate(template), title }, 'template');
-    if (!boardId) return;
+    if (!boardId) return false;
     close();
     startFromHome(`/board/${boardId}`);
+    return true;
   };
 
   switch (step) {
@@ -54,6 +58,7 @@ export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps):
           title="New board from template"
           label="Title"
           initialValue={name}
+          keeper={textKeeper(`board-from:${id}`, name)}
           submitLabel="Create board"
           {...checksFor(TEXT_RULES.boardTitle)}
           onSubmit={start}
@@ -66,6 +71,7 @@ export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps):
           title="Rename template"
           label="Name"
           initialValue={name}
+          keeper={textKeeper(`name:${id}`, name)}
           {...checksFor(TEXT_RULES.templateName)}
           onSubmit={(text) => renameTemplate(id, text).then(closeIfSaved)}
           onClose={close}
@@ -75,7 +81,7 @@ export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps):
       return (
         <ConfirmSheet
           title="Delete this template?"
-          message={`“${name}” will be deleted for good. Boards made from it stay as they are.`}
+          message={`${quoted(name)} will be deleted for good. Boards made from it stay as they are.`}
           confirmLabel="Delete template"
           danger
           onConfirm={() => deleteTemplate(id).then(closeIfSaved)}

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import type { Template } from '@/features/journal/template';
 import { useTemplates } from '@/features/store/templates';
 import { useWords } from '@/features/vocabulary/useWords';
-import { compareText, plural } from '@/utils/text';
+import { compareText, embedded, plural } from '@/utils/text';
 
 import { TemplateSheets, type TemplateStep } from './TemplateSheets';
 
@@ -32,7 +32,7 @@ export function TemplatesScreen(): ReactNode {
             testID={`template-${template.id}`}
           >
             <Text variant="small" numberOfLines={3}>
-              {template.hypotheses.map(({ title }) => title).join(' · ')}
+              {template.hypotheses.map(({ title }) => embedded(title)).join(' · ')}
             </Text>
             <Text variant="small" tone="muted">
               {plural(template.hypotheses.length, words.hypothesis, words.hypotheses)}

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { formatCount } from '@/utils/text';
+import { formatCount, quoted } from '@/utils/text';
 
 import { recordSchemas, type ListName, type RecordOf } from './records';
 
@@ -24,7 +24,7 @@ function quote(text: string): string {
   const shown = Array.from(text.slice(0, 2 * LONGEST_QUOTE))
     .slice(0, LONGEST_QUOTE)
     .join('');
-  return `“${shown}${shown === text ? '' : '…'}”`;
+  return quoted(shown === text ? text : `${shown}…`);
 }
 
 function placeOf({ list, index, raw }: Entry): string {
