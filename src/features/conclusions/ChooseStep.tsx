@@ -27,6 +27,7 @@ export function ChooseStep({ board, answers, onChange }: StepProps): ReactNode {
         main
         title={`Which ${words.hypothesis} do you conclude?`}
         help={board.question ?? board.title}
+        helpLines={3}
       />
       <ChoiceList
         label={words.Hypotheses}

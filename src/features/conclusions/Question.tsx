@@ -8,19 +8,21 @@ import { space } from '@/components/theme';
 interface QuestionProps {
   title: string;
   help?: string;
+  /** Cuts a help text that the user wrote, which could bury the control. */
+  helpLines?: number;
   /** The one that a step opens with. */
   main?: boolean;
 }
 
 /** The heading above a control. */
-export function Question({ title, help, main }: QuestionProps): ReactNode {
+export function Question({ title, help, helpLines, main }: QuestionProps): ReactNode {
   return (
     <Column gap="xs" style={styles.question}>
       <Text variant={main ? 'title' : 'heading'} level={2}>
         {title}
       </Text>
       {help ? (
-        <Text variant={main ? 'body' : 'small'} tone="muted">
+        <Text variant={main ? 'body' : 'small'} tone="muted" numberOfLines={helpLines}>
           {help}
         </Text>
       ) : null}
