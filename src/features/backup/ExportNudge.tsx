@@ -1,7 +1,6 @@
-import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import type { ReactNode } from 'react';
 
-import { Notice } from '@/components/Notice';
+import { QuietNote } from '@/components/QuietNote';
 import { dismissNotice, useSetting } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { useToday } from '@/utils/useToday';
@@ -24,9 +23,8 @@ export function ExportNudge(): ReactNode {
   const neverWarned = evictable && summaries.length > 0 && !exportedAt && !dismissedAt;
   if (!neverWarned && !isExportDue(summaries, { exportedAt, dismissedAt }, today)) return null;
   return (
-    <Notice
+    <QuietNote
       testID="export-nudge"
-      icon={HardDriveDownload}
       message={evictable ? EVICTION_NOTE : 'Your latest changes exist only on this device.'}
       action={{ label: 'Export a backup', onPress: startExport }}
       onDismiss={() => dismissNotice(NOTICE)}

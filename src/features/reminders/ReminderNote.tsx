@@ -1,8 +1,7 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
 import type { Action } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { QuietNote } from '@/components/QuietNote';
 import { dismissNotice, useSetting } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 
@@ -39,8 +38,7 @@ export function ReminderNote(): ReactNode {
   const note = status && NOTES[status];
   if (!waiting || !note || dismissed[note.name]) return null;
   return (
-    <Notice
-      icon={BellOff}
+    <QuietNote
       message={`${note.cause} Boards that are due appear at the top of this screen.`}
       action={note.action}
       onDismiss={() => dismissNotice(note.name)}
