@@ -4,6 +4,7 @@ import { boardOf, storedRecords } from '@test/builders';
 
 import { expectAccessible } from './support/accessibility';
 import { seedJournal, seedRecords } from './support/journal';
+import { cellAt, openBoard, rowPart } from './support/matrix';
 import { button } from './support/page';
 import { screenshots } from './support/screenshots';
 import { expect, test } from './support/test';
@@ -71,4 +72,37 @@ test('a damaged index is rebuilt, and a damaged or unknown board has a way home'
   await screenshots(page, 'unknown-board');
   await button(page, 'Go to your boards').click();
   await expect(card(page)).toContainText('Gutter');
+});
+
+test.describe('a render error', () => {
+  test.use({ allowedError: /Broken on purpose/ });
+
+  test('shows a way home and a way to try again, and keeps the data', async ({ page }) => {
+    const board = { ...boardOf({ H1: '++', H2: '.' }), bayesMode: true };
+    const card = page.getByTestId(`board-${board.id}`);
+    const problem = page.getByRole('heading', { name: 'This screen ran into a problem' });
+    await openBoard(page, board, { aiAvailable: true });
+    await cellAt(page, board, 1, 0).click();
+    // Only a posterior has one decimal, so this breaks the board's screen and no other.
+    const mend = await page.evaluateHandle(() => {
+      const { toFixed } = Number.prototype;
+      Object.assign(Number.prototype, {
+        toFixed(this: number, digits: number) {
+          if (digits === 1) throw new Error('Broken on purpose');
+          return toFixed.call(this, digits);
+        },
+      });
+      return () => void Object.assign(Number.prototype, { toFixed });
+    });
+    await page.getByTestId('rate-for').click();
+    await expect(problem).toBeVisible();
+    await expectAccessible(page);
+
+    await button(page, 'Go to your boards').click();
+    await card.click();
+    await expect(problem).toBeVisible();
+    await mend.evaluate((restore) => restore());
+    await button(page, 'Try again').click();
+    await expect(rowPart(page, board, 1, 'posterior')).toHaveText('33.3%');
+  });
 });

@@ -1,11 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ScreenError } from '@/components/ErrorScreen';
 import { useAiAvailability } from '@/features/drafting/useAiAvailability';
 import { AppRoot } from '@/features/launch/AppRoot';
 import { useReminders } from '@/features/reminders/useReminders';
 
-export { ErrorScreen as ErrorBoundary } from '@/components/ErrorScreen';
+export { AppError as ErrorBoundary } from '@/components/ErrorScreen';
+
+export const unstable_settings = { screenErrorBoundary: ScreenError };
 
 function Screens(): ReactNode {
   useAiAvailability();

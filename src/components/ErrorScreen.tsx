@@ -5,25 +5,40 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { goHome } from './goBack';
+import { Screen } from './Screen';
 import { space } from './theme';
 import { UiProvider } from './UiProvider';
 
-/** The root layout's `ErrorBoundary`. It replaces that layout, so it brings its own provider. */
-export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  const goHome = async (): Promise<void> => {
+const NOTHING_LOST = 'Everything that you saved is still on this device.';
+
+/** Takes the place of one screen that failed to draw. The others, and the tabs, carry on. */
+export function ScreenError({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <Screen title="Problem">
+      <EmptyState
+        icon={TriangleAlert}
+        title="This screen ran into a problem"
+        message={NOTHING_LOST}
+      >
+        <Button label="Try again" variant="primary" onPress={retry} />
+        <Button label="Go to your boards" onPress={goHome} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Takes the place of the root layout, so it brings its own provider. */
+export function AppError({ retry }: ErrorBoundaryProps): ReactNode {
+  const restart = async (): Promise<void> => {
     router.replace('/');
     await retry();
   };
   return (
     <UiProvider>
       <ScrollView role="main" contentContainerStyle={styles.content}>
-        <EmptyState
-          icon={TriangleAlert}
-          title="This screen ran into a problem"
-          message="Everything that you saved is still on this device."
-        >
-          <Button label="Try again" variant="primary" onPress={retry} />
-          <Button label="Go to the start" onPress={goHome} />
+        <EmptyState icon={TriangleAlert} title="The app ran into a problem" message={NOTHING_LOST}>
+          <Button label="Go to your boards" variant="primary" onPress={restart} />
         </EmptyState>
       </ScrollView>
     </UiProvider>
