@@ -25,9 +25,8 @@ export function Preferences(): ReactNode {
         testID="strict-bayes"
         label="Strict Bayes"
         detail={`Give each ${words.hypothesis} a prior and see its probability move. The rank stays the same.`}
-        // A backup can bring it on to any device, so it can always be turned off.
-        disabledReason={aiAvailable || strictBayes ? undefined : NO_AI}
-        value={strictBayes}
+        disabledReason={aiAvailable ? undefined : NO_AI}
+        value={strictBayes && aiAvailable}
         onChange={setStrictBayes}
       />
     </Section>
