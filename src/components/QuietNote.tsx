@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.md,
   },
-  message: { flexGrow: 1, flexBasis: 140 },
+  message: { flexGrow: 1, flexBasis: 132 },
   action: { marginHorizontal: -9 },
 });

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { useCramped } from '@/components/useCramped';
 import type { Example } from '@/features/journal/example';
 import { useSetting } from '@/features/store/settings';
 import { useSummaries } from '@/features/store/useSummaries';
@@ -24,6 +25,7 @@ export function HomeScreen({ notices, examples }: HomeScreenProps): ReactNode {
   const summaries = useSummaries();
   const aiAvailable = useSetting('aiAvailable');
   const [creating, setCreating] = useState(false);
+  const cramped = useCramped();
   const empty = summaries.length === 0;
 
   const newBoard = (
@@ -31,7 +33,8 @@ export function HomeScreen({ notices, examples }: HomeScreenProps): ReactNode {
   );
   const describe = aiAvailable && (
     <Button
-      label="Describe my situation"
+      label={cramped && !empty ? 'Describe' : 'Describe my situation'}
+      accessibilityLabel="Describe my situation"
       icon={Sparkles}
       onPress={() => router.navigate('/describe')}
     />
