@@ -45,6 +45,12 @@ export function DataSection(): ReactNode {
   return (
     <>
       <Section title="Your data">
+        {/* Above the button that led to it, since what follows that may be off the screen. */}
+        {state && 'message' in state && (
+          <View role="alert" style={styles.result}>
+            <Notice {...RESULTS[state.stage]} message={state.message} onDismiss={close} />
+          </View>
+        )}
         <ListRow
           testID="export-backup"
           icon={Upload}
@@ -62,11 +68,6 @@ export function DataSection(): ReactNode {
           disabledReason={busy}
           onPress={start}
         />
-        {state && 'message' in state && (
-          <View role="alert" style={styles.result}>
-            <Notice {...RESULTS[state.stage]} message={state.message} onDismiss={close} />
-          </View>
-        )}
         <ListRow
           testID="delete-all"
           icon={Trash}
