@@ -12,6 +12,12 @@ import { UiProvider } from './UiProvider';
 
 const NOTHING_LOST = 'Everything that you saved is still on this device.';
 
+/** A tab has nothing to dismiss. */
+function leave(): void {
+  if (router.canDismiss()) goHome();
+  else router.navigate('/');
+}
+
 /** Takes the place of one screen that failed to draw. The others, and the tabs, carry on. */
 export function ScreenError({ retry }: ErrorBoundaryProps): ReactNode {
   return (
@@ -22,7 +28,7 @@ export function ScreenError({ retry }: ErrorBoundaryProps): ReactNode {
         message={NOTHING_LOST}
       >
         <Button label="Try again" variant="primary" onPress={retry} />
-        <Button label="Go to your boards" onPress={goHome} />
+        <Button label="Go to your boards" onPress={leave} />
       </EmptyState>
     </Screen>
   );
