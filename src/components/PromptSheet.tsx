@@ -13,7 +13,10 @@ interface PromptSheetProps {
   initialValue?: string;
   keeper?: TextKeeper;
   hint?: string;
+  placeholder?: string;
   multiline?: boolean;
+  /** Holds the button until the text is valid. */
+  minLength?: number;
   maxLength?: number;
   submitLabel?: string;
   /** Returns what is wrong with the text, if anything. */
@@ -21,6 +24,8 @@ interface PromptSheetProps {
   /** Gets valid text, and gives `false` if it wasn't saved. The owner closes the sheet. */
   onSubmit: (text: string) => unknown;
   onClose: () => void;
+  /** Shown above the field. */
+  children?: ReactNode;
 }
 
 /** Asks for one piece of text. */
@@ -32,6 +37,7 @@ export function PromptSheet({
   validate,
   onSubmit,
   onClose,
+  children,
   ...field
 }: PromptSheetProps): ReactNode {
   const [text, setText] = useState(() => keeper?.read() ?? initialValue);
@@ -40,6 +46,7 @@ export function PromptSheet({
     setTried(true);
     if (!validate(text) && (await onSubmit(text)) !== false) keeper?.discard();
   });
+  const gated = field.minLength !== undefined && validate(text) !== undefined;
   const change = (next: string): void => {
     setText(next);
     keeper?.keep(next);
@@ -53,8 +60,9 @@ export function PromptSheet({
       title={title}
       dirty={text !== initialValue}
       onClose={close}
-      footer={<Button label={submitLabel} variant="primary" onPress={submit} />}
+      footer={<Button label={submitLabel} variant="primary" disabled={gated} onPress={submit} />}
     >
+      {children}
       <TextField
         {...field}
         autoFocus

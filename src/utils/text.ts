@@ -8,8 +8,9 @@ export function textLength(text: string): number {
   const cleaned = cleanText(text);
   // Not `Array.from`, which needs gigabytes for a text that fills an imported file.
   let length = 0;
-  for (let at = 0; at < cleaned.length; length++)
+  for (let at = 0; at < cleaned.length; length++) {
     at += (cleaned.codePointAt(at) ?? 0) > 0xffff ? 2 : 1;
+  }
   return length;
 }
 

@@ -15,7 +15,7 @@ import { checkpoint, deleteEverything, journal } from './journal';
 import { holdBoard, loadBoard } from './loadedBoards';
 import { setStrictBayes, updateSettings } from './settings';
 import { useJournalState } from './state';
-import { saveAsTemplate } from './templates';
+import { deleteTemplate, saveAsTemplate } from './templates';
 
 const state = useJournalState.getState;
 const board = boardOf({ Secret: '. .', Rival: '+ .' }, { title: 'Secret plan' });
@@ -203,6 +203,14 @@ describe('deleting', () => {
   test('a board takes its drafts, its summary and its safety copy', async () => {
     expect(await deleteBoard(id)).toBe(true);
     expect(everything()).not.toMatch(/secret/i);
+  });
+
+  test('a template takes its drafts', async () => {
+    await saveAsTemplate(boardOf({ A: '' }), 'Hidden');
+    const [template] = state().templates;
+    journal().drafts.set(`name:${template.id}`, 'Hidden too');
+    await deleteTemplate(template.id);
+    expect(everything()).not.toMatch(/hidden/i);
   });
 
   test('everything leaves only what describes the device', async () => {

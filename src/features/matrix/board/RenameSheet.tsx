@@ -17,7 +17,7 @@ const formSchema = z.object({ title: z.string(), question: z.string() });
 /** The question is part of the reasoning, so a conclusion fixes it. The title can always change. */
 export function RenameSheet({ board, onClose }: BoardSheetProps): ReactNode {
   const { values, change, tried, sheet, submit } = useSheetForm(
-    `title:${board.id}`,
+    `title-and-question:${board.id}`,
     formSchema,
     { title: board.title, question: board.question ?? '' },
     onClose,

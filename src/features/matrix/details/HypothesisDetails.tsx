@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -12,5 +12,5 @@ interface RuledFieldProps extends ComponentProps<typeof TextField> {
 /** A growing text field that is held to one of the journal's length rules. */
 export function RuledField({ rule, tried, ...field }: RuledFieldProps): ReactNode {
   const error = tried ? textProblem(rule, field.value) : undefined;
-  return <TextField multiline maxLength={error ? undefined : rule.max} error={error} {...field} />;
+  return <TextField multiline maxLength={rule.max} error={error} {...field} />;
 }

@@ -1,15 +1,8 @@
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { useSinglePress } from '@/components/useSinglePress';
-import { textProblem, type TextRule } from '@/features/journal/limits';
-
-import { RuledField } from './RuledField';
-import { useSheetForm } from './useSheetForm';
-
-const formSchema = z.object({ text: z.string() });
+import { PromptSheet } from '@/components/PromptSheet';
+import { checksFor, type TextRule } from '@/features/journal/limits';
+import { textKeeper } from '@/features/store/textKeeper';
 
 interface TextSheetProps {
   title: string;
@@ -22,45 +15,29 @@ interface TextSheetProps {
   children?: ReactNode;
 }
 
-/** Asks for one text and keeps it as a draft. A minimum length holds the button until it is met. */
+/** A prompt for one of the journal's texts, which closes once that is saved. */
 export function TextSheet({
-  title,
   draftName,
-  field,
-  initial,
-  submitLabel,
+  field: { rule, ...field },
+  initial = '',
   onSave,
-  onClose,
-  children,
+  ...sheet
 }: TextSheetProps): ReactNode {
-  const form = useSheetForm(draftName, formSchema, { text: initial ?? '' }, onClose);
-  const { text } = form.values;
-  const problem = textProblem(field.rule, text);
-  const gated = field.rule.min > 1;
-  const { press: save } = useSinglePress(() => form.submit([problem], () => onSave(text)));
+  const save = async (text: string): Promise<boolean> => {
+    const saved = await onSave(text);
+    if (saved) sheet.onClose();
+    return saved;
+  };
   return (
-    <Sheet
-      title={title}
-      {...form.sheet}
-      footer={
-        <Button
-          label={submitLabel ?? 'Save'}
-          variant="primary"
-          disabled={gated && problem !== undefined}
-          onPress={save}
-        />
-      }
-    >
-      {children}
-      <RuledField
-        {...field}
-        autoFocus
-        minLength={gated ? field.rule.min : undefined}
-        tried={form.tried}
-        value={text}
-        onChangeText={(next) => form.change({ text: next })}
-        onSubmitEditing={field.rule.min === 1 ? save : undefined}
-      />
-    </Sheet>
+    <PromptSheet
+      {...sheet}
+      {...field}
+      {...checksFor(rule)}
+      initialValue={initial}
+      keeper={textKeeper(draftName, initial)}
+      multiline={rule.min !== 1}
+      minLength={rule.min > 1 ? rule.min : undefined}
+      onSubmit={save}
+    />
   );
 }

@@ -4,6 +4,7 @@ import { ratingAt, type Rating } from '@/features/journal/ratings';
 import type { Board, Hypothesis } from '@/features/journal/schema';
 import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
 import type { Words } from '@/features/vocabulary/words';
+import { quoted } from '@/utils/text';
 
 import type { MatrixSheet } from '../sheets';
 import { isNonDiagnostic, leadDependencies, separators, unratedColumns } from './lead';
@@ -22,10 +23,6 @@ export interface ReasonGroup {
   /** What the group means, or that it is empty. */
   note?: string;
   reasons: Reason[];
-}
-
-function quoted({ title }: Hypothesis): string {
-  return `“${title}”`;
 }
 
 /** Everything that "Why?" shows, each with the cell or editor that it leads to. */
@@ -56,14 +53,14 @@ export function reasonsFor(board: Board, words: Words): ReasonGroup[] {
       return { ...about(column, `Favours the ${side}`, other), pair };
     });
     const depends = leadDependencies(board).map(({ column, leaders: then }) => {
-      const outcome = `${listOf(then.map(quoted))} would ${then.length > 1 ? 'tie' : 'lead'}`;
+      const outcome = `${listOf(then.map(({ title }) => quoted(title)))} would ${then.length > 1 ? 'tie' : 'lead'}`;
       return about(column, `Without it, ${outcome}.`, leader);
     });
     groups.push(
       {
         title: 'What separates the top two',
         note:
-          `${quoted(leader)} ${leaders.length > 1 ? 'is level with' : 'is ahead of'} ${quoted(rival)}.` +
+          `${quoted(leader.title)} ${leaders.length > 1 ? 'is level with' : 'is ahead of'} ${quoted(rival.title)}.` +
           (apart.length > 0
             ? ' Their ratings are shown in that order.'
             : ' Nothing tells them apart yet.'),

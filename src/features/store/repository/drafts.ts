@@ -34,8 +34,9 @@ export class Drafts {
     if (this.values.delete(name)) this.write([[DRAFT + name, null]]);
   }
 
-  discardAbout(boardId: string): void {
-    for (const name of this.namesAbout(boardId)) this.discard(name);
+  /** `id` is a board's or a template's. */
+  discardAbout(id: string): void {
+    for (const name of this.namesAbout(id)) this.discard(name);
   }
 
   /** Discards the drafts about a hypothesis, evidence or a conclusion that the board has lost. */
@@ -47,8 +48,8 @@ export class Drafts {
     }
   }
 
-  private namesAbout(boardId: string): string[] {
-    return [...this.values.keys()].filter((name) => name.includes(boardId));
+  private namesAbout(id: string): string[] {
+    return [...this.values.keys()].filter((name) => name.includes(id));
   }
 
   private write(changes: Change[]): void {
