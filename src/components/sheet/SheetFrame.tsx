@@ -1,6 +1,5 @@
 import BottomSheet, {
   BottomSheetFooter,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
@@ -11,6 +10,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DRAG_BY_CONTENT } from '../platform/SheetLayer';
+import { SheetScroll } from '../platform/SheetScroll';
 import { makeStyles, radius, size, space } from '../theme';
 import { PinnedFooterContext, SheetContentContext, SheetContext } from './context';
 
@@ -44,11 +44,11 @@ export function SheetFrame({ swipeToClose, onSwipedAway }: SheetFrameProps): Rea
       footerComponent={Footer}
       onClose={onSwipedAway}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScroll>
         <View style={[styles.content, { paddingBottom: space.lg + insets.bottom }]}>
           <Content />
         </View>
-      </BottomSheetScrollView>
+      </SheetScroll>
     </BottomSheet>
   );
 }

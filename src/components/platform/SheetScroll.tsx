@@ -1,0 +1,52 @@
+import {
+  BottomSheetScrollView,
+  useBottomSheetInternal,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode } from 'react';
+import { TextInput, View, type ScrollView } from 'react-native';
+
+import { space } from '../theme';
+import type { ChildrenProps } from './types';
+
+/** A sheet changes its height over many frames. */
+const SETTLE_MS = 80;
+/** Room for the field's hint or error. */
+const CLEARANCE = space.xxl;
+
+/**
+ * Keeps the focused field in view. The keyboard shortens a tall sheet from below, and neither
+ * system knows of the buttons that are pinned over its end.
+ */
+export function SheetScroll({ children }: ChildrenProps): ReactNode {
+  const scroll = useRef<ScrollView & BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const { animatedLayoutState } = useBottomSheetInternal();
+
+  const reveal = (): void => {
+    const field = TextInput.State.currentlyFocusedInput();
+    const frame = scroll.current?.getNativeScrollRef()?.getBoundingClientRect();
+    if (!field || !frame || !content.current?.contains(field)) return;
+    // Negative in a sheet that has no footer.
+    const footer = Math.max(0, animatedLayoutState.get().footerHeight);
+    const covered = field.getBoundingClientRect().bottom + CLEARANCE - (frame.bottom - footer);
+    const offset = frame.top - content.current.getBoundingClientRect().top;
+    if (covered > 0) scroll.current?.scrollTo({ y: offset + covered });
+  };
+  const revealOnceSettled = (): void => {
+    clearTimeout(settling.current);
+    settling.current = setTimeout(reveal, SETTLE_MS);
+  };
+
+  return (
+    <BottomSheetScrollView
+      ref={scroll}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealOnceSettled}
+      onContentSizeChange={revealOnceSettled}
+    >
+      <View ref={content}>{children}</View>
+    </BottomSheetScrollView>
+  );
+}
