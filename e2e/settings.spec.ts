@@ -53,9 +53,18 @@ test('Without on-device AI, Strict Bayes says why it is off; the rest fits a sma
   page,
 }) => {
   await page.addInitScript(() => Reflect.deleteProperty(globalThis, 'WebAssembly'));
+  // As a backup from another device leaves them.
+  const board = { ...boardOf({ H1: '+ +', H2: '0 -' }), bayesMode: true };
+  await openBoard(page, board, { strictBayes: true });
+  await rowPart(page, board, 0, 'row-menu').click();
+  await button(page, 'Edit').click();
+  await expect(page.getByRole('textbox')).toHaveCount(3);
+  await expect(page.getByTestId(/^posterior-|^bayes-note$/)).toHaveCount(0);
+
   await page.goto('/settings');
   const toggle = page.getByRole('switch', { name: 'Strict Bayes' });
   await expect(toggle).toBeDisabled();
+  await expect(toggle).not.toBeChecked();
   await expect(toggle).toContainText('Needs a device that can run the on-device AI');
 
   await button(page, 'Starter library').click();

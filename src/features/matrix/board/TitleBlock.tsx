@@ -8,6 +8,7 @@ import type { Board } from '@/features/journal/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import type { OpenSheet } from '../sheets';
+import { useShowsBayes } from '../useShowsBayes';
 import { bayesLines, leadLine } from '../why/leadLine';
 
 /** A longer question is folded to three lines until it is tapped. */
@@ -22,7 +23,8 @@ interface TitleBlockProps {
 /** What sits above the grid, and scrolls away to give it the screen. */
 export function TitleBlock({ board, conclusion, open }: TitleBlockProps): ReactNode {
   const words = useWords();
-  const { title, question, hypotheses, evidence, bayesMode } = board;
+  const { title, question, hypotheses, evidence } = board;
+  const showsBayes = useShowsBayes(board);
   const hasCells = hypotheses.length > 0 && evidence.length > 0;
   return (
     <View style={[styles.block, !hasCells && styles.spaced]}>
@@ -45,7 +47,7 @@ export function TitleBlock({ board, conclusion, open }: TitleBlockProps): ReactN
           </Text>
         </Tappable>
       )}
-      {hasCells && bayesMode && (
+      {hasCells && showsBayes && (
         <Text testID="bayes-note" variant="caption" tone="muted" style={styles.bayes}>
           {bayesLines(board, words).join(' ')}
         </Text>

@@ -10,6 +10,7 @@ import { editBoard } from '@/features/store/edits';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import type { HypothesisSheetProps } from '../sheets';
+import { useShowsBayes } from '../useShowsBayes';
 import { FALSIFIER_FIELD } from './FalsifierEditor';
 import { PriorFields, priorRows } from './PriorFields';
 import { RuledField } from './RuledField';
@@ -33,7 +34,8 @@ export function HypothesisEditor({ board, hypothesis, onClose }: HypothesisSheet
     { title, notes: notes ?? '', falsifier: falsifier ?? '', priors: {} },
     onClose,
   );
-  const priors = board.bayesMode ? priorRows(board, values.priors) : [];
+  const showsBayes = useShowsBayes(board);
+  const priors = showsBayes ? priorRows(board, values.priors) : [];
   const priorsChanged = priors.some((row) => row.changed);
 
   const problems = [
@@ -83,7 +85,7 @@ export function HypothesisEditor({ board, hypothesis, onClose }: HypothesisSheet
         value={values.falsifier}
         onChangeText={(text) => change({ falsifier: text })}
       />
-      {board.bayesMode && (
+      {showsBayes && (
         <PriorFields
           rows={priors}
           tried={tried}

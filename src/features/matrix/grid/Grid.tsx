@@ -9,6 +9,7 @@ import { useWords } from '@/features/vocabulary/useWords';
 
 import type { OpenSheet } from '../sheets';
 import { useLatest } from '../useLatest';
+import { useShowsBayes } from '../useShowsBayes';
 import { ColumnAxis, RowAxis } from './Axes';
 import { ColumnHeadings } from './ColumnHeadings';
 import { spansToMount } from './geometry';
@@ -51,7 +52,7 @@ export function Grid({
   const rows = rankRows(settled).slice(0, rowLimit);
   const falsifiers = rows.map(({ hypothesis }) => falsifierState(settled, hypothesis));
   const [leader, ...levelWithLeader] = leadersOf(settled);
-  const posteriors = board.bayesMode ? posteriorsOf(board) : undefined;
+  const posteriors = useShowsBayes(board) ? posteriorsOf(board) : undefined;
   const currentColumn = current && evidence.findIndex(({ id }) => id === current.evidenceId);
 
   const onKey = useLatest((key: string, row: number, column: number) => {
