@@ -44,6 +44,10 @@ test('Acceptance 4: Bias flag', async ({ page }) => {
   await expect(page.getByRole('dialog', { name: 'One-sided' })).toContainText('What to look for');
   await expectAccessible(page);
   await button(page, 'Close').click();
+  // The flag lies just under the menu's icon, and must leave it its taps.
+  await rowPart(page, board, 0, 'row-menu').locator('svg').click();
+  await expect(page.getByRole('dialog', { name: 'H1' })).toBeVisible();
+  await page.keyboard.press('Escape');
 
   await cellAt(page, board, 0, 2).click();
   await page.getByTestId('rate-against').click();

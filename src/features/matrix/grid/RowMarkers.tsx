@@ -71,8 +71,8 @@ function Marker({ icon, tone, label, ...rest }: MarkerProps): ReactNode {
   );
 }
 
-// A marker's touch area overhangs its line of small text, mostly upwards, clear of the cells.
-const OVERHANG = { top: 18, bottom: 8 };
+// A marker's touch area fills the space between title and cells. Any more would steal their taps.
+const OVERHANG = { top: 5, bottom: 8 };
 
 const styles = StyleSheet.create({
   markers: {

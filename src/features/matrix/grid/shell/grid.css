@@ -44,3 +44,14 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
   position: static;
   z-index: auto;
 }
+
+/* A row's title reaches behind its scores, which a ring would strike through. Its icon takes it. */
+body .matrix [role='rowheader'] button:has(> [aria-hidden]:last-child):focus-visible {
+  outline: none;
+}
+
+.matrix [role='rowheader'] button:focus-visible > [aria-hidden]:last-child {
+  outline: 2px solid var(--accent);
+  outline-offset: 4px;
+  border-radius: 4px;
+}
