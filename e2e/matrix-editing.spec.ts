@@ -29,9 +29,7 @@ test('a blank board is filled by typing and pasting, and new evidence is rated a
 
   await button(page, 'Add observation').click();
   await page.keyboard.insertText('• Worse after rain\r\n\r\n2) Meter is still\r\n');
-  await expect(page.getByTestId('list-preview')).toHaveText(
-    /1\s+Worse after rain2\s+Meter is still$/,
-  );
+  await expect(page.getByTestId('list-preview')).toHaveText(/1Worse after rain2Meter is still$/);
   await expectAccessible(page);
   await button(page, 'Add 2 observations').click();
   await button(page, 'Rate them now').click();

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { MenuSheet } from '@/components/MenuSheet';
 import { useTextScale } from '@/components/platform/textSize';
+import { useCramped } from '@/components/useCramped';
 import { useWords } from '@/features/vocabulary/useWords';
 import { formatCount } from '@/utils/text';
 
@@ -49,9 +50,11 @@ interface AddButtonsProps extends Pick<FooterActionsProps, 'nextStep' | 'open'> 
 
 function AddButtons({ nextStep, crowded, open }: AddButtonsProps): ReactNode {
   const words = useWords();
-  if (useTextScale() > LARGE_TEXT) {
+  const cramped = useCramped();
+  const large = useTextScale() > LARGE_TEXT;
+  if (large || (cramped && crowded)) {
     const add = { label: 'Add', icon: Plus, onPress: () => open({ on: 'board', kind: 'add' }) };
-    return crowded ? <IconButton {...add} /> : <Button {...add} />;
+    return crowded && large ? <IconButton {...add} /> : <Button {...add} />;
   }
   const nouns = [
     { kind: 'addHypotheses', label: words.Hypothesis },

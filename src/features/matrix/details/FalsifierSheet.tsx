@@ -28,7 +28,7 @@ export function FalsifierSheet({
       footer={
         !board.conclusion && (
           <Button
-            label="Set falsifier"
+            label={falsifier ? 'Edit falsifier' : 'Set falsifier'}
             onPress={() => open({ on: 'hypothesis', id, kind: 'setFalsifier' })}
           />
         )

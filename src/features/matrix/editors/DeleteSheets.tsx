@@ -6,6 +6,7 @@ import { deleteEvidence } from '@/features/journal/evidence';
 import { deleteHypothesis } from '@/features/journal/hypotheses';
 import { editBoard } from '@/features/store/edits';
 import { useWords } from '@/features/vocabulary/useWords';
+import { quoted } from '@/utils/text';
 
 import type { EvidenceSheetProps, HypothesisSheetProps } from '../sheets';
 
@@ -22,7 +23,7 @@ export function DeleteHypothesisSheet({
   return (
     <ConfirmSheet
       title={`Delete this ${useWords().hypothesis}?`}
-      message={`“${title}” and its ratings will leave the board. A ruled-out row stays on record, with your reasoning.`}
+      message={`${quoted(title)} and its ratings will leave the board. A ruled-out row stays on record, with your reasoning.`}
       confirmLabel="Delete"
       danger
       alternative={ruleOut}
@@ -39,7 +40,7 @@ export function DeleteEvidenceSheet({ board, evidence, onClose }: EvidenceSheetP
   return (
     <ConfirmSheet
       title={`Delete this ${useWords().evidence}?`}
-      message={`“${evidence.title}” and its ratings will leave the board.`}
+      message={`${quoted(evidence.title)} and its ratings will leave the board.`}
       confirmLabel="Delete"
       danger
       onConfirm={() => {

@@ -1,9 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { shieldLastTap } from '@/components/platform/lastTap';
 import { Sheet } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -36,6 +37,9 @@ export function EntrySheet({
     discard();
     onClose();
   };
+
+  // Other buttons arrive where Add was.
+  useLayoutEffect(shieldLastTap, [idle]);
 
   return (
     <Sheet

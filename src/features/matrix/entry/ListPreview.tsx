@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Span, Text } from '@/components/Text';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 
 import { InnerScroll } from '../InnerScroll';
@@ -16,14 +17,20 @@ export function ListPreview({ titles }: { titles: string[] }): ReactNode {
       </Text>
       <InnerScroll style={styles.list}>
         {titles.map((title, index) => (
-          <Text key={index} variant="small" style={styles.item}>
-            <Span tone="muted">{`${index + 1}  `}</Span>
-            {title}
-          </Text>
+          <Row key={index} style={styles.item}>
+            <Text variant="small" tone="muted" style={styles.number}>
+              {index + 1}
+            </Text>
+            <Text variant="small">{title}</Text>
+          </Row>
         ))}
       </InnerScroll>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ list: { maxHeight: 180 }, item: { marginBottom: space.xs } });
+const styles = StyleSheet.create({
+  list: { maxHeight: 180 },
+  item: { alignItems: 'flex-start', marginBottom: space.xs },
+  number: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});

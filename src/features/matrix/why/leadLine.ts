@@ -4,7 +4,7 @@ import { leadersOf } from '@/features/journal/rank';
 import type { Board } from '@/features/journal/schema';
 import { tallyOf } from '@/features/journal/scores';
 import type { Words } from '@/features/vocabulary/words';
-import { plural } from '@/utils/text';
+import { plural, quoted } from '@/utils/text';
 
 import { leadDependencies } from './lead';
 
@@ -51,7 +51,7 @@ export function bayesLines(board: Board, words: Words): string[] {
   const likeliest = board.hypotheses.find(isLikeliest);
   if (!likeliest || leaders.length === 0 || leaders.some(isLikeliest)) return [assumption];
   return [
-    `“${likeliest.title}” is likeliest at ${formatPosterior(highest, posteriors.size)} but not first: the rank counts refutations first, while percentages also weigh support and priors.`,
+    `${quoted(likeliest.title)} is likeliest at ${formatPosterior(highest, posteriors.size)} but not first: the rank counts refutations first, while percentages also weigh support and priors.`,
     assumption,
   ];
 }
