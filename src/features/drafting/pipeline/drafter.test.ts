@@ -107,7 +107,7 @@ test('a slow device leaves the last columns unrated, and a slower one gives a sm
 
 test('repeats, restated facts and copied examples are dropped, and the model is asked again', async () => {
   const rounds = [
-    'Maybe the yeast has died\nMaybe The yeast has died.\nMaybe the kitchen is cold at night\nMaybe the saddle has come loose',
+    'Maybe the yeast has died\nMaybe The yeast has died.\nMaybe the kitchen is cold at night\nMaybe the pendulum is loose',
     `Maybe ${'very '.repeat(40)}old flour\nMaybe chlorine is to blame`,
   ];
   const { board } = await draft(standIn(answering('Maybe ', () => rounds.shift() ?? '')).engine);
@@ -173,9 +173,9 @@ test('whatever a model writes, a draft is either refused or a valid board', asyn
 
 test("an example's subject is dropped, unless it is the user's subject too", async () => {
   const engine = () =>
-    standIn(answering('Question: ', () => 'Question: Why is the bike noisy?')).engine;
+    standIn(answering('Question: ', () => 'Question: Why is the clock noisy?')).engine;
   expect((await draft(engine())).board?.title).toBe('My sourdough has stopped rising');
-  expect((await draft(engine(), SITUATION.replace('oven', 'bike'))).board?.title).toBe(
-    'Why is the bike noisy?',
+  expect((await draft(engine(), SITUATION.replace('oven', 'clock'))).board?.title).toBe(
+    'Why is the clock noisy?',
   );
 });

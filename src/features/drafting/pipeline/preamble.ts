@@ -14,6 +14,7 @@ interface Example {
   verdicts: [claim: string, fact: string, verdict: string][];
 }
 
+// Their subjects are uncommon, so that an echo of one can be told from a real answer.
 const EXAMPLES: Example[] = [
   {
     note: ['choir attendance is way down since we moved to mondays'],
@@ -56,27 +57,27 @@ const EXAMPLES: Example[] = [
   },
   {
     note: [
-      'My bike has started to squeak',
-      'The chain was oiled last week',
-      'It is louder when I brake',
-      'The bike is red',
-      'The front wheel wobbles',
-      'I ride in the rain',
+      'My antique clock keeps stopping',
+      'The clock was oiled last week',
+      'It stands on a sloping floor',
+      'The clock is made of oak',
+      'The pendulum wobbles',
+      'I wind it on Sundays',
     ],
-    subject: /bike|bicycle|cycling|saddle/i,
-    title: 'Why does the bike squeak?',
+    subject: /\bclock|pendulum/i,
+    title: 'Why does the clock stop?',
     kind: 'causes',
     rivals: [
-      'the bike chain is dry',
-      'the bike needs new brake pads',
-      'a front wheel bearing is failing',
-      'the saddle has come loose',
+      'the clock needs oil',
+      'the clock is not level',
+      'the pendulum spring is bent',
+      'someone stops the clock at night',
     ],
     evidence: '2 3 4 5 6',
     verdicts: [
-      ['The chain is dry', 'The chain was oiled last week', 'refutes'],
-      ['The saddle is loose', 'The bike is red', 'neutral'],
-      ['The brake pads are worn', 'It is louder when I brake', 'supports'],
+      ['The clock needs oil', 'The clock was oiled last week', 'refutes'],
+      ['The pendulum is bent', 'The clock is made of oak', 'neutral'],
+      ['The clock is not level', 'It stands on a sloping floor', 'supports'],
     ],
   },
 ];

@@ -34,8 +34,9 @@ export const ASK = {
   rivals: (title: string, kind: Kind): string => `${asData(title)} Give four different ${kind}.`,
   facts: 'Which lines are facts?',
   checks: (title: string): string => `${asData(title)} Which facts would settle it?`,
+  /** The facts come first, so that they stay cached from one claim to the next. */
   verdicts: (claim: string, facts: string[]): string =>
-    [`Claim: ${asData(claim)}`, ...facts.map((fact) => `Fact: ${asData(fact)}`)].join('\n'),
+    [...facts.map((fact) => `Fact: ${asData(fact)}`), `Claim: ${asData(claim)}`].join('\n'),
 };
 
 export function exchange(question: string, answer: string): Message[] {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { PromptSheet } from '@/components/PromptSheet';
 import { TEXT_RULES, textProblem } from '@/features/journal/limits';
+import { textKeeper } from '@/features/store/textKeeper';
 import { useWords } from '@/features/vocabulary/useWords';
 import { cleanText } from '@/utils/text';
 
@@ -69,6 +70,7 @@ export function ReviewSheets({
       title={`Edit ${word}`}
       label="Title"
       multiline
+      keeper={textKeeper(`proposal-${axis}-${index}`, proposal[axis][index]?.title ?? '')}
       initialValue={proposal[axis][index]?.title}
       maxLength={rule.max}
       validate={(text) => textProblem(rule, text)}
