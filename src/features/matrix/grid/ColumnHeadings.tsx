@@ -8,10 +8,11 @@ import { makeStyles, size } from '@/components/theme';
 import type { Board, Evidence } from '@/features/journal/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
-import { estimateLines } from '../estimateLines';
+import { charactersPerLine, estimateLines } from '../estimateLines';
 import type { OpenSheet } from '../sheets';
 import { isNonDiagnostic } from '../why/lead';
 import { CELL_GAP, GUTTER, type Span } from './geometry';
+import { hyphenate } from './hyphenate';
 import { gridItem } from './shell/gridItem';
 
 const CAPTION = { size: 12, line: 16 };
@@ -87,6 +88,7 @@ function ColumnHeading({
 }: ColumnHeadingProps): ReactNode {
   const styles = useStyles();
   const words = useWords();
+  const perLine = charactersPerLine(CAPTION.size * useTextScale(), width - PADDING.end);
   return (
     <Tappable
       {...gridItem('columnheader', column, tabStop)}
@@ -98,8 +100,13 @@ function ColumnHeading({
       <Text variant="caption" tone="muted" strong numberOfLines={1}>
         {alike ? `${column + 1} · alike` : column + 1}
       </Text>
-      <Text variant="caption" tone={alike ? 'muted' : 'text'} numberOfLines={lines}>
-        {title}
+      <Text
+        variant="caption"
+        tone={alike ? 'muted' : 'text'}
+        numberOfLines={lines}
+        android_hyphenationFrequency="normal"
+      >
+        {hyphenate(title, perLine)}
       </Text>
     </Tappable>
   );

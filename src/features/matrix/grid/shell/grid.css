@@ -18,7 +18,6 @@
   top: 0;
   z-index: 1;
   background: var(--background);
-  hyphens: auto;
 }
 
 .matrix-row {
