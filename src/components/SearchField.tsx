@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { useFieldStyles } from './fieldStyles';
@@ -11,16 +11,21 @@ import { size, space, useTheme } from './theme';
 
 interface SearchFieldProps {
   label: string;
-  value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+/** Holds its own text, so that a keystroke need not render the list that it sits in. */
+export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNode {
   const field = useFieldStyles();
   const { colors } = useTheme();
   const input = useRef<TextInput>(null);
+  const [value, setValue] = useState('');
+  const change = (text: string): void => {
+    setValue(text);
+    onChangeText(text);
+  };
   const clear = (): void => {
-    onChangeText('');
+    change('');
     input.current?.focus();
   };
   return (
@@ -32,7 +37,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         placeholder={label}
         placeholderTextColor={colors.muted}
         value={value}
-        onChangeText={onChangeText}
+        onChangeText={change}
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"

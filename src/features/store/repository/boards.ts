@@ -20,6 +20,8 @@ export class Boards {
   private sorted: BoardSummary[] | undefined;
   /** Boards whose summary is right in memory but not yet in the stored index. */
   private readonly unindexed = new Set<string>();
+  /** Boards whose dirty mark is known to be stored, so that a tap need not write it again. */
+  private readonly marked = new Set<string>();
   private readonly revisions = new Map<string, number>();
   private readonly deleting = new Set<string>();
   private readonly writes = new Set<Promise<unknown>>();
@@ -57,11 +59,13 @@ export class Boards {
   }
 
   save(board: Board): Promise<void> {
-    const write = this.records.write(BOARD + board.id, board, [[DIRTY + board.id, '1']]);
-    return this.track(
-      board.id,
-      write.then(() => this.list(board.id, board)),
-    );
+    const { id } = board;
+    const mark: Change[] = this.marked.has(id) ? [] : [[DIRTY + id, '1']];
+    const write = this.records.write(BOARD + id, board, mark).then(() => {
+      this.marked.add(id);
+      this.list(id, board);
+    });
+    return this.track(id, write);
   }
 
   delete(id: string): Promise<void> {
@@ -95,6 +99,7 @@ export class Boards {
       const ids = [...this.unindexed];
       if (ids.length === 0) return;
       this.unindexed.clear();
+      this.marked.clear();
       const unmark = ids.map((id): Change => [DIRTY + id, null]);
       await this.records.store
         .write([[INDEX_KEY, encode(this.summaries())], ...unmark])

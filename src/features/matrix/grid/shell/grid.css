@@ -21,6 +21,8 @@
 }
 
 .matrix-row {
+  /* A change to one row then repaints no other. */
+  contain: content;
   border-bottom: 1px solid var(--line);
   background: var(--background);
 }
