@@ -4,6 +4,9 @@ import { announce } from '@/components/platform/announce';
 import { searchBoards, type BoardSummary } from '@/features/journal/summary';
 import { plural } from '@/utils/text';
 
+/** A screen reader would otherwise read a count over each letter typed. */
+const ANNOUNCE_AFTER_MS = 500;
+
 interface Search {
   /** The same array for as long as the same boards match, so most keystrokes render no list. */
   found: BoardSummary[];
@@ -23,7 +26,9 @@ export function useSearch(summaries: BoardSummary[]): Search {
 
   const result = filtering ? `${plural(matches.length, 'board')} found` : undefined;
   useEffect(() => {
-    if (result) announce(result);
+    if (!result) return;
+    const timer = setTimeout(() => announce(result), ANNOUNCE_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [result]);
 
   return { found, filtering, setQuery };
