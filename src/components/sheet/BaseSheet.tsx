@@ -1,7 +1,9 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useLatest } from '@/utils/useLatest';
 
 import { ActionRow, InActionRow } from '../ActionRow';
 import { IconButton } from '../IconButton';
@@ -38,15 +40,14 @@ export function BaseSheet({
   swipeToClose = true,
 }: BaseSheetProps & { swipeToClose?: boolean }): ReactNode {
   // One lasting callback, or the frame would re-render whenever its owner does.
-  const latestOnClose = useRef(onClose);
-  useLayoutEffect(() => {
-    latestOnClose.current = onClose;
-  });
-  const requestClose = (): void => latestOnClose.current();
+  const requestClose = useLatest(onClose);
 
   // A sheet covers the whole app, so it must not outstay the screen that opened it.
   const navigation = use(NavigationContext);
-  useEffect(() => navigation?.addListener('blur', () => latestOnClose.current()), [navigation]);
+  useEffect(
+    () => navigation?.addListener('blur', () => requestClose()),
+    [navigation, requestClose],
+  );
 
   useLayoutEffect(() => {
     shieldLastTap();

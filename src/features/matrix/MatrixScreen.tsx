@@ -7,6 +7,7 @@ import { concludeProblem } from '@/features/journal/conclusion';
 import type { Board } from '@/features/journal/schema';
 import { useCanStep } from '@/features/store/useBoard';
 import { useWords } from '@/features/vocabulary/useWords';
+import { useLatest } from '@/utils/useLatest';
 
 import { FooterActions } from './board/FooterActions';
 import { Guidance, nextStepOf } from './board/Guidance';
@@ -20,7 +21,6 @@ import { useKeys } from './keys/useKeys';
 import { countWaiting, startPass } from './rating/pass';
 import { SheetHost } from './SheetHost';
 import { cellBeingRated, type MatrixSheet } from './sheets';
-import { useLatest } from './useLatest';
 
 interface MatrixScreenProps {
   board: Board;

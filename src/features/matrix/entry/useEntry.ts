@@ -6,8 +6,8 @@ import type { Board } from '@/features/journal/schema';
 import { editBoard } from '@/features/store/edits';
 import { useDraft } from '@/features/store/useDraft';
 import { newId } from '@/utils/ids';
+import { useLatest } from '@/utils/useLatest';
 
-import { useLatest } from '../useLatest';
 import { entryProblem, type EntryKind } from './entryKinds';
 import { splitList } from './splitList';
 

@@ -6,9 +6,9 @@ import { formatPosterior, posteriorsOf } from '@/features/journal/posteriors';
 import { leadersOf, rankRows } from '@/features/journal/rank';
 import type { Board } from '@/features/journal/schema';
 import { useWords } from '@/features/vocabulary/useWords';
+import { useLatest } from '@/utils/useLatest';
 
 import type { OpenSheet } from '../sheets';
-import { useLatest } from '../useLatest';
 import { useShowsBayes } from '../useShowsBayes';
 import { ColumnAxis, RowAxis } from './Axes';
 import { ColumnHeadings } from './ColumnHeadings';

@@ -14,11 +14,11 @@ import { editBoard, undo } from '@/features/store/edits';
 import { useCanStep } from '@/features/store/useBoard';
 import { useWords } from '@/features/vocabulary/useWords';
 import { formatCount } from '@/utils/text';
+import { useLatest } from '@/utils/useLatest';
 
 import { UNDO_KEY } from '../keys/keyMeanings';
 import { useKeys } from '../keys/useKeys';
 import type { BoardSheetProps } from '../sheets';
-import { useLatest } from '../useLatest';
 import { cellFacts } from './cellFacts';
 import { currentCell, step, undoStep, type Pass } from './pass';
 import { usePromptHeight } from './RatingPrompt';

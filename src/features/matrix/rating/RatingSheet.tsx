@@ -10,10 +10,10 @@ import type { RatingValue } from '@/features/journal/ratings';
 import type { Board } from '@/features/journal/schema';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
 import { useWords } from '@/features/vocabulary/useWords';
+import { useLatest } from '@/utils/useLatest';
 
 import { ratingForKey } from '../keys/keyMeanings';
 import { useKeys } from '../keys/useKeys';
-import { useLatest } from '../useLatest';
 import { cellFacts } from './cellFacts';
 import { RatingPrompt } from './RatingPrompt';
 import { RatingScale } from './RatingScale';

@@ -18,8 +18,8 @@ import {
 import Reanimated, { LinearTransition, useReducedMotion } from 'react-native-reanimated';
 
 import { makeStyles } from '@/components/theme';
+import { useLatest } from '@/utils/useLatest';
 
-import { useLatest } from '../../useLatest';
 import { firstColumnAt, GLIDE_MS, rowsBetween, scrollToShow } from '../geometry';
 import type { RowFrameProps, ScrollerProps } from './types';
 

@@ -1,8 +1,8 @@
 import { useLayoutEffect, useRef } from 'react';
 
 /**
- * A function that never changes and calls the newest `handler`. A handler that closes over the
- * board is new after every rating, and would re-render each button that holds it.
+ * A function that never changes and calls the newest `handler`. A handler that closes over
+ * changing state is new on every change, and would re-render each component that holds it.
  */
 export function useLatest<Args extends unknown[], Result>(
   handler: (...args: Args) => Result,
