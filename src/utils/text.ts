@@ -29,9 +29,11 @@ export function compareText(a: string, b: string): number {
   return readingOrder.compare(a, b);
 }
 
+const grouping = new Intl.NumberFormat('en-US');
+
 /** 10000 becomes "10,000". */
 export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
+  return grouping.format(count);
 }
 
 /** 49.5 becomes "50%". */

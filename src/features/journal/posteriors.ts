@@ -1,10 +1,21 @@
 import { isActive } from './board';
 import { priorsOf } from './priors';
-import type { Board } from './schema';
+import type { Board, Hypothesis } from './schema';
 import { tallyOf } from './scores';
 
+type Posteriors = ReadonlyMap<string, number>;
+
+// Every row of the grid asks for them after a tap.
+const known = new WeakMap<Hypothesis[], Posteriors>();
+
 /** The posterior of each active hypothesis, by id. */
-export function posteriorsOf({ hypotheses }: Board): Map<string, number> {
+export function posteriorsOf({ hypotheses }: Board): Posteriors {
+  let posteriors = known.get(hypotheses);
+  if (!posteriors) known.set(hypotheses, (posteriors = weigh(hypotheses)));
+  return posteriors;
+}
+
+function weigh(hypotheses: Hypothesis[]): Posteriors {
   const priors = priorsOf(hypotheses);
   // The likelihood ratios ¼, ½, 1, 2 and 4 are 2 to the power of a rating's support minus its
   // refutation, so the scores already hold the logarithm of a row's product.

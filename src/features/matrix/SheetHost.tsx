@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import type { Board } from '@/features/journal/schema';
 
@@ -28,8 +29,7 @@ import {
   type EvidenceSheetProps,
   type HypothesisSheetKind,
   type HypothesisSheetProps,
-  type MatrixSheet,
-  type OpenSheet,
+  type Sheets,
 } from './sheets';
 import { WhySheet } from './why/WhySheet';
 
@@ -61,15 +61,18 @@ const EVIDENCE_SHEETS: Record<EvidenceSheetKind, ComponentType<EvidenceSheetProp
 
 interface SheetHostProps {
   board: Board;
-  sheet: MatrixSheet;
-  open: OpenSheet;
+  sheets: Sheets;
 }
 
 /** Draws the open sheet, unless what it is about has left the board. */
-export function SheetHost({ board, sheet, open }: SheetHostProps): ReactNode {
+export function SheetHost({ board, sheets }: SheetHostProps): ReactNode {
+  const sheet = useStore(sheets);
+  const { open } = sheets;
   const onClose = (): void => open(undefined);
   const props = { board, open, onClose };
-  switch (sheet.on) {
+  switch (sheet?.on) {
+    case undefined:
+      return null;
     case 'board': {
       const Content = BOARD_SHEETS[sheet.kind];
       return <Content {...props} />;
@@ -89,7 +92,7 @@ export function SheetHost({ board, sheet, open }: SheetHostProps): ReactNode {
       const cell = cellBeingRated(sheet);
       if (!cell || !hasCell(board, cell)) return null;
       if (sheet.on === 'cell') return <CellSheet cell={cell} {...props} />;
-      return <PassSheet pass={sheet.pass} cell={cell} {...props} />;
+      return <PassSheet pass={sheet.pass} cell={cell} {...{ board, sheets, onClose }} />;
     }
   }
 }

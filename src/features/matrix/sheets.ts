@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand';
+
 import type { Cell } from '@/features/journal/cells';
 import type { Board, Evidence, Hypothesis } from '@/features/journal/schema';
 
@@ -21,6 +23,16 @@ export type MatrixSheet =
 
 /** Replaces the open sheet, or with `undefined` closes it. */
 export type OpenSheet = (sheet: MatrixSheet | undefined) => void;
+
+/** The open sheet. It is a store, so that opening one or moving on in a pass renders no grid. */
+export interface Sheets extends StoreApi<MatrixSheet | undefined> {
+  open: OpenSheet;
+}
+
+export function createSheets(): Sheets {
+  const store = createStore<MatrixSheet | undefined>(() => undefined);
+  return { ...store, open: (sheet) => store.setState(sheet, true) };
+}
 
 export interface BoardSheetProps {
   board: Board;

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useTextScale } from '@/components/platform/textSize';
 import { makeStyles, radius, size, space } from '@/components/theme';
@@ -7,37 +8,57 @@ import { isActive } from '@/features/journal/board';
 import { ratingAt } from '@/features/journal/ratings';
 import type { Evidence } from '@/features/journal/schema';
 
+import { cellBeingRated, type Sheets } from '../sheets';
 import { CELL_GAP, GUTTER, type Columns, type Span } from './geometry';
 import { GridCell } from './GridCell';
 import { RowHeading, type RowHeadingProps } from './RowHeading';
 import { RowFrame } from './shell/Scroller';
+import { useLiveRow, type RowSubject } from './useLiveRow';
 
 /** A cell holds one line of text, so it need not grow as fast as the text does. */
 const CELL_GROWTH = 0.7;
 
 /** `start` and `end` are the columns to mount. */
-interface GridRowProps extends RowHeadingProps, Span {
+interface CellsProps extends RowSubject, Span {
   evidence: Evidence[];
   columns: Columns;
   tabStop: number;
-  currentColumn: number | undefined;
+  sheets: Sheets;
 }
 
-// The compiler does not memoise the items of a list, and a tap should render only its own row.
+// The compiler does not memoise the items of a list.
 export const GridRow = memo(function GridRow({
   evidence,
   start,
   end,
-  columns: { pitch, viewWidth },
+  columns,
   tabStop,
-  currentColumn,
-  ...row
-}: GridRowProps): ReactNode {
-  const { hypothesis, leading, open } = row;
+  sheets,
+  ...heading
+}: CellsProps & Omit<RowHeadingProps, 'open'>): ReactNode {
+  const { boardId, hypothesis, leading } = heading;
   const styles = useStyles();
   const height = size.target * Math.max(1, useTextScale() * CELL_GROWTH);
-  const width = pitch - CELL_GAP;
-  const cells = evidence
+  return (
+    <RowFrame
+      id={hypothesis.id}
+      highlighted={leading}
+      viewWidth={columns.viewWidth}
+      heading={<RowHeading {...heading} open={sheets.open} />}
+    >
+      {evidence.length > 0 && (
+        <View style={[styles.cells, { height, paddingLeft: GUTTER + start * columns.pitch }]}>
+          <Cells {...{ boardId, hypothesis, evidence, start, end, columns, tabStop, sheets }} />
+          <Cursor {...{ hypothesis, evidence, columns, sheets }} />
+        </View>
+      )}
+    </RowFrame>
+  );
+});
+
+function Cells({ evidence, start, end, columns, tabStop, sheets, ...row }: CellsProps): ReactNode {
+  const hypothesis = useLiveRow(row, (live) => live);
+  return evidence
     .slice(start, end)
     .map((item, index) => (
       <GridCell
@@ -50,28 +71,27 @@ export const GridRow = memo(function GridRow({
         noted={hypothesis.ratingNotes?.[item.id] !== undefined}
         greyed={!isActive(hypothesis)}
         tabStop={start + index === tabStop}
-        width={width}
-        open={open}
+        width={columns.pitch - CELL_GAP}
+        open={sheets.open}
       />
     ));
+}
+
+type CursorProps = Pick<CellsProps, 'hypothesis' | 'evidence' | 'columns' | 'sheets'>;
+
+/** Rings the cell that is being rated, when it is in this row. */
+function Cursor({ hypothesis, evidence, columns: { pitch }, sheets }: CursorProps): ReactNode {
+  const styles = useStyles();
+  const column = useStore(sheets, (sheet) => {
+    const cell = cellBeingRated(sheet);
+    if (cell?.hypothesisId !== hypothesis.id) return -1;
+    return evidence.findIndex(({ id }) => id === cell.evidenceId);
+  });
+  if (column < 0) return null;
   return (
-    <RowFrame
-      id={hypothesis.id}
-      highlighted={leading}
-      viewWidth={viewWidth}
-      heading={<RowHeading {...row} />}
-    >
-      {evidence.length > 0 && (
-        <View style={[styles.cells, { height, paddingLeft: GUTTER + start * pitch }]}>
-          {cells}
-          {currentColumn !== undefined && (
-            <View style={[styles.cursor, { left: GUTTER + currentColumn * pitch, width }]} />
-          )}
-        </View>
-      )}
-    </RowFrame>
+    <View style={[styles.cursor, { left: GUTTER + column * pitch, width: pitch - CELL_GAP }]} />
   );
-});
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   cells: { flexDirection: 'row', gap: CELL_GAP, marginBottom: space.md },

@@ -10,25 +10,22 @@ import { Span, Text } from '@/components/Text';
 import { size, space } from '@/components/theme';
 import { isActive, type FalsifierState } from '@/features/journal/board';
 import { reinstate } from '@/features/journal/hypotheses';
-import type { Hypothesis } from '@/features/journal/schema';
-import { tallyOf, type Tally } from '@/features/journal/scores';
+import { tallyOf } from '@/features/journal/scores';
 import { editBoard } from '@/features/store/edits';
 
 import type { OpenSheet } from '../sheets';
 import { GUTTER } from './geometry';
 import { RankMark } from './RankMark';
 import { RowMarkers } from './RowMarkers';
+import { RowScores } from './RowScores';
+import type { RowSubject } from './useLiveRow';
 
-export interface RowHeadingProps {
-  boardId: string;
+export interface RowHeadingProps extends RowSubject {
   readOnly: boolean;
-  hypothesis: Hypothesis;
-  /** Decides which notes and flags show, since one that came or went could rewrap the row. */
-  settled: Tally;
   rank: number | undefined;
   tied: boolean;
   leading: boolean;
-  posterior: string | undefined;
+  bayes: boolean;
   falsifier: FalsifierState;
   open: OpenSheet;
 }
@@ -37,16 +34,15 @@ export function RowHeading({
   boardId,
   readOnly,
   hypothesis,
-  settled,
   rank,
   tied,
   leading,
-  posterior,
+  bayes,
   falsifier,
   open,
 }: RowHeadingProps): ReactNode {
-  const { id, title, steelMan, ratings } = hypothesis;
-  const { refutation, support, rated, suggested } = tallyOf(hypothesis);
+  const { id, title, steelMan } = hypothesis;
+  const { oneSided } = tallyOf(hypothesis);
   const active = isActive(hypothesis);
   const tone = active ? 'text' : 'muted';
   return (
@@ -67,29 +63,8 @@ export function RowHeading({
           </Tappable>
         </View>
         <View style={styles.facts}>
-          {posterior !== undefined && (
-            <Text
-              testID={`posterior-${id}`}
-              variant="small"
-              strong
-              tone="accent"
-              style={styles.posterior}
-            >
-              {posterior}
-            </Text>
-          )}
-          <Text variant="small" tone="muted" style={styles.figures}>
-            {!active && 'Ruled out · '}
-            <Span strong tone={tone}>
-              {'Refutation\u00a0'}
-              <Span testID={`refutation-${id}`}>{refutation}</Span>
-            </Span>
-            {' · Support\u00a0'}
-            <Span testID={`support-${id}`}>{support}</Span>
-            {settled.rated < ratings.length && ` · ${rated} of ${ratings.length} rated`}
-            {settled.suggested > 0 && ` · ${suggested}\u00a0suggested`}
-          </Text>
-          <RowMarkers id={id} oneSided={settled.oneSided} falsifier={falsifier} open={open} />
+          <RowScores boardId={boardId} hypothesis={hypothesis} bayes={bayes} />
+          <RowMarkers id={id} oneSided={oneSided} falsifier={falsifier} open={open} />
         </View>
         {!active && (
           <Text variant="small" tone="muted" numberOfLines={3} style={styles.steelMan}>
@@ -129,8 +104,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  figures: { fontVariant: ['tabular-nums'] },
-  posterior: { fontVariant: ['tabular-nums'], minWidth: 42 },
   steelMan: { marginTop: space.xs },
   reinstate: { alignSelf: 'flex-start', marginStart: -9, marginBottom: -space.sm },
 });

@@ -22,11 +22,10 @@ export function useGridView(columnCount: number): GridViewState {
     column: 0,
     rows: { start: 0, end: Math.ceil(height / TYPICAL_ROW_HEIGHT) },
   });
-  // Most scroll events change nothing, and React skips a state that is the very same object.
+  // Most scroll events change nothing, and even an unchanged state can cost a render.
   const reported = useRef(view);
   const onView = (next: GridView): void => {
-    if (!sameView(reported.current, next)) reported.current = next;
-    setView(reported.current);
+    if (!sameView(reported.current, next)) setView((reported.current = next));
   };
   return {
     view,

@@ -20,11 +20,12 @@ export function CellSheet({ board, cell, onClose }: BoardSheetProps & { cell: Ce
   const words = useWords();
   const { hypothesis, evidence, column, rating, note } = cellFacts(board, cell);
   const place = `${words.Evidence} ${column + 1} of ${board.evidence.length}`;
+  const prompt = <RatingPrompt {...{ hypothesis, evidence, rating }} />;
 
   if (board.conclusion) {
     return (
       <Sheet title={place} onClose={onClose}>
-        <RatingPrompt {...{ hypothesis, evidence, rating }} />
+        {prompt}
         <Fact label="Rating" text={describeRating(rating)} />
         <Fact label="Note" text={note} />
       </Sheet>
@@ -50,6 +51,7 @@ export function CellSheet({ board, cell, onClose }: BoardSheetProps & { cell: Ce
           {`${place} · ${describeRating(rating)}`}
         </Text>
       }
+      prompt={prompt}
       action={rating && <Button testID="rate-clear" label="Clear" onPress={clear} />}
       onRate={rate}
       onClose={onClose}

@@ -1,27 +1,23 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { announce } from '@/components/platform/announce';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
-import { space } from '@/components/theme';
+import { Row } from '@/components/Stack';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { rateCell, type Cell } from '@/features/journal/cells';
 import type { RatingValue } from '@/features/journal/ratings';
+import type { Board } from '@/features/journal/schema';
 import { editBoard, undo } from '@/features/store/edits';
 import { useCanStep } from '@/features/store/useBoard';
-import { useWords } from '@/features/vocabulary/useWords';
-import { formatCount } from '@/utils/text';
 import { useLatest } from '@/utils/useLatest';
 
 import { UNDO_KEY } from '../keys/keyMeanings';
 import { useKeys } from '../keys/useKeys';
-import type { BoardSheetProps } from '../sheets';
+import type { Sheets } from '../sheets';
 import { cellFacts } from './cellFacts';
 import { currentCell, step, undoStep, type Pass } from './pass';
-import { usePromptHeight } from './RatingPrompt';
+import { PassProgress, PassPrompt } from './PassParts';
 import { RatingSheet } from './RatingSheet';
 
 const ARROWS: Record<string, 'skipped' | 'back'> = {
@@ -31,19 +27,19 @@ const ARROWS: Record<string, 'skipped' | 'back'> = {
   ArrowUp: 'back',
 };
 
-interface PassSheetProps extends BoardSheetProps {
+interface PassSheetProps {
+  board: Board;
   pass: Pass;
   cell: Cell;
+  sheets: Sheets;
+  onClose: () => void;
 }
 
 /** The rating sheet, moving on to the next waiting cell after each tap. */
-export function PassSheet({ board, pass, cell, open, onClose }: PassSheetProps): ReactNode {
-  const words = useWords();
+export function PassSheet({ board, pass, cell, sheets, onClose }: PassSheetProps): ReactNode {
   const boardId = board.id;
-  const { hypothesis, evidence, column } = cellFacts(board, cell);
   // A pass changes no title.
   const [boardAtStart] = useState(board);
-  const promptHeight = usePromptHeight(boardAtStart);
   const hasHistory = useCanStep(boardId, 'past');
   const canUndo = pass.lastStep !== undefined && (hasHistory || !pass.lastStep.rated);
 
@@ -51,7 +47,7 @@ export function PassSheet({ board, pass, cell, open, onClose }: PassSheetProps):
   const latest = useRef(pass);
   const goTo = (next: Pass): void => {
     latest.current = next;
-    open(currentCell(next) && { on: 'pass', pass: next });
+    sheets.open(currentCell(next) && { on: 'pass', pass: next });
   };
 
   const rate = async (value: RatingValue, note?: string): Promise<boolean> => {
@@ -65,6 +61,7 @@ export function PassSheet({ board, pass, cell, open, onClose }: PassSheetProps):
     return saved;
   };
   const move = (how: 'skipped' | 'back'): void => goTo(step(latest.current, how));
+  const skip = (): void => move('skipped');
   const takeBack = useLatest(() => {
     if (!canUndo) return;
     if (latest.current.lastStep?.rated) void undo(boardId);
@@ -77,33 +74,23 @@ export function PassSheet({ board, pass, cell, open, onClose }: PassSheetProps):
     if (key === UNDO_KEY) takeBack();
     return arrow !== undefined || key === UNDO_KEY;
   });
-  useEffect(() => announce(`${hypothesis}, ${evidence}`), [hypothesis, evidence]);
+  const { hypothesis, evidence, rating } = cellFacts(board, cell);
+  useAnnouncement(`${hypothesis}, ${evidence}`);
 
-  const left = formatCount(pass.cells.length - pass.position);
   return (
     <RatingSheet
       board={board}
       cell={cell}
-      promptHeight={promptHeight}
       header={
-        <View style={styles.header}>
-          <View style={styles.progress}>
-            <Text testID="pass-progress" variant="small" tone="muted" numberOfLines={1}>
-              {`${left} left · ${words.Evidence} ${column + 1} of ${board.evidence.length}`}
-            </Text>
-            <ProgressBar label="Cells done" value={pass.position / pass.cells.length} />
-          </View>
+        <Row gap="xs">
+          <PassProgress board={boardAtStart} sheets={sheets} />
           <IconButton label="Undo" icon={Undo2} disabled={!canUndo} onPress={takeBack} />
-        </View>
+        </Row>
       }
-      action={<Button testID="rate-skip" label="Skip" onPress={() => move('skipped')} />}
+      prompt={<PassPrompt board={boardAtStart} sheets={sheets} rating={rating} />}
+      action={<Button testID="rate-skip" label="Skip" onPress={skip} />}
       onRate={rate}
       onClose={onClose}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  progress: { flex: 1, gap: space.xs },
-});

@@ -37,8 +37,8 @@ export function usePromptHeight(board: Board): number {
 }
 
 interface RatingPromptProps {
-  hypothesis: string;
-  evidence: string;
+  hypothesis: ReactNode;
+  evidence: ReactNode;
   rating: Rating | undefined;
   /** Titles that need more than this scroll. */
   height?: number;

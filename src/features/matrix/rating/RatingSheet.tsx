@@ -15,7 +15,6 @@ import { useLatest } from '@/utils/useLatest';
 import { ratingForKey } from '../keys/keyMeanings';
 import { useKeys } from '../keys/useKeys';
 import { cellFacts } from './cellFacts';
-import { RatingPrompt } from './RatingPrompt';
 import { RatingScale } from './RatingScale';
 import { useRatingNote } from './useRatingNote';
 
@@ -23,9 +22,9 @@ interface RatingSheetProps {
   board: Board;
   cell: Cell;
   header: ReactNode;
+  prompt: ReactNode;
   /** The last button: Skip or Clear. */
   action: ReactNode;
-  promptHeight?: number;
   /** `note` is given only when it changed. Resolves to whether the rating was saved. */
   onRate: (value: RatingValue, note?: string) => Promise<boolean>;
   onClose: () => void;
@@ -35,13 +34,13 @@ export function RatingSheet({
   board,
   cell,
   header,
+  prompt,
   action,
-  promptHeight,
   onRate,
   onClose,
 }: RatingSheetProps): ReactNode {
   const words = useWords();
-  const { hypothesis, evidence, rating, note: savedNote } = cellFacts(board, cell);
+  const { rating, note: savedNote } = cellFacts(board, cell);
   const note = useRatingNote(board.id, cell, savedNote);
 
   // It returns no promise, so the buttons take the next tap without waiting for the write.
@@ -87,7 +86,7 @@ export function RatingSheet({
         </>
       }
     >
-      <RatingPrompt {...{ hypothesis, evidence, rating }} height={promptHeight} />
+      {prompt}
       {note.shown && (
         <TextField
           label="Note"

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { ProgressBar } from '@/components/ProgressBar';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { columnOf } from '@/features/journal/board';
+import type { Cell } from '@/features/journal/cells';
+import type { Rating } from '@/features/journal/ratings';
+import type { Board } from '@/features/journal/schema';
+import { useWords } from '@/features/vocabulary/useWords';
+import { formatCount } from '@/utils/text';
+
+import { cellBeingRated, type Sheets } from '../sheets';
+import { cellFacts } from './cellFacts';
+import type { Pass } from './pass';
+import { RatingPrompt, usePromptHeight } from './RatingPrompt';
+
+interface PartProps {
+  board: Board;
+  sheets: Sheets;
+}
+
+interface PassTextProps {
+  sheets: Sheets;
+  text: (cell: Cell, pass: Pass) => string;
+}
+
+/** Words that follow the pass from cell to cell, so that the sheet around them need not render. */
+function PassText({ sheets, text }: PassTextProps): ReactNode {
+  return useStore(sheets, (sheet) => {
+    const cell = cellBeingRated(sheet);
+    return cell && sheet?.on === 'pass' ? text(cell, sheet.pass) : '';
+  });
+}
+
+export function PassPrompt({ board, sheets, rating }: PartProps & { rating: Rating | undefined }): ReactNode {
+  return (
+    <RatingPrompt
+      hypothesis={<PassText sheets={sheets} text={(cell) => cellFacts(board, cell).hypothesis} />}
+      evidence={<PassText sheets={sheets} text={(cell) => cellFacts(board, cell).evidence} />}
+      rating={rating}
+      height={usePromptHeight(board)}
+    />
+  );
+}
+
+export function PassProgress({ board, sheets }: PartProps): ReactNode {
+  const words = useWords();
+  const place = ({ evidenceId }: Cell, { cells, position }: Pass): string =>
+    `${formatCount(cells.length - position)} left · ${words.Evidence} ${columnOf(board, evidenceId) + 1} of ${board.evidence.length}`;
+  return (
+    <Column fill gap="xs">
+      <Text testID="pass-progress" variant="small" tone="muted" numberOfLines={1}>
+        <PassText sheets={sheets} text={place} />
+      </Text>
+      <CellsDone sheets={sheets} />
+    </Column>
+  );
+}
+
+function CellsDone({ sheets }: { sheets: Sheets }): ReactNode {
+  const done = useStore(sheets, (sheet) =>
+    sheet?.on === 'pass' ? sheet.pass.position / sheet.pass.cells.length : 1,
+  );
+  return <ProgressBar label="Cells done" value={done} />;
+}
