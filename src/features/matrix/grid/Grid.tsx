@@ -12,7 +12,6 @@ import { cellBeingRated, type MatrixSheet, type Sheets } from '../sheets';
 import { useShowsBayes } from '../useShowsBayes';
 import { ColumnAxis, RowAxis } from './Axes';
 import { ColumnHeadings } from './ColumnHeadings';
-import { spansToMount } from './geometry';
 import { GridRow } from './GridRow';
 import { Scroller } from './shell/Scroller';
 import { useGridView } from './useGridView';
@@ -35,8 +34,7 @@ function columnToShow(sheet: MatrixSheet | undefined, evidence: Evidence[]): num
 export function Grid({ board, above, below, sheets, onCellKey }: GridProps): ReactNode {
   const words = useWords();
   const { evidence, hypotheses } = board;
-  const { view, columns, onView } = useGridView(evidence.length);
-  const mounted = spansToMount(view, hypotheses.length, columns);
+  const { view, columns, mounted, onView } = useGridView(hypotheses.length, evidence.length);
   const { start, end } = mounted.columns;
 
   // Every row gets its heading, for screen readers, but those out of sight wait for the first paint.

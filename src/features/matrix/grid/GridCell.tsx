@@ -1,13 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MarkGlyph, useMarkBox, type Mark } from '@/components/ScaleMark';
 import { Tappable } from '@/components/Tappable';
-import { radius } from '@/components/theme';
 import type { Rating } from '@/features/journal/ratings';
 import type { Evidence } from '@/features/journal/schema';
 import { describeRating } from '@/features/vocabulary/describeRating';
+import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 
-import { RatingTile } from '../rating/RatingTile';
+import { NoteDot, SuggestedEdge } from '../rating/RatingTile';
 import type { OpenSheet } from '../sheets';
 import { gridItem } from './shell/gridItem';
 
@@ -20,7 +21,6 @@ interface GridCellProps {
   noted: boolean;
   greyed: boolean;
   tabStop: boolean;
-  width: number;
   open: OpenSheet;
 }
 
@@ -33,20 +33,24 @@ export const GridCell = memo(function GridCell({
   noted,
   greyed,
   tabStop,
-  width,
   open,
 }: GridCellProps): ReactNode {
+  const usual = rating && RATING_MARKS[rating.value];
+  const mark: Mark | undefined = usual && greyed ? { ...usual, step: 'neutral' } : usual;
+  const box = useMarkBox(mark);
   return (
     <Tappable
       {...gridItem('gridcell', column, tabStop)}
       testID={`cell-${hypothesisId}-${evidence.id}`}
       aria-label={`${hypothesisTitle}, ${evidence.title}: ${describeRating(rating)}${noted ? ', with a note' : ''}`}
       onPress={() => open({ on: 'cell', cell: { hypothesisId, evidenceId: evidence.id } })}
-      style={[styles.cell, { width }]}
+      style={[box, styles.cell]}
     >
-      <RatingTile rating={rating} noted={noted} greyed={greyed} />
+      {mark && <MarkGlyph mark={mark} />}
+      {mark && rating?.suggested && <SuggestedEdge mark={mark} />}
+      {mark && noted && <NoteDot mark={mark} />}
     </Tappable>
   );
 });
 
-const styles = StyleSheet.create({ cell: { borderRadius: radius.sm } });
+const styles = StyleSheet.create({ cell: { flex: 1 } });

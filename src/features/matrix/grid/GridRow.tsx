@@ -47,7 +47,16 @@ export const GridRow = memo(function GridRow({
       heading={<RowHeading {...heading} open={sheets.open} />}
     >
       {evidence.length > 0 && (
-        <View style={[styles.cells, { height, paddingLeft: GUTTER + start * columns.pitch }]}>
+        <View
+          style={[
+            styles.cells,
+            {
+              height,
+              paddingLeft: GUTTER + start * columns.pitch,
+              width: GUTTER + end * columns.pitch - CELL_GAP,
+            },
+          ]}
+        >
           <Cells {...{ boardId, hypothesis, evidence, start, end, columns, tabStop, sheets }} />
           <Cursor {...{ hypothesis, evidence, columns, sheets }} />
         </View>
@@ -71,7 +80,6 @@ function Cells({ evidence, start, end, columns, tabStop, sheets, ...row }: Cells
         noted={hypothesis.ratingNotes?.[item.id] !== undefined}
         greyed={!isActive(hypothesis)}
         tabStop={start + index === tabStop}
-        width={columns.pitch - CELL_GAP}
         open={sheets.open}
       />
     ));

@@ -9,8 +9,8 @@ const LARGEST_COLUMN_SCALE = 1.8;
 
 /** A board up to this size is mounted whole, so that scrolling it renders nothing. */
 const SMALL_BOARD_CELLS = 150;
-const SPARE_ROWS = 1;
-const SPARE_COLUMNS = 1;
+/** Rows and columns kept ready on each side of the view. */
+const SPARE = 1;
 
 export interface Columns {
   count: number;
@@ -70,20 +70,29 @@ export function sameView(a: GridView, b: GridView): boolean {
   );
 }
 
-/** The rows and columns whose cells are worth mounting. */
+/**
+ * The rows and columns whose cells are worth mounting. When the view has jumped clear of `earlier`,
+ * as in a fling, only those in sight are, so that they show sooner.
+ */
 export function spansToMount(
   view: GridView,
+  earlier: GridView,
   rowCount: number,
   { count, pitch, viewWidth }: Columns,
 ): { rows: Span; columns: Span } {
   if (rowCount * count <= SMALL_BOARD_CELLS) {
     return { rows: { start: 0, end: rowCount }, columns: { start: 0, end: count } };
   }
+  const moved = Math.max(
+    Math.abs(view.column - earlier.column),
+    Math.abs(view.rows.start - earlier.rows.start),
+  );
+  const spare = moved > 2 * SPARE ? 0 : SPARE;
   return {
-    rows: { start: view.rows.start - SPARE_ROWS, end: view.rows.end + SPARE_ROWS },
+    rows: { start: view.rows.start - spare, end: view.rows.end + spare },
     columns: {
-      start: Math.max(0, view.column - 1 - SPARE_COLUMNS),
-      end: Math.min(count, view.column + Math.ceil(viewWidth / pitch) + SPARE_COLUMNS),
+      start: Math.max(0, view.column - 1 - spare),
+      end: Math.min(count, view.column + Math.ceil(viewWidth / pitch) + spare),
     },
   };
 }

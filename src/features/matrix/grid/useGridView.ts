@@ -1,9 +1,9 @@
-import { useRef, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useTextScale } from '@/components/platform/textSize';
 
-import { layOutColumns, sameView, type Columns, type GridView } from './geometry';
+import { layOutColumns, sameView, spansToMount, type Columns, type GridView } from './geometry';
 
 /** For guessing what is in view before anything is measured. */
 const TYPICAL_ROW_HEIGHT = 140;
@@ -11,10 +11,11 @@ const TYPICAL_ROW_HEIGHT = 140;
 interface GridViewState {
   view: GridView;
   columns: Columns;
+  mounted: ReturnType<typeof spansToMount>;
   onView: (view: GridView) => void;
 }
 
-export function useGridView(columnCount: number): GridViewState {
+export function useGridView(rowCount: number, columnCount: number): GridViewState {
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
   const [view, setView] = useState<GridView>({
@@ -27,9 +28,13 @@ export function useGridView(columnCount: number): GridViewState {
   const onView = (next: GridView): void => {
     if (!sameView(reported.current, next)) setView((reported.current = next));
   };
-  return {
-    view,
-    columns: layOutColumns(columnCount, view.width, textScale),
-    onView,
-  };
+  const [drawn, setDrawn] = useState(view);
+  useEffect(() => startTransition(() => setDrawn(view)), [view]);
+
+  // The compiler would rebuild it with each scroll, and so render every row.
+  const columns = useMemo(
+    () => layOutColumns(columnCount, view.width, textScale),
+    [columnCount, view.width, textScale],
+  );
+  return { view, columns, mounted: spansToMount(view, drawn, rowCount, columns), onView };
 }

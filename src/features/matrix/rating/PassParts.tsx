@@ -34,7 +34,11 @@ function PassText({ sheets, text }: PassTextProps): ReactNode {
   });
 }
 
-export function PassPrompt({ board, sheets, rating }: PartProps & { rating: Rating | undefined }): ReactNode {
+export function PassPrompt({
+  board,
+  sheets,
+  rating,
+}: PartProps & { rating: Rating | undefined }): ReactNode {
   return (
     <RatingPrompt
       hypothesis={<PassText sheets={sheets} text={(cell) => cellFacts(board, cell).hypothesis} />}

@@ -2,36 +2,41 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScaleMark } from '@/components/ScaleMark';
+import { ScaleMark, type Mark } from '@/components/ScaleMark';
 import { radius, space, useTheme } from '@/components/theme';
 import type { Rating } from '@/features/journal/ratings';
 import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 
-interface RatingTileProps {
+/** Fills its parent. */
+export function RatingTile({
+  rating,
+  ringed,
+}: {
   rating: Rating | undefined;
-  noted?: boolean;
-  greyed?: boolean;
   ringed?: boolean;
-}
-
-/** Fills its parent. A suggestion has a dashed edge and sparkles, and a note is a dot. */
-export function RatingTile({ rating, noted, greyed, ringed }: RatingTileProps): ReactNode {
-  const { scale, colors } = useTheme();
-  const usual = rating && RATING_MARKS[rating.value];
-  const mark = usual && greyed ? { ...usual, step: 'neutral' as const } : usual;
-  const ink = scale[mark?.step ?? 'neutral'].glyph;
+}): ReactNode {
+  const { colors } = useTheme();
+  const mark = rating && RATING_MARKS[rating.value];
   return (
     <>
       <ScaleMark mark={mark} style={styles.mark} />
-      {rating?.suggested && (
-        <View aria-hidden style={[styles.suggested, { borderColor: ink }]}>
-          <Sparkles size={11} color={ink} />
-        </View>
-      )}
-      {noted && <View style={[styles.note, { backgroundColor: ink }]} />}
+      {mark && rating.suggested && <SuggestedEdge mark={mark} />}
       {ringed && <View style={[styles.ring, { borderColor: colors.accent }]} />}
     </>
   );
+}
+
+export function SuggestedEdge({ mark }: { mark: Mark }): ReactNode {
+  const ink = useTheme().scale[mark.step].glyph;
+  return (
+    <View aria-hidden style={[styles.suggested, { borderColor: ink }]}>
+      <Sparkles size={11} color={ink} />
+    </View>
+  );
+}
+
+export function NoteDot({ mark }: { mark: Mark }): ReactNode {
+  return <View style={[styles.note, { backgroundColor: useTheme().scale[mark.step].glyph }]} />;
 }
 
 const RING_GAP = 3;

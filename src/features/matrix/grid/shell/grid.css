@@ -35,15 +35,16 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
   outline-offset: -2px;
 }
 
-/* A fling mounts a screenful of cells in one frame. These spare each a measuring and a paint layer. */
-.matrix [role='gridcell'] {
-  contain: size layout;
-}
-
-.matrix [role='gridcell'] > :first-child,
-.matrix [role='gridcell'] [dir] {
+/* react-native-web makes every view and text a paint layer, which each frame of a scroll walks. */
+.matrix [dir],
+.matrix [role='rowheader'] *,
+.matrix-headings [role='columnheader'] {
   position: static;
   z-index: auto;
+}
+
+.matrix [role='gridcell'] {
+  contain: size layout;
 }
 
 /* A row's title reaches behind its scores, which a ring would strike through. Its icon takes it. */
