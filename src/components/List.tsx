@@ -1,8 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useSameItems } from '@/utils/useSameItems';
 
 import { DISMISS_MODE } from './platform/keyboard';
 import { readableColumn, space } from './theme';
+
+const SHORTEST_ROW = 110;
+const SCREENS_AHEAD = 4;
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -11,8 +23,8 @@ interface ListProps<Item> {
   /** Scrolls away with the rows. */
   header?: ReactElement;
   empty?: ReactElement;
-  /** The items change with each keystroke, so fewer rows are kept ready below the fold. */
-  filtering?: boolean;
+  /** What the items were chosen by. A change returns the list to its top. */
+  filter?: string;
 }
 
 /**
@@ -24,18 +36,35 @@ export function List<Item>({
   renderItem,
   header,
   empty,
-  filtering,
+  filter,
 }: ListProps<Item>): ReactNode {
+  // A browser doesn't report a row that moves without resizing. FlatList then loses its place and
+  // mounts all that it was given, so it is given only what scrolling can soon reach.
+  const { height } = useWindowDimensions();
+  const [screens, setScreens] = useState(1);
+  const screenful = Math.ceil(height / SHORTEST_ROW);
+  const reachable = useSameItems(items.slice(0, screens * screenful));
+
+  const list = useRef<FlatList<Item>>(null);
+  const returnToTop = useEffectEvent(() => {
+    if (screens > 1) list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => returnToTop(), [filter]);
+
   return (
     <FlatList
-      data={items}
+      ref={list}
+      data={reachable}
       keyExtractor={(_item, index) => String(index)}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.row}
       ListEmptyComponent={empty}
-      initialNumToRender={7}
-      windowSize={filtering ? 1.5 : 3}
+      initialNumToRender={screenful}
+      windowSize={3}
+      onScroll={({ nativeEvent: { contentOffset } }) =>
+        setScreens(contentOffset.y > 0 ? Math.ceil(contentOffset.y / height) + SCREENS_AHEAD : 1)
+      }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_MODE}
       contentContainerStyle={styles.content}

@@ -14,18 +14,19 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
-/** Holds its own text, so that a keystroke need not render the list that it sits in. */
+/** The input keeps its own text, so that a keystroke need not render it. */
 export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNode {
   const field = useFieldStyles();
   const { colors } = useTheme();
   const input = useRef<TextInput>(null);
-  const [value, setValue] = useState('');
+  const [filled, setFilled] = useState(false);
   const change = (text: string): void => {
-    setValue(text);
+    setFilled(text !== '');
     onChangeText(text);
   };
   const clear = (): void => {
     change('');
+    input.current?.clear();
     input.current?.focus();
   };
   return (
@@ -36,7 +37,6 @@ export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNod
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
-        value={value}
         onChangeText={change}
         enterKeyHint="search"
         autoCapitalize="none"
@@ -47,7 +47,7 @@ export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNod
       <View style={styles.glass}>
         <Icon icon={Search} tone="muted" size={18} />
       </View>
-      {value !== '' && (
+      {filled && (
         <View style={styles.clear}>
           <IconButton icon={X} tone="muted" label="Clear search" onPress={clear} />
         </View>

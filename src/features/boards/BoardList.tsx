@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
-import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
 import type { BoardSummary } from '@/features/journal/summary';
 import { useWords } from '@/features/vocabulary/useWords';
@@ -12,31 +11,31 @@ import { useToday } from '@/utils/useToday';
 import { BoardCard } from './BoardCard';
 import { BoardMenu } from './BoardMenu';
 import { DueBanner } from './DueBanner';
-import { useSearch } from './useSearch';
 
 interface BoardListProps {
-  summaries: BoardSummary[];
+  query: string;
+  found: BoardSummary[];
   notices: ReactNode;
 }
 
-export function BoardList({ summaries, notices }: BoardListProps): ReactNode {
+export function BoardList({ query, found, notices }: BoardListProps): ReactNode {
   const words = useWords();
   const today = useToday();
-  const { found, filtering, setQuery } = useSearch(summaries);
   const [managed, setManaged] = useState<BoardSummary>();
 
   return (
     <>
       <List
         items={found}
-        filtering={filtering}
+        filter={query}
         renderItem={(summary) => <BoardCard summary={summary} today={today} onMenu={setManaged} />}
         header={
-          <Column>
-            <DueBanner summaries={summaries} today={today} />
-            {notices}
-            <SearchField label="Search boards" onChangeText={setQuery} />
-          </Column>
+          query ? undefined : (
+            <Column>
+              <DueBanner summaries={found} today={today} />
+              {notices}
+            </Column>
+          )
         }
         empty={
           <EmptyState

@@ -10,7 +10,7 @@ import type { Example } from '@/features/journal/example';
 import { useSetting } from '@/features/store/settings';
 import { useSummaries } from '@/features/store/useSummaries';
 
-import { BoardList } from './BoardList';
+import { BoardSearch } from './BoardSearch';
 import { NewBoardSheet } from './NewBoardSheet';
 import { Welcome } from './Welcome';
 
@@ -55,7 +55,7 @@ export function HomeScreen({ notices, examples }: HomeScreenProps): ReactNode {
             <Welcome newBoard={newBoard} describe={describe} />
           </>
         ) : (
-          <BoardList summaries={summaries} notices={notices} />
+          <BoardSearch summaries={summaries} notices={notices} />
         )}
       </Screen>
       {creating && <NewBoardSheet examples={examples()} onClose={() => setCreating(false)} />}
