@@ -70,7 +70,7 @@ export class Boards {
 
   delete(id: string): Promise<void> {
     this.deleting.add(id);
-    const write = this.records.store.write([[BOARD + id, null]]);
+    const write = this.records.delete(BOARD + id);
     return this.track(
       id,
       write.then(() => this.list(id, undefined)),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Change } from '../storage/keyValue';
 import type { CopyPolicy } from '../storage/safetyCopy';
 import { decode } from './format';
 
@@ -21,9 +22,17 @@ export function namesUnder(prefix: string, keys: string[]): string[] {
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
 
+/** The index, and the drafts about any board that is deleted again. */
+function staleAfter(repairs: Change[], keys: string[]): string[] {
+  const removed = repairs.filter(([, value]) => value === null).map(([key]) => key);
+  const ids = namesUnder(BOARD, removed);
+  const drafts = keys.filter((key) => key.startsWith(DRAFT) && ids.some((id) => key.includes(id)));
+  return [INDEX_KEY, ...drafts];
+}
+
 export const SAFETY_COPY_POLICY: CopyPolicy = {
   isCopied: (key) =>
     [BOARD, SET_ASIDE, TEMPLATES_KEY, SETTINGS_KEY].some((prefix) => key.startsWith(prefix)),
   isIntact: (text) => decode(text, z.unknown()).fault !== 'unreadable',
-  derivedKey: INDEX_KEY,
+  staleAfter,
 };

@@ -12,6 +12,13 @@ export interface Trouble {
   fault: Fault;
 }
 
+/** The key that a set-aside record had, and when it was moved. Nothing for one still in place. */
+export function originOf({ key }: Trouble): { key: string; movedAt: number } | undefined {
+  if (!key.startsWith(SET_ASIDE)) return undefined;
+  const [time, ...rest] = key.slice(SET_ASIDE.length).split(':');
+  return { key: rest.join(':'), movedAt: Number(time) };
+}
+
 /** Checked reads and versioned writes. What can't be read is reported and never written over. */
 export class Records {
   private found: Trouble[];
@@ -49,6 +56,13 @@ export class Records {
       );
     }
     await this.store.write([...first, [key, encode(value)]]);
+  }
+
+  /** Takes with it any damaged form of the record that was set aside. */
+  async delete(key: string): Promise<void> {
+    const forms = this.found.filter((each) => originOf(each)?.key === key).map((each) => each.key);
+    await this.store.write([...forms, key].map((each): Change => [each, null]));
+    if (forms.length > 0) this.report(this.found.filter((each) => !forms.includes(each.key)));
   }
 
   private async setAside(key: string, text: string): Promise<void> {

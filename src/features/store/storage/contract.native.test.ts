@@ -7,7 +7,7 @@ import { openIndexedDb } from './indexedDb';
 import { openMmkv } from './mmkv';
 import { withSafetyCopy } from './safetyCopy';
 
-const policy = { isCopied: () => true, isIntact: () => true, derivedKey: 'index' };
+const policy = { isCopied: () => true, isIntact: () => true, staleAfter: () => [] };
 
 describe.each([
   ['memory', async () => memoryStore()],

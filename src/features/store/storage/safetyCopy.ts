@@ -1,21 +1,29 @@
+import {
+  DELETED,
+  isTally,
+  passOnDeletion,
+  raisedTally,
+  talliedIn,
+  tallyChange,
+  tallyOf,
+} from './deletions';
 import type { Change, DeviceStorage, KeyValueStore } from './keyValue';
 
 const COMMIT = 'commit';
-/** In the copy, records that the user deleted this key. */
-const DELETED = 'deleted';
 
 export interface CopyPolicy {
   isCopied: (key: string) => boolean;
   /** Text that fails this never replaces what the copy holds. */
   isIntact: (text: string) => boolean;
-  /** Derived from the copied records, so out of date once any of them is restored. */
-  derivedKey: string;
+  /** Those of the main store's `keys` that are not copied, and that `repairs` leave out of date. */
+  staleAfter: (repairs: Change[], keys: string[]) => string[];
 }
 
 /**
  * MMKV answers a failed checksum by rolling back or emptying itself, silently. So a second store
  * mirrors the first at each checkpoint, and both take the same rising commit number. A copy that
- * is ahead at launch shows that the main store has gone back in time.
+ * is ahead at launch shows that the main store has gone back in time. A deletion is recorded
+ * in both at once, so that it outlasts a rollback of either.
  */
 export async function withSafetyCopy(
   main: KeyValueStore,
@@ -23,8 +31,19 @@ export async function withSafetyCopy(
   policy: CopyPolicy,
 ): Promise<DeviceStorage> {
   const restored = await restore(main, copy, policy);
+  const keys = await main.keys();
   // The last run may have been killed before its checkpoint, so every record starts as a suspect.
-  const changed = new Set((await main.keys()).filter(policy.isCopied));
+  const changed = new Set(keys.filter(policy.isCopied));
+  /** Deleted records that the copy may still hold. */
+  const untold = new Set(talliedIn(keys));
+
+  async function passOnDeletions(): Promise<void> {
+    for (const key of untold) {
+      await passOnDeletion(main, copy, key);
+      untold.delete(key);
+    }
+  }
+  await passOnDeletions().catch(() => undefined);
 
   let queue: Promise<unknown> = Promise.resolve();
   function inTurn<T>(task: () => Promise<T>): Promise<T> {
@@ -36,10 +55,15 @@ export async function withSafetyCopy(
   async function write(changes: readonly Change[]): Promise<void> {
     const copied = changes.filter(([key]) => policy.isCopied(key));
     for (const [key] of copied) changed.add(key);
+    const tallies: Change[] = [];
     for (const [key, value] of copied) {
-      if (value === null && !(await canMend(key, copied))) await copy.write([[key, DELETED]]);
+      if (value !== null || (await canMend(key, copied))) continue;
+      untold.add(key);
+      tallies.push(await raisedTally(main, key));
     }
-    await main.write(changes);
+    await main.write([...tallies, ...changes]);
+    // The deletion stands without this, and the next checkpoint tries again.
+    if (tallies.length > 0) await passOnDeletions().catch(() => undefined);
   }
 
   /** A record that is being set aside is not deleted: the next launch restores a different copy. */
@@ -49,6 +73,7 @@ export async function withSafetyCopy(
   }
 
   async function checkpoint(): Promise<void> {
+    await passOnDeletions();
     if (changed.size === 0) return;
     const commit: Change = [COMMIT, String((await commitOf(main)) + 1)];
     await main.write([commit]);
@@ -75,7 +100,7 @@ export async function withSafetyCopy(
     checkpoint: () => inTurn(checkpoint),
     store: {
       get: (key) => inTurn(() => main.get(key)),
-      keys: () => inTurn(() => main.keys()),
+      keys: () => inTurn(async () => (await main.keys()).filter((key) => !isTally(key))),
       write: (changes) => inTurn(() => write(changes)),
       clear: () => inTurn(clear),
     },
@@ -86,22 +111,33 @@ async function commitOf(store: KeyValueStore): Promise<number> {
   return Number(await store.get(COMMIT)) || 0;
 }
 
+/** Gives the main store whatever it has lost, deletions included. Resolves to how many records. */
 async function restore(
   main: KeyValueStore,
   copy: KeyValueStore,
-  { isCopied, derivedKey }: CopyPolicy,
+  { isCopied, staleAfter }: CopyPolicy,
 ): Promise<number> {
   const copyCommit = await commitOf(copy);
   const copyIsAhead = copyCommit > (await commitOf(main));
-  const present = new Set(await main.keys());
+  const [mainKeys, copyKeys] = [await main.keys(), await copy.keys()];
+  const present = new Set(mainKeys);
+  const tallied = new Set(talliedIn([...mainKeys, ...copyKeys]));
   const repairs: Change[] = [];
-  for (const key of (await copy.keys()).filter(isCopied)) {
-    if (!copyIsAhead && present.has(key)) continue;
+  const marks: Change[] = [];
+  const untallied: Change[] = [];
+  for (const key of copyKeys.filter(isCopied)) {
+    const lead = tallied.has(key) ? (await tallyOf(copy, key)) - (await tallyOf(main, key)) : 0;
+    if (lead < 0 || (lead === 0 && !copyIsAhead && present.has(key))) continue;
     const kept = await copy.get(key);
     const value = kept === DELETED ? undefined : kept;
     if (value !== (await main.get(key))) repairs.push([key, value ?? null]);
+    if (lead > 0) marks.push(tallyChange(key, await tallyOf(copy, key)));
+    if (kept === DELETED && !tallied.has(key)) untallied.push(tallyChange(key, 1));
   }
-  if (repairs.length > 0) await main.write([[derivedKey, null], ...repairs]);
-  if (copyIsAhead) await main.write([[COMMIT, String(copyCommit)]]);
+  if (copyIsAhead) marks.push([COMMIT, String(copyCommit)]);
+  const stale = repairs.length > 0 ? staleAfter(repairs, mainKeys) : [];
+  await main.write([...stale.map((key): Change => [key, null]), ...repairs, ...marks]);
+  // Version 1.0.0 recorded a deletion in the copy alone. On a full disk, these can wait.
+  await main.write(untallied).catch(() => undefined);
   return repairs.length;
 }

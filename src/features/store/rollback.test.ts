@@ -1,0 +1,135 @@
+import { boardOf } from '@test/builders';
+import { PhoneDisk } from '@test/phoneDisk';
+
+import { renameBoard } from '@/features/journal/board';
+
+import { deleteBoard, putBoards, readBoards } from './boards';
+import { commitBoard } from './edits';
+import { checkpoint, journal } from './journal';
+import { useJournalState } from './state';
+
+const state = useJournalState.getState;
+const titles = () =>
+  state()
+    .summaries.map(({ title }) => title)
+    .sort();
+const [secret, other] = ['Secret', 'Other'].map((title) => boardOf({ A: '+' }, { title }));
+const secretKey = `hypotheses:${secret.id}`;
+const remove = () => deleteBoard(secret.id);
+const importAgain = () => putBoards([{ ...secret, title: 'Imported' }]);
+const renameOther = () => commitBoard(other.id, (each) => renameBoard(each, 'Renamed'));
+
+let disk;
+const stored = () => JSON.stringify([[...disk.main], [...disk.copy]]);
+
+beforeEach(async () => {
+  disk = new PhoneDisk({ boards: [secret, other] });
+  await disk.launch();
+  journal().drafts.set(`conclude:${secret.id}`, 'Secret fear');
+  await checkpoint();
+});
+
+/** Runs the steps, then launches with one store emptied, and as it was before each write. */
+async function afterEachRollback(store, steps, check) {
+  const earlier = [new Map()];
+  disk.beforeChange = () => earlier.push(new Map(disk[store]));
+  for (const step of steps) await step();
+  disk.free();
+  const { main, copy } = disk;
+  for (const rolledBack of earlier) {
+    Object.assign(disk, { main: new Map(main), copy: new Map(copy), [store]: rolledBack });
+    await disk.launch();
+    await check();
+  }
+}
+
+describe.each(['main', 'copy'])('when the %s store alone rolls back', (store) => {
+  test.each([
+    ['at once', [remove]],
+    ['after a checkpoint', [remove, checkpoint]],
+    ['after a second deletion', [remove, importAgain, checkpoint, remove]],
+  ])('%s, a deleted board stays deleted and its text goes', (_, steps) =>
+    afterEachRollback(store, steps, async () => {
+      expect(titles()).toEqual(['Other']);
+      await checkpoint();
+      expect(stored()).not.toMatch(/secret|imported/i);
+    }),
+  );
+
+  test('a board that was deleted and imported again stays', () =>
+    afterEachRollback(store, [remove, importAgain, checkpoint], () =>
+      expect(titles()).toEqual(['Imported', 'Other']),
+    ));
+
+  test('the launch mends it, so that the other store can be lost next', () =>
+    afterEachRollback(store, [remove], async () => {
+      const next = store === 'main' ? 'copy' : 'main';
+      disk[next] = new Map([[secretKey, JSON.stringify({ version: 1, data: secret })]]);
+      await disk.launch();
+      expect(titles()).not.toContain('Secret');
+    }));
+});
+
+test('a copy that rolls back takes no edit with it', () =>
+  afterEachRollback('copy', [remove, checkpoint, importAgain, renameOther], () =>
+    expect([titles(), state().restored]).toEqual([['Imported', 'Renamed'], 0]),
+  ));
+
+test('a deletion that is made again takes no earlier edit with it', async () => {
+  await renameOther();
+  const main = new Map(disk.main);
+  await remove();
+  disk.main = main;
+  await disk.launch();
+  expect(titles()).toEqual(['Renamed']);
+});
+
+test('a deletion that the copy could not take reaches it at the next checkpoint', async () => {
+  disk.beforeChange = (key, value) => {
+    if (key === secretKey && value !== null) throw new Error('No space left');
+  };
+  expect(await remove()).toBe(true);
+  disk.free();
+  await checkpoint();
+  expect(stored()).not.toMatch(/secret/i);
+});
+
+test('a board whose deletion failed is still protected', async () => {
+  disk.beforeChange = (key) => {
+    if (key === secretKey) throw new Error('Busy');
+  };
+  expect(await remove()).toBe(false);
+  disk.free();
+  await disk.launch();
+  disk.main.clear();
+  await disk.launch();
+  expect(titles()).toEqual(['Other', 'Secret']);
+});
+
+test('deleting a restored board takes the damaged form that was set aside', async () => {
+  disk.main.set(secretKey, disk.main.get(secretKey).slice(0, -1));
+  await readBoards([secret.id]);
+  await checkpoint();
+  await disk.launch();
+  expect(await remove()).toBe(true);
+  expect(stored()).not.toMatch(/secret/i);
+  expect(state().troubles).toEqual([]);
+});
+
+describe('a deletion that version 1.0.0 recorded, in the copy alone,', () => {
+  test('survives a rollback of the copy', async () => {
+    const copy = new Map(disk.copy);
+    disk.main.delete(secretKey);
+    disk.copy.set(secretKey, 'deleted');
+    await disk.launch();
+    disk.copy = copy;
+    await disk.launch();
+    expect(titles()).toEqual(['Other']);
+  });
+
+  test('spares a board that was imported since', async () => {
+    disk.copy.set(secretKey, 'deleted');
+    await disk.launch();
+    expect(titles()).toEqual(['Other', 'Secret']);
+  });
+});
