@@ -103,6 +103,20 @@ test('A backup imports, exports the same, and Delete all leaves no text behind',
   });
 });
 
+test('Importing a board that was set aside ends the warnings about it', async ({ page }) => {
+  const [{ id }] = JSON.parse(backupText()).boards;
+  await seedRecords(page, [[`hypotheses:${id}`, 'garbled']]);
+  await page.goto('/settings');
+  const trouble = page.getByTestId('store-trouble');
+  await expect(trouble).toContainText("Some data can't be read");
+
+  await chooseBackup(page, backupText());
+  await page.getByTestId('import-confirm').click();
+  await expect(trouble).toContainText('Damaged data was replaced');
+  await downloadFrom(page.getByTestId('export-backup'));
+  await expect(page.getByTestId('toast')).toContainText('Export started');
+});
+
 test('Home reports a damaged board, and offers an export after the first conclusion', async ({
   page,
 }) => {

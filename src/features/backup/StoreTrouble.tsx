@@ -1,28 +1,35 @@
 import { useState, type ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
+import { originOf } from '@/features/store/repository/records';
 import { dismissNotice, useSetting } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { plural } from '@/utils/text';
 
+import { isReplaced } from './leftOut';
 import { startRawExport } from './startExport';
 
 /** Says which records can't be read, and offers them as they are stored. */
 export function UnreadableRecords({ onDismiss }: { onDismiss?: () => unknown }): ReactNode {
   const troubles = useJournalState((state) => state.troubles);
+  const replaced = useJournalState(
+    (state) => state.troubles.filter((trouble) => isReplaced(trouble, state)).length,
+  );
   if (troubles.length === 0) return null;
+  const mended = replaced === troubles.length;
   const newer = troubles.filter(({ fault }) => fault === 'newer').length;
-  const damaged = troubles.length - newer;
+  const damaged = troubles.length - newer - replaced;
   const sentences = [
     damaged > 0 && `Set aside untouched: ${plural(damaged, 'damaged record')}.`,
     newer > 0 && `Update the app to open ${plural(newer, 'record')} from a newer version.`,
-    'Everything else is fine.',
+    replaced > 0 && `Replaced, and kept as found: ${plural(replaced, 'damaged record')}.`,
+    mended ? 'Exports leave nothing out.' : 'Everything else is fine.',
   ];
   return (
     <Notice
       testID="store-trouble"
-      tone="warning"
-      title="Some data can't be read"
+      tone={mended ? 'info' : 'warning'}
+      title={mended ? 'Damaged data was replaced' : "Some data can't be read"}
       message={sentences.filter(Boolean).join(' ')}
       action={{ label: 'Export the raw data', onPress: startRawExport }}
       onDismiss={onDismiss}
@@ -32,13 +39,18 @@ export function UnreadableRecords({ onDismiss }: { onDismiss?: () => unknown }):
 
 /** For home: what went wrong with storage. Once dismissed, it returns only for a further record. */
 export function StoreTrouble(): ReactNode {
-  const notice = useJournalState((state) => `troubles:${state.troubles.length}`);
+  const troubles = useJournalState((state) => state.troubles);
   const restored = useJournalState((state) => state.restored);
-  const dismissed = useSetting('dismissed');
+  const notice = `troubles:${troubles.length}`;
+  const dismissedAt = useSetting('dismissed')[notice];
+  // Deleting a board lowers the count, which a further record can then bring back to the same.
+  const seen =
+    dismissedAt &&
+    !troubles.some((trouble) => (originOf(trouble)?.movedAt ?? 0) > Date.parse(dismissedAt));
   const [restoreSeen, setRestoreSeen] = useState(false);
   return (
     <>
-      {!dismissed[notice] && <UnreadableRecords onDismiss={() => dismissNotice(notice)} />}
+      {!seen && <UnreadableRecords onDismiss={() => dismissNotice(notice)} />}
       {restored > 0 && !restoreSeen && (
         <Notice
           testID="store-restored"

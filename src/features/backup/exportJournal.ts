@@ -8,6 +8,7 @@ import { dayOf } from '@/utils/days';
 import type { DeviceFiles } from './files/types';
 import { BackupWriter } from './format/BackupWriter';
 import { flatten } from './format/flatten';
+import { countLeftOut } from './leftOut';
 
 /** Boards are read this many at a time, so that only one file's worth is ever in memory. */
 const BOARDS_AT_ONCE = 100;
@@ -42,7 +43,7 @@ export async function exportJournal(files: Files, onProgress?: OnProgress): Prom
   }
   const written = await writer.finish();
   await updateSettings({ lastExportAt: exportedAt });
-  return { files: written, leftOut: useJournalState.getState().troubles.length };
+  return { files: written, leftOut: countLeftOut(useJournalState.getState()) };
 }
 
 /** Offers each record that can't be read exactly as it is stored, for repair by hand. */

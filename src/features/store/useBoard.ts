@@ -24,8 +24,8 @@ export function useBoard(id: string): BoardLookup {
     state.troubles.some(({ key }) => key.endsWith(BOARD + id)),
   );
   if (board) return board;
-  if (unreadable) return 'unreadable';
-  return read?.id === id ? read.absence : 'loading';
+  if (read?.id !== id) return 'loading';
+  return unreadable ? 'unreadable' : read.absence;
 }
 
 export function useCanStep(id: string, direction: 'past' | 'future'): boolean {
