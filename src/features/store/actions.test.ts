@@ -182,6 +182,24 @@ test('strict Bayes reaches open and new boards, and leaves concluded ones and da
   expect(all.map(({ bayesMode }) => bayesMode)).toEqual([true, false, true]);
 });
 
+test.each([true, false])(
+  'turning strict Bayes to %s on a full disk is reported once',
+  async (on) => {
+    await start(Array.from({ length: 60 }, () => ({ ...boardOf({}), bayesMode: !on })));
+    disk.fill();
+    expect(await setStrictBayes(on)).toBe(false);
+    expect(failures).toHaveBeenCalledTimes(1);
+    await setStrictBayes(on);
+    expect(failures).toHaveBeenCalledTimes(2);
+  },
+);
+
+test('an import on a full disk is reported once', async () => {
+  disk.fill();
+  expect(await putBoards([board, boardOf({})])).toBe(false);
+  expect(failures).toHaveBeenCalledTimes(1);
+});
+
 test('the 10,001st board is refused', async () => {
   jest.spyOn(journal().boards, 'count', 'get').mockReturnValue(10_000);
   expect(

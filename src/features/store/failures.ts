@@ -6,6 +6,8 @@ const STORAGE_FAILED =
 export const BOARD_GONE = 'That board is no longer in the journal.';
 
 const listeners = new Set<(message: string) => void>();
+/** For each action under way, what the user has been told since it began. */
+const underWay = new Set<Set<string>>();
 
 /** Hears why an action was refused or not saved. The message still needs the vocabulary. */
 export function onFailure(listener: (message: string) => void): () => void {
@@ -13,17 +15,24 @@ export function onFailure(listener: (message: string) => void): () => void {
   return () => listeners.delete(listener);
 }
 
+/** An action may have many writes under way when the disk fills, and says so once. */
 export function reportFailure(error: unknown): void {
   const message = error instanceof Refusal ? error.message : STORAGE_FAILED;
+  if ([...underWay].some((told) => told.has(message))) return;
+  for (const told of underWay) told.add(message);
   for (const listener of listeners) listener(message);
 }
 
 /** Runs an action. A failure is reported to the user and gives `otherwise`. */
 export async function attempt<T>(action: () => Promise<T>, otherwise: T): Promise<T> {
+  const told = new Set<string>();
+  underWay.add(told);
   try {
     return await action();
   } catch (error) {
     reportFailure(error);
     return otherwise;
+  } finally {
+    underWay.delete(told);
   }
 }
