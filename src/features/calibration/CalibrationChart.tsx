@@ -8,30 +8,21 @@ import { bucketLabel, hitRateInterval, type Bucket } from '@/features/journal/ca
 import { FEWEST_FOR_VERDICT } from '@/features/journal/verdict';
 import { percent } from '@/utils/text';
 
-import { Canvas, ChartLabel, useChartWidth, useStrokes } from './chartParts';
+import { Canvas, ChartLabel, useChartWidth, useLabelSize, useStrokes } from './chartParts';
+import { AXIS_GAP, centring, keptWithin, labelWidth, onLines } from './labelLayout';
 import { Legend } from './Legend';
 
 const TICKS = [0, 25, 50, 75, 100];
-const MARGIN = { left: 44, right: 16, top: 34, bottom: 46 };
+const COUNT_SCALE = 0.9;
+const RIGHT_MARGIN = 16;
+const BELOW_COUNTS = 20;
 const TALLEST_PLOT = 320;
-const COUNT_SPACING = 9;
 const DOT = { smallest: 3.5, largest: 10, fullAt: 25 };
 
 /** Area grows with the count. A dot stays small until it holds many, however few the others hold. */
 function dotRadius(count: number, mostInABucket: number): number {
   const share = count / Math.max(mostInABucket, DOT.fullAt);
   return Math.sqrt(DOT.smallest ** 2 + share * (DOT.largest ** 2 - DOT.smallest ** 2));
-}
-
-/** Where each count is written, in percent: over its dot, or to the left if the next is too near. */
-function countColumns(buckets: Bucket[]): number[] {
-  return buckets.reduceRight<number[]>(
-    (columns, { meanConfidence }) => [
-      Math.min(meanConfidence, (columns[0] ?? Infinity) - COUNT_SPACING),
-      ...columns,
-    ],
-    [],
-  );
 }
 
 function describe(buckets: Bucket[]): string {
@@ -46,12 +37,34 @@ export function CalibrationChart({ buckets }: { buckets: Bucket[] }): ReactNode 
   const { colors } = useTheme();
   const strokes = useStrokes();
   const width = useChartWidth();
-  const plotWidth = width - MARGIN.left - MARGIN.right;
+  const fontSize = useLabelSize();
+  const countSize = COUNT_SCALE * fontSize;
+  const lineHeight = 1.15 * fontSize;
+  const left = labelWidth('100%', fontSize) + AXIS_GAP;
+  const plotWidth = width - left - RIGHT_MARGIN;
   const plotHeight = Math.min(0.85 * plotWidth, TALLEST_PLOT);
-  const x = (value: number): number => MARGIN.left + (plotWidth * value) / 100;
-  const y = (value: number): number => MARGIN.top + plotHeight * (1 - value / 100);
+  const x = (value: number): number => left + (plotWidth * value) / 100;
+  // Each count stands over its dot, and a line lower if its neighbour is too near.
+  const counts = onLines(
+    buckets.map(({ meanConfidence, count }) =>
+      keptWithin(
+        { text: String(count), x: x(meanConfidence) },
+        left - AXIS_GAP / 2,
+        width,
+        countSize,
+      ),
+    ),
+    countSize,
+  );
+  const top = lineHeight * (Math.max(...counts.map(({ line }) => line)) + 1) + BELOW_COUNTS;
+  const y = (value: number): number => top + plotHeight * (1 - value / 100);
+  const everyTick = TICKS.map((tick) =>
+    keptWithin({ text: `${tick}%`, x: x(tick) }, 0, width, fontSize),
+  );
+  const crowded = onLines(everyTick, fontSize).some(({ line }) => line > 0);
+  const ticksBelow = everyTick.filter((_, position) => !crowded || position % 2 === 0);
+  const tickBaseline = y(0) + AXIS_GAP + fontSize;
   const most = Math.max(...buckets.map(({ count }) => count));
-  const columns = countColumns(buckets);
   // A line through a handful of decisions would draw a trend that isn't there.
   const joined = buckets.reduce((sum, { count }) => sum + count, 0) >= FEWEST_FOR_VERDICT;
 
@@ -62,40 +75,48 @@ export function CalibrationChart({ buckets }: { buckets: Bucket[] }): ReactNode 
       </Text>
       <Canvas
         width={width}
-        height={MARGIN.top + plotHeight + MARGIN.bottom}
+        height={tickBaseline + centring(fontSize)}
         description={describe(buckets)}
         testID="calibration-chart"
       >
         {TICKS.map((tick) => (
           <G key={tick}>
             <Line x1={x(0)} x2={x(100)} y1={y(tick)} y2={y(tick)} {...strokes.grid} />
-            <ChartLabel x={x(0) - 11} y={y(tick) + 4} textAnchor="end">{`${tick}%`}</ChartLabel>
-            <ChartLabel x={x(tick)} y={y(0) + 23}>{`${tick}%`}</ChartLabel>
+            <ChartLabel x={left - AXIS_GAP} y={y(tick) + centring(fontSize)} textAnchor="end">
+              {`${tick}%`}
+            </ChartLabel>
           </G>
         ))}
-        <ChartLabel x={x(50)} y={y(0) + 42}>
-          How sure you said you were
-        </ChartLabel>
+        {ticksBelow.map((tick) => (
+          <ChartLabel key={tick.text} x={tick.x} y={tickBaseline}>
+            {tick.text}
+          </ChartLabel>
+        ))}
         <Line x1={x(0)} y1={y(0)} x2={x(100)} y2={y(100)} {...strokes.reference} />
-        <ChartLabel x={x(0) - 11} y={14} textAnchor="end">
+        <ChartLabel x={left - AXIS_GAP} y={lineHeight} textAnchor="end">
           n
         </ChartLabel>
-        {buckets.map((bucket, position) => {
-          const { index, count, meanConfidence } = bucket;
+        {counts.map((count, position) => (
+          <ChartLabel
+            key={position}
+            fontSize={countSize}
+            x={count.x}
+            y={lineHeight * (count.line + 1)}
+          >
+            {count.text}
+          </ChartLabel>
+        ))}
+        {buckets.map((bucket) => {
           const { low, high } = hitRateInterval(bucket);
           return (
-            <G key={index}>
-              <ChartLabel x={x(columns[position] ?? 0)} y={14} fontSize={most < 1000 ? 11 : 8}>
-                {String(count)}
-              </ChartLabel>
-              <Line
-                x1={x(meanConfidence)}
-                x2={x(meanConfidence)}
-                y1={y(low)}
-                y2={y(high)}
-                {...strokes.interval}
-              />
-            </G>
+            <Line
+              key={bucket.index}
+              x1={x(bucket.meanConfidence)}
+              x2={x(bucket.meanConfidence)}
+              y1={y(low)}
+              y2={y(high)}
+              {...strokes.interval}
+            />
           );
         })}
         {joined && (
@@ -115,6 +136,9 @@ export function CalibrationChart({ buckets }: { buckets: Bucket[] }): ReactNode 
           />
         ))}
       </Canvas>
+      <Text variant="caption" tone="muted" centered aria-hidden>
+        How sure you said you were
+      </Text>
       <Legend />
     </Card>
   );

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Text as SvgText, type FillProps, type StrokeProps } from 'react-native-svg';
 
+import { useTextScale } from '@/components/platform/textSize';
 import { fonts, size, space, useTheme } from '@/components/theme';
 
 /** The screen's gutter, and a card's padding and edge. */
@@ -10,6 +11,15 @@ const INSET = space.lg + 15;
 /** The room inside a card. It is worked out, not measured, so that a chart is drawn only once. */
 export function useChartWidth(): number {
   return Math.min(useWindowDimensions().width, size.column) - 2 * INSET;
+}
+
+const LABEL_SIZE = 12;
+/** Beyond this, the labels would leave a small phone no room for the plot. */
+const MOST_SCALE = 2;
+
+/** The labels' font size. Text in a drawing does not follow the user's text size by itself. */
+export function useLabelSize(): number {
+  return LABEL_SIZE * Math.min(useTextScale(), MOST_SCALE);
 }
 
 export function useStrokes(): Record<
@@ -46,7 +56,14 @@ export function Canvas({ width, height, description, children, testID }: CanvasP
 
 export function ChartLabel(props: ComponentProps<typeof SvgText>): ReactNode {
   const { muted } = useTheme().colors;
+  const fontSize = useLabelSize();
   return (
-    <SvgText fill={muted} fontFamily={fonts.regular} fontSize={12} textAnchor="middle" {...props} />
+    <SvgText
+      fill={muted}
+      fontFamily={fonts.regular}
+      fontSize={fontSize}
+      textAnchor="middle"
+      {...props}
+    />
   );
 }
