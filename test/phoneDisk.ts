@@ -1,5 +1,5 @@
 import { openJournal } from '@/features/store/journal';
-import { SAFETY_COPY_POLICY } from '@/features/store/repository/keys';
+import { SAFETY_COPY_POLICY } from '@/features/store/repository/copyPolicy';
 import { withSafetyCopy } from '@/features/store/storage/safetyCopy';
 
 import { storedRecords, type JournalContents } from './builders';

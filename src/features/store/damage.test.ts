@@ -126,20 +126,24 @@ describe('the safety copy', () => {
     expect(titles()).toEqual(['Renamed', 'Second']);
   });
 
-  test.each(['before', 'after'])(
-    'brings back a record found damaged %s a checkpoint',
-    async (when) => {
-      const damaged = disk.main.get(firstKey).slice(0, 90);
-      disk.main.set(firstKey, damaged);
-      await disk.launch();
-      if (when === 'after') await checkpoint();
-      expect(await readBoards([first.id])).toEqual([]);
-      await checkpoint();
-      await disk.launch();
-      expect([await readBoards([first.id]), state().restored]).toEqual([[first], 1]);
-      expect(await Promise.all(state().troubles.map(readRaw))).toEqual([damaged]);
-    },
-  );
+  const cutOff = (text) => text.slice(0, 90);
+  const misshapen = (text) => text.replace('"hypotheses"', '"hypotheseZ"');
+  test.each([
+    ['cut off', 'before', cutOff],
+    ['cut off', 'after', cutOff],
+    ['misshapen', 'before', misshapen],
+    ['misshapen', 'after', misshapen],
+  ])('brings back a record found %s %s a checkpoint', async (_how, when, damage) => {
+    const damaged = damage(disk.main.get(firstKey));
+    disk.main.set(firstKey, damaged);
+    await disk.launch();
+    if (when === 'after') await checkpoint();
+    expect(await readBoards([first.id])).toEqual([]);
+    await checkpoint();
+    await disk.launch();
+    expect([await readBoards([first.id]), state().restored]).toEqual([[first], 1]);
+    expect(await Promise.all(state().troubles.map(readRaw))).toEqual([damaged]);
+  });
 
   test('lets go of a record that is just as damaged in the copy', async () => {
     for (const store of [disk.main, disk.copy]) store.set(firstKey, 'garbled');

@@ -1,6 +1,6 @@
 import { isRunningInExpoGo } from 'expo';
 
-import { SAFETY_COPY_POLICY } from '../repository/keys';
+import { SAFETY_COPY_POLICY } from '../repository/copyPolicy';
 import { UnsupportedHost, type OpenDeviceStorage } from './keyValue';
 import { openMmkv } from './mmkv';
 import { withSafetyCopy } from './safetyCopy';

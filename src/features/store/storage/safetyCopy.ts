@@ -14,7 +14,7 @@ const COMMIT = 'commit';
 export interface CopyPolicy {
   isCopied: (key: string) => boolean;
   /** Text that fails this never replaces what the copy holds. */
-  isIntact: (text: string) => boolean;
+  isIntact: (key: string, text: string) => boolean;
   /** Those of the main store's `keys` that are not copied, and that `repairs` leave out of date. */
   staleAfter: (repairs: Change[], keys: string[]) => string[];
 }
@@ -81,7 +81,7 @@ export async function withSafetyCopy(
       const value = await main.get(key);
       const kept = await copy.get(key);
       if (value === undefined || value === kept) continue;
-      if (kept === undefined || policy.isIntact(value)) await copy.write([[key, value]]);
+      if (kept === undefined || policy.isIntact(key, value)) await copy.write([[key, value]]);
     }
     await copy.write([commit]);
     changed.clear();

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { boardSchema } from '@/features/journal/schema';
+import { templateSchema } from '@/features/journal/template';
+
+import type { Change } from '../storage/keyValue';
+import type { CopyPolicy } from '../storage/safetyCopy';
+import { decode } from './format';
+import {
+  BOARD,
+  DRAFT,
+  INDEX_KEY,
+  namesUnder,
+  SET_ASIDE,
+  SETTINGS_KEY,
+  TEMPLATES_KEY,
+} from './keys';
+import { settingsSchema } from './settingsSchema';
+
+const COPIED: [prefix: string, schema: z.ZodType][] = [
+  [BOARD, boardSchema],
+  [TEMPLATES_KEY, z.array(templateSchema)],
+  [SETTINGS_KEY, settingsSchema],
+  [SET_ASIDE, z.unknown()],
+];
+
+function schemaOf(key: string): z.ZodType | undefined {
+  return COPIED.find(([prefix]) => key.startsWith(prefix))?.[1];
+}
+
+/** The index, and the drafts about any board that is deleted again. */
+function staleAfter(repairs: Change[], keys: string[]): string[] {
+  const removed = repairs.filter(([, value]) => value === null).map(([key]) => key);
+  const ids = namesUnder(BOARD, removed);
+  const drafts = keys.filter((key) => key.startsWith(DRAFT) && ids.some((id) => key.includes(id)));
+  return [INDEX_KEY, ...drafts];
+}
+
+export const SAFETY_COPY_POLICY: CopyPolicy = {
+  isCopied: (key) => schemaOf(key) !== undefined,
+  isIntact: (key, text) => decode(text, schemaOf(key) ?? z.never()).fault !== 'unreadable',
+  staleAfter,
+};
