@@ -19,6 +19,10 @@ export function isDay(text: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(dateOf(text));
 }
 
+export function compareDays(a: Day, b: Day): number {
+  return Number(a > b) - Number(a < b);
+}
+
 export function addDays(day: Day, count: number): Day {
   return dayOf(addDaysToDate(dateOf(day), count));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Day } from '@/utils/days';
+import { compareDays, type Day } from '@/utils/days';
 import { foldText } from '@/utils/text';
 
 import { BOARD_STATUSES, hypothesisOf, statusOf } from './board';
@@ -67,7 +67,7 @@ export function searchBoards(summaries: BoardSummary[], query: string): BoardSum
 export function awaitingCheckIn(summaries: BoardSummary[]): ForecastSummary[] {
   return summaries
     .filter((summary): summary is ForecastSummary => summary.status === 'concluded')
-    .sort((a, b) => Date.parse(a.forecast.checkInDate) - Date.parse(b.forecast.checkInDate));
+    .sort((a, b) => compareDays(a.forecast.checkInDate, b.forecast.checkInDate));
 }
 
 export function dueBoards(summaries: BoardSummary[], today: Day): ForecastSummary[] {

@@ -6,7 +6,7 @@ import { attempt } from './failures';
 import type { History } from './history';
 import { Boards } from './repository/boards';
 import { Drafts } from './repository/drafts';
-import { SETTINGS_KEY, TEMPLATES_KEY } from './repository/keys';
+import { INDEX_KEY, SETTINGS_KEY, TEMPLATES_KEY } from './repository/keys';
 import { lease, type Lease } from './repository/lease';
 import { Records, type Trouble } from './repository/records';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from './repository/settingsSchema';
@@ -35,10 +35,10 @@ export function journal(): OpenJournal {
 export async function openJournal(storage: DeviceStorage): Promise<void> {
   const { setState } = useJournalState;
   const store = lease(storage.store);
-  const keys = await store.keys();
+  const [keys, index] = await Promise.all([store.keys(), store.get(INDEX_KEY)]);
   const records = new Records(store, keys, (troubles) => setState({ troubles }));
   const [boards, drafts, settings, templates] = await Promise.all([
-    Boards.open(records, keys),
+    Boards.open(records, keys, index),
     Drafts.open(store, keys),
     records.read(SETTINGS_KEY, settingsSchema),
     records.read(TEMPLATES_KEY, z.array(templateSchema)),

@@ -28,12 +28,12 @@ export class Boards {
 
   private constructor(private readonly records: Records) {}
 
-  static async open(records: Records, keys: string[]): Promise<Boards> {
+  static async open(records: Records, keys: string[], index: string = ''): Promise<Boards> {
     const boards = new Boards(records);
     const stored = new Set(namesUnder(BOARD, keys));
     const dirty = new Set(namesUnder(DIRTY, keys));
     // The index holds nothing of its own, so a damaged one is rebuilt, not set aside.
-    const summaries = decode((await records.store.get(INDEX_KEY)) ?? '', indexSchema).value ?? [];
+    const summaries = decode(index, indexSchema).value ?? [];
     for (const summary of summaries) {
       if (stored.has(summary.id) && !dirty.has(summary.id)) boards.index.set(summary.id, summary);
       else dirty.add(summary.id);
