@@ -110,10 +110,14 @@ test('home lists the latest first, searches, and leads to a due check-in', async
   await expect(cards(page)).toHaveText([/churn/]);
   await search.fill('miss lisbon');
   await expect(cards(page)).toHaveText([/Lisbon/]);
+  await expect(page.getByTestId('search-result')).toHaveText('1 board found');
+  await expect(page.getByTestId('due-banner')).toHaveCount(0);
+  await screenshots(page, 'home-search');
   await search.pressSequentially(' zebra');
   await expect(page.getByText('No boards match')).toBeVisible();
   await button(page, 'Clear search').click();
   await expect(cards(page)).toHaveCount(4);
+  await expect(search).toHaveValue('');
 
   await expectFitsSmallPhone(page);
   await screenshots(page, 'home-large-text');
@@ -200,9 +204,12 @@ test('a sheet closes on a swipe or a tap outside, but not over unsaved text', as
   await expect(page).toHaveURL('/');
 });
 
-test('a long journal mounts few cards, and all of it can be reached', async ({ page }) => {
+test('a long journal mounts few cards, and all of it can be reached, searched or not', async ({
+  page,
+}) => {
   const many = generateJournal(seededRandom(1), 60, 0);
   const oldest = many.reduce((a, b) => (a.updatedAt < b.updatedAt ? a : b));
+  const newest = many.reduce((a, b) => (a.updatedAt > b.updatedAt ? a : b));
   await seedJournal(page, { boards: many });
   await page.goto('/');
   const dueRows = page.getByTestId('due-banner').getByRole('button', { name: /You said/ });
@@ -213,10 +220,19 @@ test('a long journal mounts few cards, and all of it can be reached', async ({ p
   await expect(dueRows).toHaveCount(23);
 
   await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(page.getByTestId(`board-${oldest.id}`)).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [50] });
+  const scrollToOldest = () =>
+    expect(async () => {
+      await page.mouse.wheel(0, 3000);
+      await expect(page.getByTestId(`board-${oldest.id}`)).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [50] });
+  await scrollToOldest();
+
+  // Every board has an e. The banner goes, which moves each card without resizing it.
+  await page.getByRole('searchbox').fill('e');
+  await expect(page.getByTestId('search-result')).toHaveText('60 boards found');
+  await expect(page.getByTestId(`board-${newest.id}`)).toBeInViewport({ ratio: 1 });
+  await expect(cards(page)).toHaveCount(8);
+  await scrollToOldest();
 });
 
 test('an unknown address has a way home', async ({ page }) => {

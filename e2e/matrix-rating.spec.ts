@@ -96,7 +96,11 @@ test('the pass holds rows and choices still, visits suggestions, skips and undoe
   const before = await places();
 
   await choice.click();
-  await expect(rowPart(page, board, 0, 'refutation')).toHaveText('1');
+  await expect(rowPart(page, board, 0, 'hypothesis')).toContainText(
+    /Refutation\s1 · Support\s0 · 1 of 2 rated/,
+  );
+  await expect(page.getByTestId('rating-hypothesis')).toHaveText('H2');
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '25');
   await expectOrder(page, ['H1', 'H2']);
   await button(page, 'Skip').click();
   await expect(page.getByTestId('pass-progress')).toHaveText('2 left · Observation 2 of 2');

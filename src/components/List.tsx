@@ -14,7 +14,7 @@ import { DISMISS_MODE } from './platform/keyboard';
 import { readableColumn, space } from './theme';
 
 const SHORTEST_ROW = 110;
-const SCREENS_AHEAD = 4;
+const SCREENS_AHEAD = 3;
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -41,13 +41,15 @@ export function List<Item>({
   // A browser doesn't report a row that moves without resizing. FlatList then loses its place and
   // mounts all that it was given, so it is given only what scrolling can soon reach.
   const { height } = useWindowDimensions();
-  const [screens, setScreens] = useState(1);
+  const [screensDown, setScreensDown] = useState(0);
+  // Each letter of a filter can replace every row, so none waits below the fold until a scroll.
+  const screens = filter && screensDown === 0 ? 1 : screensDown + SCREENS_AHEAD;
   const screenful = Math.ceil(height / SHORTEST_ROW);
   const reachable = useSameItems(items.slice(0, screens * screenful));
 
   const list = useRef<FlatList<Item>>(null);
   const returnToTop = useEffectEvent(() => {
-    if (screens > 1) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (screensDown > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
   });
   useEffect(() => returnToTop(), [filter]);
 
@@ -63,7 +65,7 @@ export function List<Item>({
       initialNumToRender={screenful}
       windowSize={3}
       onScroll={({ nativeEvent: { contentOffset } }) =>
-        setScreens(contentOffset.y > 0 ? Math.ceil(contentOffset.y / height) + SCREENS_AHEAD : 1)
+        setScreensDown(Math.max(0, Math.ceil(contentOffset.y / height)))
       }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_MODE}

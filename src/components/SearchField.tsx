@@ -42,7 +42,7 @@ export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNod
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        style={[field.box, field.text, styles.input]}
+        style={[field.box, field.text, styles.input, filled && styles.filled]}
       />
       <View style={styles.glass}>
         <Icon icon={Search} tone="muted" size={18} />
@@ -58,7 +58,8 @@ export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNod
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  input: { paddingLeft: 38, paddingRight: size.target, paddingVertical: space.sm },
+  input: { paddingLeft: 38, paddingVertical: space.sm },
+  filled: { paddingRight: size.target },
   glass: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: space.xxs },
 });

@@ -33,10 +33,13 @@ test('wherever the grid is scrolled, the columns in view are mounted, and few ot
         expect(edge(wanted + 1) - CELL_GAP).toBeLessThanOrEqual(width);
 
         const view = { width, column: firstColumnAt(left, columns), rows: { start: 0, end: 1 } };
-        const { start, end } = spansToMount(view, view, 30, columns).columns;
-        expect(start === 0 || edge(start) <= 0).toBe(true);
-        expect(end === 300 || edge(end) >= width).toBe(true);
-        expect(end - start).toBeLessThan(width / columns.pitch + 6);
+        const afterJump = { ...view, column: view.column + 50 };
+        for (const earlier of [view, afterJump]) {
+          const { start, end } = spansToMount(view, earlier, 30, columns).columns;
+          expect(start === 0 || edge(start) <= 0).toBe(true);
+          expect(end === 300 || edge(end) >= width).toBe(true);
+          expect(end - start).toBeLessThan(width / columns.pitch + (earlier === view ? 6 : 3));
+        }
       },
     ),
   );

@@ -1,0 +1,33 @@
+import { renderHook } from '@testing-library/react-native';
+
+import { rateCell } from '@/features/journal/cells';
+import { boardOf } from '@test/builders';
+
+import { useSettled } from './useSettled';
+
+const board = boardOf({ H1: '. .', H2: '. .' });
+const cell = { hypothesisId: board.hypotheses[0].id, evidenceId: board.evidence[0].id };
+const rated = rateCell(board, cell, 'against');
+
+function holdingBoard() {
+  return renderHook((props) => useSettled(props.board, props.holding), {
+    initialProps: { board, holding: true },
+  });
+}
+
+test('a rating is held until the run ends', () => {
+  const { result, rerender } = holdingBoard();
+  rerender({ board: rated, holding: true });
+  expect(result.current).toBe(board);
+  rerender({ board: rated, holding: false });
+  expect(result.current).toBe(rated);
+});
+
+test.each([
+  ['row', { ...rated, hypotheses: rated.hypotheses.slice(1) }],
+  ['column', { ...rated, evidence: rated.evidence.slice(1) }],
+])('a %s that is taken back goes at once', (_part, smaller) => {
+  const { result, rerender } = holdingBoard();
+  rerender({ board: smaller, holding: true });
+  expect(result.current).toBe(smaller);
+});
