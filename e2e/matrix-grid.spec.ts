@@ -6,7 +6,7 @@ import { button } from './support/page';
 import { expect, test } from './support/test';
 
 test('headings stay in view both ways, and only nearby cells are mounted', async ({ page }) => {
-  const board = generateBoard(seededRandom(1), 30, 300);
+  const board = generateBoard(seededRandom(1), 30, 300, 0.5);
   await openBoard(page, board);
   await expect(page.getByRole('rowheader')).toHaveCount(30);
   await page.getByTestId('matrix').evaluate((matrix) => matrix.scrollTo(1e6, 1e6));
@@ -18,7 +18,11 @@ test('headings stay in view both ways, and only nearby cells are mounted', async
   await expect(cell).toBeInViewport({ ratio: 1 });
   expect((await cell.boundingBox())!.x).toBe((await heading.boundingBox())!.x);
   expect(await countBlankRows(page)).toBe(0);
-  expect(await page.getByRole('gridcell').count()).toBeLessThan(120);
+  const widths = await page
+    .getByRole('gridcell')
+    .evaluateAll((cells) => cells.map((each) => each.getBoundingClientRect().width));
+  expect(new Set(widths)).toEqual(new Set([64]));
+  expect(widths.length).toBeLessThan(120);
 });
 
 test('the keyboard walks the grid, rates, and returns to its cell', async ({ page }) => {

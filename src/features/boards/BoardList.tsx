@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
+import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
 import type { BoardSummary } from '@/features/journal/summary';
 import { useWords } from '@/features/vocabulary/useWords';
@@ -11,31 +12,31 @@ import { useToday } from '@/utils/useToday';
 import { BoardCard } from './BoardCard';
 import { BoardMenu } from './BoardMenu';
 import { DueBanner } from './DueBanner';
+import { useSearch } from './useSearch';
 
 interface BoardListProps {
-  query: string;
-  found: BoardSummary[];
+  summaries: BoardSummary[];
   notices: ReactNode;
 }
 
-export function BoardList({ query, found, notices }: BoardListProps): ReactNode {
+export function BoardList({ summaries, notices }: BoardListProps): ReactNode {
   const words = useWords();
   const today = useToday();
+  const { found, filtering, setQuery } = useSearch(summaries);
   const [managed, setManaged] = useState<BoardSummary>();
 
   return (
     <>
       <List
         items={found}
-        filter={query}
+        filtering={filtering}
         renderItem={(summary) => <BoardCard summary={summary} today={today} onMenu={setManaged} />}
         header={
-          query ? undefined : (
-            <Column>
-              <DueBanner summaries={found} today={today} />
-              {notices}
-            </Column>
-          )
+          <Column>
+            <DueBanner summaries={summaries} today={today} />
+            {notices}
+            <SearchField label="Search boards" onChangeText={setQuery} />
+          </Column>
         }
         empty={
           <EmptyState

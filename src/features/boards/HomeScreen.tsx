@@ -10,7 +10,7 @@ import type { Example } from '@/features/journal/example';
 import { useSetting } from '@/features/store/settings';
 import { useSummaries } from '@/features/store/useSummaries';
 
-import { BoardSearch } from './BoardSearch';
+import { BoardList } from './BoardList';
 import { NewBoardSheet } from './NewBoardSheet';
 import { Welcome } from './Welcome';
 
@@ -55,7 +55,7 @@ export function HomeScreen({ notices, examples }: HomeScreenProps): ReactNode {
             <Welcome newBoard={newBoard} describe={describe} />
           </>
         ) : (
-          <BoardSearch summaries={summaries} notices={notices} />
+          <BoardList summaries={summaries} notices={notices} />
         )}
       </Screen>
       {creating && <NewBoardSheet examples={examples()} onClose={() => setCreating(false)} />}

@@ -1,7 +1,8 @@
 import { renderHook } from '@testing-library/react-native';
 
 import { rateCell } from '@/features/journal/cells';
-import { boardOf } from '@test/builders';
+import { ruleOut } from '@/features/journal/hypotheses';
+import { boardOf, NOW } from '@test/builders';
 
 import { useSettled } from './useSettled';
 
@@ -24,10 +25,14 @@ test('a rating is held until the run ends', () => {
 });
 
 test.each([
-  ['row', { ...rated, hypotheses: rated.hypotheses.slice(1) }],
-  ['column', { ...rated, evidence: rated.evidence.slice(1) }],
-])('a %s that is taken back goes at once', (_part, smaller) => {
+  [
+    'a row ruled out',
+    ruleOut(rated, cell.hypothesisId, 'It explains the timing best of all.', NOW),
+  ],
+  ['a row taken back', { ...rated, hypotheses: rated.hypotheses.slice(1) }],
+  ['a column taken back', { ...rated, evidence: rated.evidence.slice(1) }],
+])('%s shows at once', (_change, changed) => {
   const { result, rerender } = holdingBoard();
-  rerender({ board: smaller, holding: true });
-  expect(result.current).toBe(smaller);
+  rerender({ board: changed, holding: true });
+  expect(result.current).toBe(changed);
 });

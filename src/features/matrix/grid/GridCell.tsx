@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MarkGlyph, useMarkBox, type Mark } from '@/components/ScaleMark';
 import { Tappable } from '@/components/Tappable';
+import { size } from '@/components/theme';
 import type { Rating } from '@/features/journal/ratings';
 import type { Evidence } from '@/features/journal/schema';
 import { describeRating } from '@/features/vocabulary/describeRating';
@@ -53,4 +54,5 @@ export const GridCell = memo(function GridCell({
   );
 });
 
-const styles = StyleSheet.create({ cell: { flex: 1 } });
+// From a basis of nothing, an unrated cell's border would make it wider than a rated one.
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: size.target } });

@@ -28,6 +28,8 @@ export function useGridView(rowCount: number, columnCount: number): GridViewStat
   const onView = (next: GridView): void => {
     if (!sameView(reported.current, next)) setView((reported.current = next));
   };
+
+  // It catches up once a view is on screen, which mounts the spare cells that a jump left out.
   const [drawn, setDrawn] = useState(view);
   useEffect(() => startTransition(() => setDrawn(view)), [view]);
 
