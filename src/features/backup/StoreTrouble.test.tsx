@@ -1,6 +1,7 @@
-import { act, render, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, within } from '@testing-library/react-native';
 
 import { deleteBoard, putBoards, readBoards } from '@/features/store/boards';
+import { checkpoint } from '@/features/store/journal';
 import { dismissNotice } from '@/features/store/settings';
 import { useBoard } from '@/features/store/useBoard';
 import { boardOf, NOW } from '@test/builders';
@@ -33,6 +34,24 @@ test('a dismissed notice returns for a further record, though the count is as it
   await act(() => deleteBoard(first.id));
   await act(() => damage(second));
   expect(screen.getByText("Some data can't be read")).toBeOnTheScreen();
+});
+
+test('a dismissed notice stays away when one of its records is deleted', async () => {
+  await damage(second);
+  await dismissNotice('troubles:2');
+  await deleteBoard(first.id);
+  render(<StoreTrouble />);
+  expect(screen.queryByTestId('store-trouble')).toBeNull();
+});
+
+test('a dismissed restore notice stays away when home draws it anew', async () => {
+  await checkpoint();
+  disk.main.clear();
+  await disk.launch();
+  render(<StoreTrouble />);
+  fireEvent.press(within(screen.getByTestId('store-restored')).getByRole('button'));
+  render(<StoreTrouble />);
+  expect(screen.queryByTestId('store-restored')).toBeNull();
 });
 
 test('a restored board is not called unreadable while it loads', async () => {

@@ -1,7 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
-import { originOf } from '@/features/store/repository/records';
+import { forgetRestored } from '@/features/store/journal';
+import { namesUnder } from '@/features/store/repository/keys';
+import { originOf, type Trouble } from '@/features/store/repository/records';
+import type { Settings } from '@/features/store/repository/settingsSchema';
 import { dismissNotice, useSetting } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { plural } from '@/utils/text';
@@ -37,26 +40,31 @@ export function UnreadableRecords({ onDismiss }: { onDismiss?: () => unknown }):
   );
 }
 
+const NOTICE = 'troubles:';
+
+/** Whether a notice was dismissed since the latest of these records, and for at least as many. */
+function wereSeen(troubles: Trouble[], dismissed: Settings['dismissed']): boolean {
+  const latest = Math.max(...troubles.map((trouble) => originOf(trouble)?.movedAt ?? 0));
+  return namesUnder(NOTICE, Object.keys(dismissed)).some(
+    (count) =>
+      Number(count) >= troubles.length && Date.parse(dismissed[NOTICE + count] ?? '') >= latest,
+  );
+}
+
 /** For home: what went wrong with storage. Once dismissed, it returns only for a further record. */
 export function StoreTrouble(): ReactNode {
   const troubles = useJournalState((state) => state.troubles);
   const restored = useJournalState((state) => state.restored);
-  const notice = `troubles:${troubles.length}`;
-  const dismissedAt = useSetting('dismissed')[notice];
-  // Deleting a board lowers the count, which a further record can then bring back to the same.
-  const seen =
-    dismissedAt &&
-    !troubles.some((trouble) => (originOf(trouble)?.movedAt ?? 0) > Date.parse(dismissedAt));
-  const [restoreSeen, setRestoreSeen] = useState(false);
+  const seen = wereSeen(troubles, useSetting('dismissed'));
   return (
     <>
-      {!seen && <UnreadableRecords onDismiss={() => dismissNotice(notice)} />}
-      {restored > 0 && !restoreSeen && (
+      {!seen && <UnreadableRecords onDismiss={() => dismissNotice(NOTICE + troubles.length)} />}
+      {restored > 0 && (
         <Notice
           testID="store-restored"
           title="Restored from the safety copy"
           message={`The device's storage had lost ${plural(restored, 'record')}. Check your latest changes, which the copy may lack.`}
-          onDismiss={() => setRestoreSeen(true)}
+          onDismiss={forgetRestored}
         />
       )}
     </>

@@ -15,7 +15,7 @@ export function onFailure(listener: (message: string) => void): () => void {
   return () => listeners.delete(listener);
 }
 
-/** An action may have many writes under way when the disk fills, and says so once. */
+/** Many writes may be under way when the disk fills, and actions that overlap say so once. */
 export function reportFailure(error: unknown): void {
   const message = error instanceof Refusal ? error.message : STORAGE_FAILED;
   if ([...underWay].some((told) => told.has(message))) return;

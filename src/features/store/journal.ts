@@ -87,6 +87,11 @@ export function deleteEverything(): Promise<boolean> {
   }, false);
 }
 
+/** The user has seen what the safety copy restored at this launch. */
+export function forgetRestored(): void {
+  useJournalState.setState({ restored: 0 });
+}
+
 /** A troubled record exactly as it was stored. */
 export function readRaw({ key }: Trouble): Promise<string | undefined> {
   return journal().storage.store.get(key);
