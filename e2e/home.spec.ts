@@ -106,6 +106,8 @@ test('home lists the latest first, searches, and leads to a due check-in', async
   await screenshots(page, 'home');
 
   const search = page.getByRole('searchbox');
+  await search.fill(' ');
+  await expect(page.getByTestId('search-result')).toHaveCount(0);
   await search.fill('CAFE');
   await expect(cards(page)).toHaveText([/churn/]);
   await search.fill('miss lisbon');
@@ -227,11 +229,12 @@ test('a long journal mounts few cards, and all of it can be reached, searched or
     }).toPass({ intervals: [50] });
   await scrollToOldest();
 
-  // Every board has an e. The banner goes, which moves each card without resizing it.
+  // Every board has an e. Small text makes the rows as short as they can be.
+  await page.addStyleTag({ content: 'html { font-size: 60% }' });
   await page.getByRole('searchbox').fill('e');
   await expect(page.getByTestId('search-result')).toHaveText('60 boards found');
   await expect(page.getByTestId(`board-${newest.id}`)).toBeInViewport({ ratio: 1 });
-  await expect(cards(page)).toHaveCount(8);
+  await expect(cards(page)).toHaveCount(7);
   await scrollToOldest();
 });
 

@@ -1,19 +1,19 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type CellRendererProps,
+} from 'react-native';
 
 import { useSameItems } from '@/utils/useSameItems';
 
 import { DISMISS_MODE } from './platform/keyboard';
 import { readableColumn, space } from './theme';
 
-const SHORTEST_ROW = 110;
+/** Rows are held to it, so that a screenful of them is sure to fill the screen. */
+const SHORTEST_ROW = 104;
 const SCREENS_AHEAD = 3;
 
 interface ListProps<Item> {
@@ -23,8 +23,8 @@ interface ListProps<Item> {
   /** Scrolls away with the rows. */
   header?: ReactElement;
   empty?: ReactElement;
-  /** What the items were chosen by. A change returns the list to its top. */
-  filter?: string;
+  /** A keystroke may replace every row, so none waits below the fold until the list is scrolled. */
+  filtering?: boolean;
 }
 
 /**
@@ -36,34 +36,32 @@ export function List<Item>({
   renderItem,
   header,
   empty,
-  filter,
+  filtering,
 }: ListProps<Item>): ReactNode {
+  const screen = useWindowDimensions();
+  const [ownHeight, setOwnHeight] = useState(0);
+  const height = ownHeight || screen.height;
+  const screenful = Math.ceil(height / SHORTEST_ROW);
+
   // A browser doesn't report a row that moves without resizing. FlatList then loses its place and
   // mounts all that it was given, so it is given only what scrolling can soon reach.
-  const { height } = useWindowDimensions();
   const [screensDown, setScreensDown] = useState(0);
-  // Each letter of a filter can replace every row, so none waits below the fold until a scroll.
-  const screens = filter && screensDown === 0 ? 1 : screensDown + SCREENS_AHEAD;
-  const screenful = Math.ceil(height / SHORTEST_ROW);
+  const screens = filtering && screensDown === 0 ? 1 : screensDown + SCREENS_AHEAD;
   const reachable = useSameItems(items.slice(0, screens * screenful));
-
-  const list = useRef<FlatList<Item>>(null);
-  const returnToTop = useEffectEvent(() => {
-    if (screensDown > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
-  });
-  useEffect(() => returnToTop(), [filter]);
 
   return (
     <FlatList
-      ref={list}
       data={reachable}
       keyExtractor={(_item, index) => String(index)}
-      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      renderItem={({ item }) => renderItem(item)}
+      CellRendererComponent={Row}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.row}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
-      initialNumToRender={screenful}
+      initialNumToRender={7}
       windowSize={3}
+      // A screen that another one covers has no height.
+      onLayout={({ nativeEvent: { layout } }) => setOwnHeight((known) => layout.height || known)}
       onScroll={({ nativeEvent: { contentOffset } }) =>
         setScreensDown(Math.max(0, Math.ceil(contentOffset.y / height)))
       }
@@ -74,7 +72,18 @@ export function List<Item>({
   );
 }
 
+function Row({ onLayout, onFocusCapture, children }: CellRendererProps<unknown>): ReactNode {
+  return (
+    <View {...{ onLayout, onFocusCapture }} style={styles.row}>
+      {children}
+    </View>
+  );
+}
+
+const GAP = 10;
+
 const styles = StyleSheet.create({
   content: { ...readableColumn, flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.xs },
-  row: { paddingBottom: 10 },
+  header: { paddingBottom: GAP },
+  row: { minHeight: SHORTEST_ROW, paddingBottom: GAP },
 });

@@ -3,16 +3,15 @@ import { useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
-import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
-import type { BoardSummary } from '@/features/journal/summary';
+import { searchBoards, type BoardSummary } from '@/features/journal/summary';
 import { useWords } from '@/features/vocabulary/useWords';
 import { useToday } from '@/utils/useToday';
 
 import { BoardCard } from './BoardCard';
 import { BoardMenu } from './BoardMenu';
+import { BoardSearch } from './BoardSearch';
 import { DueBanner } from './DueBanner';
-import { useSearch } from './useSearch';
 
 interface BoardListProps {
   summaries: BoardSummary[];
@@ -22,20 +21,22 @@ interface BoardListProps {
 export function BoardList({ summaries, notices }: BoardListProps): ReactNode {
   const words = useWords();
   const today = useToday();
-  const { found, filtering, setQuery } = useSearch(summaries);
+  const [query, setQuery] = useState('');
+  const filtering = query !== '';
   const [managed, setManaged] = useState<BoardSummary>();
 
   return (
     <>
       <List
-        items={found}
+        items={filtering ? searchBoards(summaries, query) : summaries}
         filtering={filtering}
         renderItem={(summary) => <BoardCard summary={summary} today={today} onMenu={setManaged} />}
         header={
           <Column>
-            <DueBanner summaries={summaries} today={today} />
-            {notices}
-            <SearchField label="Search boards" onChangeText={setQuery} />
+            <BoardSearch summaries={summaries} onSearch={setQuery} />
+            {/* These make way, so that results start well above a keyboard. */}
+            {!filtering && <DueBanner summaries={summaries} today={today} />}
+            {!filtering && notices}
           </Column>
         }
         empty={
