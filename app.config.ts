@@ -51,6 +51,7 @@ const config: ExpoConfig = {
     './plugins/withoutPush',
     './plugins/withoutAndroidBackup',
     './plugins/withModelFolder',
+    './plugins/withQuietModelLog',
     // An app built with Xcode 27 is stopped at launch unless it uses UIKit's scenes.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',

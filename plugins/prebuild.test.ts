@@ -76,6 +76,11 @@ describe('a release build', () => {
     expect(release.read('android/app/src/main/AndroidManifest.xml')).not.toContain('libOpenCL');
   });
 
+  it("keeps the model's prompts out of Android's log", () => {
+    const bridge = release.read('node_modules/llama.rn/android/src/main/RNLlamaJSI.cpp');
+    expect(bridge.match(/__android_log_set_minimum_priority/g)).toHaveLength(1);
+  });
+
   it('has no push or iCloud entitlement on iOS', () => {
     const entitlements = release.read(
       'ios/HypothesisDecisionLog/HypothesisDecisionLog.entitlements',

@@ -1,6 +1,6 @@
 import { PREAMBLE } from './preamble';
 
-// llama.rn logs each prompt as token numbers and has no switch for it. Android cuts the line here.
+// Before Android 11, llama.rn's log of each prompt can't be silenced. The line is cut here.
 const LOG_LINE_BYTES = 1024;
 /** A word is at least one token, and nearly every token three digits or more and a space. */
 const BYTES_PER_WORD = 4;
