@@ -6,7 +6,6 @@ import { Screen } from '@/components/Screen';
 import { Describe } from './describe/Describe';
 import { device } from './device/device';
 import { SCREEN_TITLE } from './messages';
-import { isSmall } from './model/describeFile';
 import { ModelSetup } from './model/ModelSetup';
 import { useModelFile } from './model/useModelFile';
 
@@ -17,11 +16,5 @@ export function DescribeScreen({ onStartBlank }: { onStartBlank: () => void }): 
   const needsFile = device.needsFile();
   if (needsFile && model.file === undefined) return <Screen title={SCREEN_TITLE}>{null}</Screen>;
   if (needsFile && model.file === null) return <ModelSetup model={model} />;
-  return (
-    <Describe
-      smallModel={needsFile && !!model.file && isSmall(model.file)}
-      onStartBlank={onStartBlank}
-      onLoadFailed={model.refresh}
-    />
-  );
+  return <Describe onStartBlank={onStartBlank} onLoadFailed={model.refresh} />;
 }

@@ -19,14 +19,13 @@ import { createDraftingStore } from './draftingStore';
 import { DraftingView } from './DraftingView';
 
 interface DescribeProps {
-  smallModel: boolean;
   onStartBlank: () => void;
   /** The model's file may have gone. */
   onLoadFailed: () => void;
 }
 
 /** From a paragraph to a board, on a device that has a model. */
-export function Describe({ smallModel, onStartBlank, onLoadFailed }: DescribeProps): ReactNode {
+export function Describe({ onStartBlank, onLoadFailed }: DescribeProps): ReactNode {
   const [store] = useState(() => createDraftingStore(device.loadEngine));
   const { loaded, progress, failure, load, unload, draft, cancel } = useStore(store);
   const text = useDraft('description', z.string(), '');
@@ -58,7 +57,6 @@ export function Describe({ smallModel, onStartBlank, onLoadFailed }: DescribePro
     return (
       <Review
         proposal={proposal.value}
-        smallModel={smallModel}
         onChange={proposal.set}
         onCreate={create}
         onDiscard={() => proposal.set(null)}

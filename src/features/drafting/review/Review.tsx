@@ -20,24 +20,17 @@ import { ItemRow } from './ItemRow';
 import { clearSuggestions, remove, type Axis, type Proposal } from './proposal';
 import { ReviewSheets, type OpenSheet } from './ReviewSheets';
 
-const GUESSES = 'Dashed ratings are the model’s guesses. They stay marked until you confirm them.';
-const SMALL_MODEL = 'This model is small, so its ratings may be no better than chance.';
+const GUESSES =
+  'Dashed ratings are the model’s guesses, and may be no better than chance. They stay marked until you confirm them.';
 
 interface ReviewProps {
   proposal: Proposal;
-  smallModel: boolean;
   onChange: (proposal: Proposal) => void;
   onCreate: (proposal: Proposal) => Promise<void>;
   onDiscard: () => void;
 }
 
-export function Review({
-  proposal,
-  smallModel,
-  onChange,
-  onCreate,
-  onDiscard,
-}: ReviewProps): ReactNode {
+export function Review({ proposal, onChange, onCreate, onDiscard }: ReviewProps): ReactNode {
   const words = useWords();
   const [sheet, setSheet] = useState<OpenSheet>();
   const [earlier, setEarlier] = useState<Proposal[]>([]);
@@ -112,7 +105,7 @@ export function Review({
       {hasSuggestions && (
         <Notice
           icon={Sparkles}
-          message={smallModel ? `${GUESSES} ${SMALL_MODEL}` : GUESSES}
+          message={GUESSES}
           action={{
             label: 'Clear suggested ratings',
             onPress: () => edit(clearSuggestions(proposal)),
