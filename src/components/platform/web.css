@@ -57,6 +57,12 @@ body .sheet {
   scroll-margin-bottom: 96px;
 }
 
+.fixed-box {
+  display: flex;
+  flex-direction: column;
+  contain: size layout;
+}
+
 .announcer {
   position: fixed;
   top: 0;

@@ -1,10 +1,14 @@
 import { startTransition, useState, type ReactNode } from 'react';
 
+import { FixedBox } from '@/components/platform/FixedBox';
+import { useTextScale } from '@/components/platform/textSize';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { searchBoards, type BoardSummary } from '@/features/journal/summary';
 import { plural } from '@/utils/text';
+
+const RESULT_LINE = 18;
 
 interface BoardSearchProps {
   summaries: BoardSummary[];
@@ -14,6 +18,7 @@ interface BoardSearchProps {
 
 /** The field, and how many boards match it. */
 export function BoardSearch({ summaries, onSearch }: BoardSearchProps): ReactNode {
+  const textScale = useTextScale();
   const [query, setQuery] = useState('');
   const search = (text: string): void => {
     setQuery(text.trim());
@@ -26,9 +31,11 @@ export function BoardSearch({ summaries, onSearch }: BoardSearchProps): ReactNod
     <>
       <SearchField label="Search boards" onChangeText={search} />
       {result && (
-        <Text testID="search-result" variant="small" tone="muted">
-          {result}
-        </Text>
+        <FixedBox height={Math.ceil(RESULT_LINE * textScale)}>
+          <Text testID="search-result" variant="small" tone="muted" numberOfLines={1}>
+            {result}
+          </Text>
+        </FixedBox>
       )}
     </>
   );

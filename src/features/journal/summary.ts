@@ -59,8 +59,12 @@ export function summarise(board: Board): BoardSummary {
 
 /** Boards that hold every word of the query. */
 export function searchBoards(summaries: BoardSummary[], query: string): BoardSummary[] {
-  const words = foldText(query).split(/\s+/);
-  return summaries.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+  return foldText(query)
+    .split(/\s+/)
+    .reduce(
+      (found, word) => found.filter(({ searchText }) => searchText.includes(word)),
+      summaries,
+    );
 }
 
 /** Concluded boards with no outcome yet, the soonest check-in first. */

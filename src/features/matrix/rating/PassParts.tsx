@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { FixedBox } from '@/components/platform/FixedBox';
+import { useTextScale } from '@/components/platform/textSize';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -15,6 +17,8 @@ import { cellBeingRated, type Sheets } from '../sheets';
 import { cellFacts } from './cellFacts';
 import type { Pass } from './pass';
 import { RatingPrompt, usePromptHeight } from './RatingPrompt';
+
+const PROGRESS = { line: 18, gapAndBar: 8 };
 
 interface PartProps {
   board: Board;
@@ -39,26 +43,35 @@ export function PassPrompt({
   sheets,
   rating,
 }: PartProps & { rating: Rating | undefined }): ReactNode {
+  const height = usePromptHeight(board);
   return (
-    <RatingPrompt
-      hypothesis={<PassText sheets={sheets} text={(cell) => cellFacts(board, cell).hypothesis} />}
-      evidence={<PassText sheets={sheets} text={(cell) => cellFacts(board, cell).evidence} />}
-      rating={rating}
-      height={usePromptHeight(board)}
-    />
+    <FixedBox height={height}>
+      {' '}
+      <RatingPrompt
+        hypothesis={<PassText sheets={sheets} text={(cell) => cellFacts(board, cell).hypothesis} />}
+        evidence={<PassText sheets={sheets} text={(cell) => cellFacts(board, cell).evidence} />}
+        rating={rating}
+        height={height}
+      />
+    </FixedBox>
   );
 }
 
 export function PassProgress({ board, sheets }: PartProps): ReactNode {
   const words = useWords();
+  const height = Math.ceil(PROGRESS.line * useTextScale()) + PROGRESS.gapAndBar;
   const place = ({ evidenceId }: Cell, { cells, position }: Pass): string =>
     `${formatCount(cells.length - position)} left · ${words.Evidence} ${columnOf(board, evidenceId) + 1} of ${board.evidence.length}`;
   return (
-    <Column fill gap="xs">
-      <Text testID="pass-progress" variant="small" tone="muted" numberOfLines={1}>
-        <PassText sheets={sheets} text={place} />
-      </Text>
-      <CellsDone sheets={sheets} />
+    <Column fill>
+      <FixedBox height={height}>
+        <Column gap="xs">
+          <Text testID="pass-progress" variant="small" tone="muted" numberOfLines={1}>
+            <PassText sheets={sheets} text={place} />
+          </Text>
+          <CellsDone sheets={sheets} />
+        </Column>
+      </FixedBox>
     </Column>
   );
 }

@@ -95,25 +95,38 @@ export function Scroller({
 
   const pinned = { className: 'matrix-pinned', style: { width: columns.viewWidth } };
   return (
-    <div ref={box} data-testid="matrix" className="matrix" onScroll={() => startTransition(report)}>
-      <div style={{ width: columns.contentWidth }}>
-        <div {...pinned}>{above}</div>
-        <div role="grid" aria-label={label} aria-colcount={columns.count + 1} onKeyDown={onKeyDown}>
+    <div className="matrix-frame">
+      {' '}
+      <div
+        ref={box}
+        data-testid="matrix"
+        className="matrix"
+        onScroll={() => startTransition(report)}
+      >
+        <div style={{ width: columns.contentWidth }}>
+          <div {...pinned}>{above}</div>
           <div
-            ref={headings}
-            role={columns.count > 0 ? 'row' : undefined}
-            className="matrix-headings"
+            role="grid"
+            aria-label={label}
+            aria-colcount={columns.count + 1}
+            onKeyDown={onKeyDown}
           >
-            {columnHeadings}
-          </div>
-          <div role="row">
-            <div role="columnheader" aria-colindex={1} {...pinned}>
-              {rowAxis}
+            <div
+              ref={headings}
+              role={columns.count > 0 ? 'row' : undefined}
+              className="matrix-headings"
+            >
+              {columnHeadings}
             </div>
+            <div role="row">
+              <div role="columnheader" aria-colindex={1} {...pinned}>
+                {rowAxis}
+              </div>
+            </div>
+            <div ref={body}>{children}</div>
           </div>
-          <div ref={body}>{children}</div>
+          <div {...pinned}>{below}</div>
         </div>
-        <div {...pinned}>{below}</div>
       </div>
     </div>
   );

@@ -1,7 +1,14 @@
 /* The colour variables come from the theme. */
 
-.matrix {
+/* A flex item can't be laid out without the page around it, so the grid sits in a frame. */
+.matrix-frame {
+  position: relative;
   flex: 1 1 0;
+}
+
+.matrix {
+  position: absolute;
+  inset: 0;
   overflow: auto;
   overscroll-behavior: none;
   overflow-anchor: none;
@@ -43,6 +50,7 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
   z-index: auto;
 }
 
+.matrix [role='rowheader'] + *,
 .matrix [role='gridcell'] {
   contain: size layout;
 }
