@@ -234,6 +234,8 @@ test('a long journal mounts few cards, and all of it can be reached, searched or
   await page.getByRole('searchbox').fill('e');
   await expect(page.getByTestId('search-result')).toHaveText('60 boards found');
   await expect(page.getByTestId(`board-${newest.id}`)).toBeInViewport({ ratio: 1 });
+  // The browser scrolled back only as far as the caret.
+  await page.mouse.wheel(0, -3000);
   await expect(cards(page)).toHaveCount(7);
   await scrollToOldest();
 });

@@ -10,6 +10,7 @@ import {
 import { useSameItems } from '@/utils/useSameItems';
 
 import { DISMISS_MODE } from './platform/keyboard';
+import { KEEPS_PASSED_ROWS } from './platform/listRows';
 import { readableColumn, space } from './theme';
 
 /** Rows are held to it, so that a screenful of them is sure to fill the screen. */
@@ -28,7 +29,7 @@ interface ListProps<Item> {
 }
 
 /**
- * Cards for a `Screen` that does not scroll, mounted only near the viewport. FlashList would leave
+ * Cards for a `Screen` that does not scroll, mounted as scrolling nears them. FlashList would leave
  * recycled rows out of order for a browser's keyboard and screen reader.
  */
 export function List<Item>({
@@ -43,8 +44,7 @@ export function List<Item>({
   const height = ownHeight || screen.height;
   const screenful = Math.ceil(height / SHORTEST_ROW);
 
-  // A browser doesn't report a row that moves without resizing. FlatList then loses its place and
-  // mounts all that it was given, so it is given only what scrolling can soon reach.
+  // The list is given only what scrolling can soon reach, so a change further down renders nothing.
   const [screensDown, setScreensDown] = useState(0);
   const screens = filtering && screensDown === 0 ? 1 : screensDown + SCREENS_AHEAD;
   const reachable = useSameItems(items.slice(0, screens * screenful));
@@ -60,6 +60,7 @@ export function List<Item>({
       ListEmptyComponent={empty}
       initialNumToRender={7}
       windowSize={3}
+      disableVirtualization={KEEPS_PASSED_ROWS}
       // A screen that another one covers has no height.
       onLayout={({ nativeEvent: { layout } }) => setOwnHeight((known) => layout.height || known)}
       onScroll={({ nativeEvent: { contentOffset } }) =>
