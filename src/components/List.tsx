@@ -1,37 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type CellRendererProps,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 
-import { useSameItems } from '@/utils/useSameItems';
-
+import { listStyles, type ListProps } from './listParts';
 import { DISMISS_MODE } from './platform/keyboard';
-import { KEEPS_PASSED_ROWS } from './platform/listRows';
-import { readableColumn, space } from './theme';
 
-/** Rows are held to it, so that a screenful of them is sure to fill the screen. */
-const SHORTEST_ROW = 104;
-const SCREENS_AHEAD = 3;
-
-interface ListProps<Item> {
-  items: readonly Item[];
-  /** A row is reused for whichever item takes its place, so it must keep no state. */
-  renderItem: (item: Item) => ReactElement;
-  /** Scrolls away with the rows. */
-  header?: ReactElement;
-  empty?: ReactElement;
-  /** A keystroke may replace every row, so none waits below the fold until the list is scrolled. */
-  filtering?: boolean;
-}
-
-/**
- * Cards for a `Screen` that does not scroll, mounted as scrolling nears them. FlashList would leave
- * recycled rows out of order for a browser's keyboard and screen reader.
- */
+/** Cards for a `Screen` that does not scroll, mounted only near the viewport. */
 export function List<Item>({
   items,
   renderItem,
@@ -39,52 +12,19 @@ export function List<Item>({
   empty,
   filtering,
 }: ListProps<Item>): ReactNode {
-  const screen = useWindowDimensions();
-  const [ownHeight, setOwnHeight] = useState(0);
-  const height = ownHeight || screen.height;
-  const screenful = Math.ceil(height / SHORTEST_ROW);
-
-  // The list is given only what scrolling can soon reach, so a change further down renders nothing.
-  const [screensDown, setScreensDown] = useState(0);
-  const screens = filtering && screensDown === 0 ? 1 : screensDown + SCREENS_AHEAD;
-  const reachable = useSameItems(items.slice(0, screens * screenful));
-
   return (
     <FlatList
-      data={reachable}
+      data={items}
       keyExtractor={(_item, index) => String(index)}
-      renderItem={({ item }) => renderItem(item)}
-      CellRendererComponent={Row}
+      renderItem={({ item }) => <View style={listStyles.row}>{renderItem(item)}</View>}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={listStyles.row}
       ListEmptyComponent={empty}
       initialNumToRender={7}
-      windowSize={3}
-      disableVirtualization={KEEPS_PASSED_ROWS}
-      // A screen that another one covers has no height.
-      onLayout={({ nativeEvent: { layout } }) => setOwnHeight((known) => layout.height || known)}
-      onScroll={({ nativeEvent: { contentOffset } }) =>
-        setScreensDown(Math.max(0, Math.ceil(contentOffset.y / height)))
-      }
+      windowSize={filtering ? 1.5 : 3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_MODE}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={listStyles.content}
     />
   );
 }
-
-function Row({ onLayout, onFocusCapture, children }: CellRendererProps<unknown>): ReactNode {
-  return (
-    <View {...{ onLayout, onFocusCapture }} style={styles.row}>
-      {children}
-    </View>
-  );
-}
-
-const GAP = 10;
-
-const styles = StyleSheet.create({
-  content: { ...readableColumn, flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.xs },
-  header: { paddingBottom: GAP },
-  row: { minHeight: SHORTEST_ROW, paddingBottom: GAP },
-});
