@@ -46,7 +46,6 @@ export function PassPrompt({
   const height = usePromptHeight(board);
   return (
     <FixedBox height={height}>
-      {' '}
       <RatingPrompt
         hypothesis={<PassText sheets={sheets} text={(cell) => cellFacts(board, cell).hypothesis} />}
         evidence={<PassText sheets={sheets} text={(cell) => cellFacts(board, cell).evidence} />}

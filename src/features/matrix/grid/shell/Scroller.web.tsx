@@ -96,7 +96,6 @@ export function Scroller({
   const pinned = { className: 'matrix-pinned', style: { width: columns.viewWidth } };
   return (
     <div className="matrix-frame">
-      {' '}
       <div
         ref={box}
         data-testid="matrix"
