@@ -76,9 +76,15 @@ describe('a release build', () => {
     expect(release.read('android/app/src/main/AndroidManifest.xml')).not.toContain('libOpenCL');
   });
 
-  it("keeps the model's prompts out of Android's log", () => {
+  it('silences every Android log function that llama.rn calls', () => {
+    const engine = 'node_modules/llama.rn/cpp';
+    const called = fs
+      .readdirSync(join(root, engine), { recursive: true, encoding: 'utf8' })
+      .filter((name) => /\.(c|cpp|h|hpp)$/.test(name))
+      .flatMap((name) => release.read(join(engine, name)).match(/__android_log_\w+/g) ?? []);
     const bridge = release.read('node_modules/llama.rn/android/src/main/RNLlamaJSI.cpp');
-    expect(bridge.match(/__android_log_set_minimum_priority/g)).toHaveLength(1);
+    const silenced = bridge.match(/(?<=^int )__android_log_\w+(?=\(.*\) \{ return 0; \}$)/gm);
+    expect(silenced?.sort()).toEqual([...new Set(called)].sort());
   });
 
   it('has no push or iCloud entitlement on iOS', () => {

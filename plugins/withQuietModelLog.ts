@@ -7,16 +7,17 @@ import { withDangerousMod } from 'expo/config-plugins';
 /** The one part of llama.rn that an Android build always compiles. The rest comes prebuilt. */
 const BRIDGE = 'android/src/main/RNLlamaJSI.cpp';
 
-// The function is looked up by name, because it exists only from Android 11.
+/** Android's linker looks for the engine's imports in the bridge, which loads it, before liblog. */
 const QUIET = `
-#include <dlfcn.h>
-__attribute__((constructor)) static void logOnlyCrashes() {
-    void *setMinimum = dlsym(RTLD_DEFAULT, "__android_log_set_minimum_priority");
-    if (setMinimum) reinterpret_cast<int32_t (*)(int32_t)>(setMinimum)(ANDROID_LOG_FATAL);
+extern "C" {
+__attribute__((visibility("default")))
+int __android_log_print(int, const char *, const char *, ...) { return 0; }
+__attribute__((visibility("default")))
+int __android_log_vprint(int, const char *, const char *, va_list) { return 0; }
 }
 `;
 
-/** llama.rn logs prompts, and has no switch for it. So loading it raises the process's log level. */
+/** llama.rn logs prompts, and has no switch for it. So it is given log functions that do nothing. */
 export default function withQuietModelLog(config: ExpoConfig): ExpoConfig {
   return withDangerousMod(config, [
     'android',
