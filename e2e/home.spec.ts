@@ -111,9 +111,10 @@ test('home lists the latest first, searches, and leads to a due check-in', async
   await search.fill('CAFE');
   await expect(cards(page)).toHaveText([/churn/]);
   await search.fill('miss lisbon');
-  await expect(cards(page)).toHaveText([/Lisbon/]);
+  await expect(cards(page)).toHaveText([/Lisbon.*1 May · Concluded · 70% · due/]);
   await expect(page.getByTestId('search-result')).toHaveText('1 board found');
   await expect(page.getByTestId('due-banner')).toHaveCount(0);
+  await expectAccessible(page);
   await screenshots(page, 'home-search');
   await search.pressSequentially(' zebra');
   await expect(page.getByText('No boards match')).toBeVisible();
@@ -128,6 +129,22 @@ test('home lists the latest first, searches, and leads to a due check-in', async
     .getByRole('button', { name: /Lisbon/ })
     .click();
   await expect(page).toHaveURL(`/board/${boards[1]?.id}/check-in`);
+});
+
+test('a search result opens and has its menu, by keyboard and in large text', async ({ page }) => {
+  await openHome(page);
+  await page.getByRole('searchbox').fill('damp');
+  await expectFitsSmallPhone(page);
+  await screenshots(page, 'home-search-large-text');
+  await button(page, 'Options for Damp patch in the back room').press('Enter');
+  await button(page, 'Duplicate').click();
+  await expect(page.getByTestId('search-result')).toHaveText('2 boards found');
+
+  await page.getByTestId(`board-${boards[2]?.id}`).press('Enter');
+  await expect(page).toHaveURL(`/board/${boards[2]?.id}`);
+  await page.goBack();
+  await expect(page.getByRole('searchbox')).toHaveValue('damp');
+  await expect(cards(page)).toHaveCount(2);
 });
 
 test('a board is renamed, duplicated and deleted from its menu', async ({ page }) => {
@@ -236,7 +253,7 @@ test('a long journal mounts few cards, and all of it can be reached, searched or
   await expect(page.getByTestId(`board-${newest.id}`)).toBeInViewport({ ratio: 1 });
   // The browser scrolled back only as far as the caret.
   await page.mouse.wheel(0, -3000);
-  await expect(cards(page)).toHaveCount(7);
+  await expect(cards(page)).toHaveCount(11);
   await scrollToOldest();
 });
 

@@ -6,14 +6,8 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { useFieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { FixedBox } from './platform/FixedBox';
 import { Input } from './platform/Input';
-import { useTextScale } from './platform/textSize';
 import { size, space, useTheme } from './theme';
-
-const LINE = 22;
-/** The padding and border above and below the line. */
-const FRAME = 2 * (space.sm + 1);
 
 interface SearchFieldProps {
   label: string;
@@ -24,7 +18,6 @@ interface SearchFieldProps {
 export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNode {
   const field = useFieldStyles();
   const { colors } = useTheme();
-  const height = Math.max(size.control, Math.ceil(LINE * useTextScale()) + FRAME);
   const input = useRef<TextInput>(null);
   const [filled, setFilled] = useState(false);
   const change = (text: string): void => {
@@ -37,31 +30,29 @@ export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNod
     input.current?.focus();
   };
   return (
-    <FixedBox height={height}>
-      <View style={styles.frame}>
-        <Input
-          ref={input}
-          role="searchbox"
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={colors.muted}
-          onChangeText={change}
-          enterKeyHint="search"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          style={[field.box, field.text, styles.input, filled && styles.filled]}
-        />
-        <View style={styles.glass}>
-          <Icon icon={Search} tone="muted" size={18} />
-        </View>
-        {filled && (
-          <View style={styles.clear}>
-            <IconButton icon={X} tone="muted" label="Clear search" onPress={clear} />
-          </View>
-        )}
+    <View style={styles.frame}>
+      <Input
+        ref={input}
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        onChangeText={change}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        style={[field.box, field.text, styles.input, filled && styles.filled]}
+      />
+      <View style={styles.glass}>
+        <Icon icon={Search} tone="muted" size={18} />
       </View>
-    </FixedBox>
+      {filled && (
+        <View style={styles.clear}>
+          <IconButton icon={X} tone="muted" label="Clear search" onPress={clear} />
+        </View>
+      )}
+    </View>
   );
 }
 

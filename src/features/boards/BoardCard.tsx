@@ -15,7 +15,7 @@ import type { Day } from '@/utils/days';
 
 import { leaderText, statusText, updatedText } from './cardText';
 
-interface BoardCardProps {
+export interface BoardCardProps {
   summary: BoardSummary;
   today: Day;
   onMenu: (summary: BoardSummary) => void;

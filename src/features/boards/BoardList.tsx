@@ -1,17 +1,19 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { List } from '@/components/List';
-import { Column } from '@/components/Stack';
-import { searchBoards, type BoardSummary } from '@/features/journal/summary';
+import { List } from '@/components/list/List';
+import { SearchField } from '@/components/SearchField';
+import { createSearch } from '@/features/journal/search';
+import type { BoardSummary } from '@/features/journal/summary';
 import { useWords } from '@/features/vocabulary/useWords';
 import { useToday } from '@/utils/useToday';
 
 import { BoardCard } from './BoardCard';
 import { BoardMenu } from './BoardMenu';
-import { BoardSearch } from './BoardSearch';
+import { BoardResult } from './BoardResult';
 import { DueBanner } from './DueBanner';
+import { MatchCount } from './MatchCount';
 
 interface BoardListProps {
   summaries: BoardSummary[];
@@ -22,22 +24,27 @@ export function BoardList({ summaries, notices }: BoardListProps): ReactNode {
   const words = useWords();
   const today = useToday();
   const [query, setQuery] = useState('');
-  const filtering = query !== '';
+  const searching = query !== '';
+  // It remembers its last matches, so it must outlast the query.
+  const search = useMemo(() => createSearch(summaries), [summaries]);
+  const found = search(query);
   const [managed, setManaged] = useState<BoardSummary>();
+  const Board = searching ? BoardResult : BoardCard;
 
   return (
     <>
       <List
-        items={filtering ? searchBoards(summaries, query) : summaries}
-        filtering={filtering}
-        renderItem={(summary) => <BoardCard summary={summary} today={today} onMenu={setManaged} />}
+        items={found}
+        searching={searching}
+        renderItem={(summary) => <Board summary={summary} today={today} onMenu={setManaged} />}
         header={
-          <Column>
-            <BoardSearch summaries={summaries} onSearch={setQuery} />
+          <>
+            <SearchField label="Search boards" onChangeText={(text) => setQuery(text.trim())} />
+            {searching && <MatchCount count={found.length} />}
             {/* These make way, so that results start well above a keyboard. */}
-            {!filtering && <DueBanner summaries={summaries} today={today} />}
-            {!filtering && notices}
-          </Column>
+            {!searching && <DueBanner summaries={summaries} today={today} />}
+            {!searching && notices}
+          </>
         }
         empty={
           <EmptyState

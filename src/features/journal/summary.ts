@@ -57,16 +57,6 @@ export function summarise(board: Board): BoardSummary {
   };
 }
 
-/** Boards that hold every word of the query. */
-export function searchBoards(summaries: BoardSummary[], query: string): BoardSummary[] {
-  return foldText(query)
-    .split(/\s+/)
-    .reduce(
-      (found, word) => found.filter(({ searchText }) => searchText.includes(word)),
-      summaries,
-    );
-}
-
 /** Concluded boards with no outcome yet, the soonest check-in first. */
 export function awaitingCheckIn(summaries: BoardSummary[]): ForecastSummary[] {
   return summaries

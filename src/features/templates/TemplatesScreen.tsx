@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { goHome } from '@/components/goBack';
-import { List } from '@/components/List';
+import { List } from '@/components/list/List';
 import { MenuCard } from '@/components/MenuCard';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  /** A row is reused for whichever item takes its place, so it must keep no state. */
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls away with the rows. */
+  header?: ReactElement;
+  empty?: ReactElement;
+  /** The rows are `ResultRow`s, not cards. They change with each letter, so few are kept ready. */
+  searching?: boolean;
+}
+
+export interface ResultRowProps {
+  title: string;
+  detail: string;
+  menuLabel: string;
+  onPress: () => void;
+  onMenu: () => void;
+  testID?: string;
+}
