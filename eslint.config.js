@@ -44,6 +44,23 @@ module.exports = defineConfig([
     rules: { 'no-console': 'error' },
   },
   {
+    // A browser and Jest both let this pass.
+    files: ['src/**/*.tsx'],
+    ignores: ['**/*.web.tsx', ...tests],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          `JSXText[value=/\\S/]`,
+          'JSXExpressionContainer > :matches(Literal[value=type(string)], TemplateLiteral)',
+        ].map((text) => ({
+          selector: `JSXElement:not([openingElement.name.name=/(Text|Span|Label)$/]) > ${text}`,
+          message: 'A phone refuses text that is outside a Text.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['src/**'],
     ignores: ['src/components/**', ...tests],
     rules: {
