@@ -13,6 +13,8 @@ export const templateSchema = z.object({
   createdAt: instantField,
 });
 
+export const templatesSchema = z.array(templateSchema);
+
 export type Template = z.infer<typeof templateSchema>;
 
 export function templateFromBoard(board: Board, name: string, id: string, now: Date): Template {

@@ -145,6 +145,29 @@ describe('the safety copy', () => {
     expect(await Promise.all(state().troubles.map(readRaw))).toEqual([damaged]);
   });
 
+  test('brings back damaged templates and settings before anything can be saved over them', async () => {
+    await saveAsTemplate(first, 'Old');
+    await updateSettings({ plainEnglish: true });
+    await checkpoint();
+    disk.main.set('templates', 'garbled').set('settings', 'garbled');
+    await disk.launch();
+    expect(state().restored).toBe(2);
+    await saveAsTemplate(first, 'New');
+    await updateSettings({ strictBayes: true });
+    await checkpoint();
+    await disk.launch();
+    expect(state().templates.map(({ name }) => name)).toEqual(['Old', 'New']);
+    expect(state().settings).toMatchObject({ plainEnglish: true, strictBayes: true });
+  });
+
+  test('gives up on a record that is damaged in another way in the copy', async () => {
+    disk.main.set('templates', 'garbled');
+    disk.copy.set('templates', 'scrambled');
+    await disk.launch();
+    expect([state().templates, state().restored]).toEqual([[], 0]);
+    expect(await Promise.all(state().troubles.map(readRaw))).toEqual(['garbled']);
+  });
+
   test('lets go of a record that is just as damaged in the copy', async () => {
     for (const store of [disk.main, disk.copy]) store.set(firstKey, 'garbled');
     await disk.launch();

@@ -1,6 +1,4 @@
-import { z } from 'zod';
-
-import { templateSchema, type Template } from '@/features/journal/template';
+import { templatesSchema, type Template } from '@/features/journal/template';
 
 import { attempt } from './failures';
 import type { History } from './history';
@@ -41,8 +39,11 @@ export async function openJournal(storage: DeviceStorage): Promise<void> {
     Boards.open(records, keys, index),
     Drafts.open(store, keys),
     records.read(SETTINGS_KEY, settingsSchema),
-    records.read(TEMPLATES_KEY, z.array(templateSchema)),
+    records.read(TEMPLATES_KEY, templatesSchema),
   ]);
+  // Now, or the next template or setting to be saved would take the place of all the others.
+  const mended = await storage.mend?.().catch(() => 0);
+  if (mended) return openJournal({ ...storage, restored: storage.restored + mended });
   current = {
     storage,
     store,

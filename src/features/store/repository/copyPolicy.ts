@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { boardSchema } from '@/features/journal/schema';
-import { templateSchema } from '@/features/journal/template';
+import { templatesSchema } from '@/features/journal/template';
 
 import type { Change } from '../storage/keyValue';
 import type { CopyPolicy } from '../storage/safetyCopy';
@@ -19,7 +19,7 @@ import { settingsSchema } from './settingsSchema';
 
 const COPIED: [prefix: string, schema: z.ZodType][] = [
   [BOARD, boardSchema],
-  [TEMPLATES_KEY, z.array(templateSchema)],
+  [TEMPLATES_KEY, templatesSchema],
   [SETTINGS_KEY, settingsSchema],
   [SET_ASIDE, z.unknown()],
 ];

@@ -36,6 +36,7 @@ export async function withSafetyCopy(
   const changed = new Set(keys.filter(policy.isCopied));
   /** Deleted records that the copy may still hold. */
   const untold = new Set(talliedIn(keys));
+  const setAside = new Set<string>();
 
   async function passOnDeletions(): Promise<void> {
     for (const key of untold) {
@@ -57,19 +58,31 @@ export async function withSafetyCopy(
     for (const [key] of copied) changed.add(key);
     const tallies: Change[] = [];
     for (const [key, value] of copied) {
-      if (value !== null || (await canMend(key, copied))) continue;
-      untold.add(key);
-      tallies.push(await raisedTally(main, key));
+      if (value !== null) continue;
+      if (await canMend(key, copied)) {
+        setAside.add(key);
+      } else {
+        untold.add(key);
+        tallies.push(await raisedTally(main, key));
+      }
     }
     await main.write([...tallies, ...changes]);
     // The deletion stands without this, and the next checkpoint tries again.
     if (tallies.length > 0) await passOnDeletions().catch(() => undefined);
   }
 
-  /** A record that is being set aside is not deleted: the next launch restores a different copy. */
+  /** A record that is being set aside is not deleted, so that a different copy can replace it. */
   async function canMend(key: string, changes: Change[]): Promise<boolean> {
     const text = await main.get(key);
     return changes.some(([, value]) => value === text) && text !== (await copy.get(key));
+  }
+
+  async function mend(): Promise<number> {
+    const sound = new Set<string>();
+    for (const key of setAside)
+      if (policy.isIntact(key, (await copy.get(key)) ?? '')) sound.add(key);
+    setAside.clear();
+    return sound.size && restore(main, copy, { ...policy, isCopied: (key) => sound.has(key) });
   }
 
   async function checkpoint(): Promise<void> {
@@ -98,6 +111,7 @@ export async function withSafetyCopy(
   return {
     restored,
     checkpoint: () => inTurn(checkpoint),
+    mend: () => inTurn(mend),
     store: {
       get: (key) => inTurn(() => main.get(key)),
       keys: () => inTurn(async () => (await main.keys()).filter((key) => !isTally(key))),
