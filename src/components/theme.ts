@@ -83,19 +83,30 @@ export const readableColumn = {
 } as const;
 export const fonts = { serif: 'Fraunces600', regular: 'Inter400', strong: 'Inter600' } as const;
 
-function typeStyle(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
-  return { fontFamily, fontSize: textSize(fontSize), lineHeight: textSize(lineHeight) };
+/** In points, at the usual text size. */
+export const typeScale = {
+  display: { size: 30, line: 38 },
+  title: { size: 21, line: 27 },
+  heading: { size: 17, line: 23 },
+  // Safari zooms the page when a field's text is under 16 px.
+  input: { size: 16, line: 22 },
+  body: { size: 15, line: 21 },
+  small: { size: 13, line: 18 },
+  caption: { size: 12, line: 16 },
+} as const;
+
+function typeStyle(fontFamily: string, type: { size: number; line: number }): TextStyle {
+  return { fontFamily, fontSize: textSize(type.size), lineHeight: textSize(type.line) };
 }
 
 export const typography = {
-  display: typeStyle(fonts.serif, 30, 38),
-  title: typeStyle(fonts.serif, 21, 27),
-  heading: typeStyle(fonts.strong, 17, 23),
-  // Safari zooms the page when a field's text is under 16 px.
-  input: typeStyle(fonts.regular, 16, 22),
-  body: typeStyle(fonts.regular, 15, 21),
-  small: typeStyle(fonts.regular, 13, 18),
-  caption: typeStyle(fonts.regular, 12, 16),
+  display: typeStyle(fonts.serif, typeScale.display),
+  title: typeStyle(fonts.serif, typeScale.title),
+  heading: typeStyle(fonts.strong, typeScale.heading),
+  input: typeStyle(fonts.regular, typeScale.input),
+  body: typeStyle(fonts.regular, typeScale.body),
+  small: typeStyle(fonts.regular, typeScale.small),
+  caption: typeStyle(fonts.regular, typeScale.caption),
 };
 
 export const ThemeContext = createContext(themes.light);

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Text as SvgText, type FillProps, type StrokeProps } from 'react-native-svg';
 
 import { useTextScale } from '@/components/platform/textSize';
-import { fonts, size, space, useTheme } from '@/components/theme';
+import { fonts, size, space, typeScale, useTheme } from '@/components/theme';
 
 /** The screen's gutter, and a card's padding and edge. */
 const INSET = space.lg + 15;
@@ -13,7 +13,7 @@ export function useChartWidth(): number {
   return Math.min(useWindowDimensions().width, size.column) - 2 * INSET;
 }
 
-const LABEL_SIZE = 12;
+const LABEL_SIZE = typeScale.caption.size;
 /** Beyond this, the labels would leave a small phone no room for the plot. */
 const MOST_SCALE = 2;
 

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useTextScale } from '@/components/platform/textSize';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { makeStyles, size } from '@/components/theme';
+import { makeStyles, size, typeScale } from '@/components/theme';
 import type { Board, Evidence } from '@/features/journal/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
@@ -15,7 +15,7 @@ import { CELL_GAP, GUTTER, type Span } from './geometry';
 import { hyphenate } from './hyphenate';
 import { gridItem } from './shell/gridItem';
 
-const CAPTION = { size: 12, line: 16 };
+const CAPTION = typeScale.caption;
 const PADDING = { vertical: 6, end: CELL_GAP };
 const MOST_LINES = 4;
 /** The headings stay in view, so their titles may take only this share of the screen's height. */

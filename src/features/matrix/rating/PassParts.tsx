@@ -6,6 +6,7 @@ import { useTextScale } from '@/components/platform/textSize';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { typeScale } from '@/components/theme';
 import { columnOf } from '@/features/journal/board';
 import type { Cell } from '@/features/journal/cells';
 import type { Rating } from '@/features/journal/ratings';
@@ -18,7 +19,7 @@ import { cellFacts } from './cellFacts';
 import type { Pass } from './pass';
 import { RatingPrompt, usePromptHeight } from './RatingPrompt';
 
-const PROGRESS = { line: 18, gapAndBar: 8 };
+const PROGRESS = { line: typeScale.small.line, gapAndBar: 8 };
 
 interface PartProps {
   board: Board;

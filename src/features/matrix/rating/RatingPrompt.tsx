@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, type ScaledSize } from 'react-native';
 
 import { useTextScale } from '@/components/platform/textSize';
 import { Span, Text } from '@/components/Text';
-import { size, space } from '@/components/theme';
+import { size, space, typeScale } from '@/components/theme';
 import type { Rating } from '@/features/journal/ratings';
 import type { Board } from '@/features/journal/schema';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
@@ -11,8 +11,8 @@ import { RATING_LABELS } from '@/features/vocabulary/labels';
 import { estimateLines } from '../estimateLines';
 import { InnerScroll } from '../InnerScroll';
 
-const TITLE = { size: 17, line: 23 };
-const LABEL_LINE = 18;
+const TITLE = typeScale.heading;
+const LABEL_LINE = typeScale.small.line;
 /** Shown even where that makes the whole sheet scroll. The cut line shows that more follows. */
 const FEWEST_LINES = 7.3;
 /** What the rest of the sheet needs of the screen's height. */
