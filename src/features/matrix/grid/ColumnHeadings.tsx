@@ -13,7 +13,7 @@ import type { OpenSheet } from '../sheets';
 import { isNonDiagnostic } from '../why/lead';
 import { CELL_GAP, GUTTER, type Span } from './geometry';
 import { hyphenate } from './hyphenate';
-import { gridItem } from './shell/gridItem';
+import { columnHeader } from './shell/columnHeader';
 
 const CAPTION = typeScale.caption;
 const PADDING = { vertical: 6, end: CELL_GAP };
@@ -91,7 +91,7 @@ function ColumnHeading({
   const perLine = charactersPerLine(CAPTION.size * useTextScale(), width - PADDING.end);
   return (
     <Tappable
-      {...gridItem('columnheader', column, tabStop)}
+      {...columnHeader(column, tabStop)}
       testID={`evidence-${id}`}
       aria-label={`${words.Evidence} ${column + 1}: ${title}${alike ? '. Rated all alike' : ''}`}
       onPress={() => open({ on: 'evidence', id, kind: 'details' })}

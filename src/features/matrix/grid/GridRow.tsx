@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useTextScale } from '@/components/platform/textSize';
-import { makeStyles, radius, size, space } from '@/components/theme';
+import { size, space } from '@/components/theme';
 import { isActive } from '@/features/journal/board';
 import { ratingAt } from '@/features/journal/ratings';
 import type { Evidence } from '@/features/journal/schema';
@@ -21,9 +21,12 @@ const CELL_GROWTH = 0.7;
 /** `start` and `end` are the columns to mount. */
 interface CellsProps extends RowSubject, Span {
   evidence: Evidence[];
-  columns: Columns;
   tabStop: number;
   sheets: Sheets;
+}
+
+interface GridRowProps extends CellsProps, Omit<RowHeadingProps, 'open'> {
+  columns: Columns;
 }
 
 // The compiler does not memoise the items of a list.
@@ -35,9 +38,8 @@ export const GridRow = memo(function GridRow({
   tabStop,
   sheets,
   ...heading
-}: CellsProps & Omit<RowHeadingProps, 'open'>): ReactNode {
+}: GridRowProps): ReactNode {
   const { boardId, hypothesis, leading } = heading;
-  const styles = useStyles();
   const height = size.target * Math.max(1, useTextScale() * CELL_GROWTH);
   return (
     <RowFrame
@@ -57,16 +59,19 @@ export const GridRow = memo(function GridRow({
             },
           ]}
         >
-          <Cells {...{ boardId, hypothesis, evidence, start, end, columns, tabStop, sheets }} />
-          <Cursor {...{ hypothesis, evidence, columns, sheets }} />
+          <Cells {...{ boardId, hypothesis, evidence, start, end, tabStop, sheets }} />
         </View>
       )}
     </RowFrame>
   );
 });
 
-function Cells({ evidence, start, end, columns, tabStop, sheets, ...row }: CellsProps): ReactNode {
+function Cells({ evidence, start, end, tabStop, sheets, ...row }: CellsProps): ReactNode {
   const hypothesis = useLiveRow(row, (live) => live);
+  const ringedId = useStore(sheets, (sheet) => {
+    const cell = cellBeingRated(sheet);
+    return cell?.hypothesisId === hypothesis.id ? cell.evidenceId : undefined;
+  });
   return evidence
     .slice(start, end)
     .map((item, index) => (
@@ -79,35 +84,13 @@ function Cells({ evidence, start, end, columns, tabStop, sheets, ...row }: Cells
         rating={ratingAt(hypothesis.ratings, start + index)}
         noted={hypothesis.ratingNotes?.[item.id] !== undefined}
         greyed={!isActive(hypothesis)}
+        ringed={item.id === ringedId}
         tabStop={start + index === tabStop}
         open={sheets.open}
       />
     ));
 }
 
-type CursorProps = Pick<CellsProps, 'hypothesis' | 'evidence' | 'columns' | 'sheets'>;
-
-/** Rings the cell that is being rated, when it is in this row. */
-function Cursor({ hypothesis, evidence, columns: { pitch }, sheets }: CursorProps): ReactNode {
-  const styles = useStyles();
-  const column = useStore(sheets, (sheet) => {
-    const cell = cellBeingRated(sheet);
-    if (cell?.hypothesisId !== hypothesis.id) return -1;
-    return evidence.findIndex(({ id }) => id === cell.evidenceId);
-  });
-  if (column < 0) return null;
-  return (
-    <View style={[styles.cursor, { left: GUTTER + column * pitch, width: pitch - CELL_GAP }]} />
-  );
-}
-
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   cells: { flexDirection: 'row', gap: CELL_GAP, marginBottom: space.md },
-  cursor: {
-    position: 'absolute',
-    height: '100%',
-    borderWidth: 2,
-    borderRadius: radius.sm,
-    borderColor: colors.accent,
-  },
-}));
+});

@@ -5,16 +5,22 @@ import {
   useEffect,
   useEffectEvent,
   useRef,
+  type CSSProperties,
   type KeyboardEvent,
   type ReactNode,
 } from 'react';
 import { flushSync } from 'react-dom';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { typography } from '@/components/theme';
+
 import { firstColumnAt, rowsBetween, scrollToShow } from '../geometry';
 import { FIRST_COLUMN_INDEX, HEADING_ROW, positionAfterKey, type Position } from './arrowKeys';
 import type { RowFrameProps, ScrollerProps } from './types';
 import { rowsOf, useGlide } from './useGlide';
+
+/** The cells inherit it. */
+const CELL_TYPE = typography.heading as CSSProperties;
 
 /** One box that scrolls both ways, with sticky headings and ARIA's grid roles and keys. */
 export function Scroller({
@@ -122,7 +128,9 @@ export function Scroller({
                 {rowAxis}
               </div>
             </div>
-            <div ref={body}>{children}</div>
+            <div ref={body} style={CELL_TYPE}>
+              {children}
+            </div>
           </div>
           <div {...pinned}>{below}</div>
         </div>

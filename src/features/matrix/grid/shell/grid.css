@@ -50,9 +50,34 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
   z-index: auto;
 }
 
-.matrix [role='rowheader'] + *,
-.matrix [role='gridcell'] {
+.matrix [role='rowheader'] + * {
   contain: size layout;
+}
+
+.matrix-cell {
+  flex: 1 0 44px;
+  contain: size layout;
+  padding: 0;
+  border: 0;
+  border-radius: 9px;
+  background: none;
+  font: inherit;
+  letter-spacing: 1px;
+  text-align: center;
+  cursor: pointer;
+}
+
+.matrix-cell:active {
+  opacity: 0.65;
+}
+
+.matrix-cell[data-rated='false'] {
+  border: 1px dashed var(--outline);
+}
+
+.matrix-cell[data-ringed='true'] {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
 }
 
 /* A row's title reaches behind its scores, which a ring would strike through. Its icon takes it. */

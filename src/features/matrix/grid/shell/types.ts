@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
+import type { Mark } from '@/components/ScaleMark';
+
 import type { Columns, GridView } from '../geometry';
 
 export interface ScrollerProps {
@@ -31,9 +33,23 @@ export interface RowFrameProps {
   children: ReactNode;
 }
 
-/** What makes a button part of the grid, for screen readers and the keyboard. */
-export type GridItemProps = (
-  kind: 'gridcell' | 'columnheader',
+export interface CellButtonProps {
+  /** Without one, the cell is empty and dashed. */
+  mark: Mark | undefined;
+  /** It is the cell being rated. */
+  ringed: boolean;
+  label: string;
+  column: number;
+  /** Tab stops once in each row, and the arrow keys reach the rest. */
+  tabStop: boolean;
+  onPress: () => void;
+  testID: string;
+  /** Drawn over the mark. */
+  children: ReactNode;
+}
+
+/** What makes a column's heading part of the grid, for screen readers and the keyboard. */
+export type ColumnHeaderProps = (
   column: number,
   tabStop: boolean,
 ) => Pick<ViewProps, 'role' | 'tabIndex'>;
