@@ -5,7 +5,7 @@ import { renameBoard } from '@/features/journal/board';
 
 import { deleteBoard, putBoards, readBoards } from './boards';
 import { commitBoard } from './edits';
-import { checkpoint, readRaw } from './journal';
+import { checkpoint, deleteEverything, readRaw } from './journal';
 import { updateSettings } from './settings';
 import { useJournalState } from './state';
 import { saveAsTemplate } from './templates';
@@ -158,6 +158,53 @@ describe('the safety copy', () => {
     await disk.launch();
     expect(state().templates.map(({ name }) => name)).toEqual(['Old', 'New']);
     expect(state().settings).toMatchObject({ plainEnglish: true, strictBayes: true });
+  });
+
+  test.each([0, 1, 2, 3, 4, 5, 6])(
+    'loses no template or setting to a disk that fills %i writes into mending them',
+    async (room) => {
+      await saveAsTemplate(first, 'Old');
+      await updateSettings({ plainEnglish: true });
+      await checkpoint();
+      disk.main.set('templates', 'garbled').set('settings', 'garbled');
+      disk.beforeChange = (_, value) => {
+        if (room-- <= 0 && value !== null) throw new Error('No space left');
+      };
+      await disk.launch();
+      disk.free();
+      const saved = await saveAsTemplate(first, 'New');
+      await updateSettings({ strictBayes: true });
+      await checkpoint();
+      await disk.launch();
+      expect(state().templates.map(({ name }) => name)).toEqual(saved ? ['Old', 'New'] : ['Old']);
+      expect(state().settings.plainEnglish).toBe(true);
+    },
+  );
+
+  describe('when a wiped store is on a full disk', () => {
+    beforeEach(async () => {
+      disk.main.clear();
+      disk.fill();
+      await disk.launch();
+    });
+
+    test('opens the journal, which takes edits once there is space', async () => {
+      expect(await readBoards([first.id, second.id])).toEqual([first, second]);
+      expect(await rename(first, 'Too soon')).toBe(false);
+      await checkpoint();
+      disk.free();
+      expect(await rename(first, 'Renamed')).toBe(true);
+      await disk.launch();
+      expect([titles(), state().restored]).toEqual([['Renamed', 'Second'], 0]);
+    });
+
+    test('leaves nothing to come back after Delete all data', async () => {
+      expect(await deleteEverything()).toBe(true);
+      disk.free();
+      await putBoards([third]);
+      await disk.launch();
+      expect(titles()).toEqual(['Third']);
+    });
   });
 
   test('gives up on a record that is damaged in another way in the copy', async () => {

@@ -42,7 +42,7 @@ export async function openJournal(storage: DeviceStorage): Promise<void> {
     records.read(TEMPLATES_KEY, templatesSchema),
   ]);
   // Now, or the next template or setting to be saved would take the place of all the others.
-  const mended = await storage.mend?.().catch(() => 0);
+  const mended = await storage.mend?.();
   if (mended) return openJournal({ ...storage, restored: storage.restored + mended });
   current = {
     storage,

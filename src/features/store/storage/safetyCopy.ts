@@ -1,3 +1,4 @@
+import { withBacklog, type BackloggedStore } from './backlog';
 import {
   DELETED,
   isTally,
@@ -26,10 +27,11 @@ export interface CopyPolicy {
  * in both at once, so that it outlasts a rollback of either.
  */
 export async function withSafetyCopy(
-  main: KeyValueStore,
+  original: KeyValueStore,
   copy: KeyValueStore,
   policy: CopyPolicy,
 ): Promise<DeviceStorage> {
+  const main = withBacklog(original);
   const restored = await restore(main, copy, policy);
   const keys = await main.keys();
   // The last run may have been killed before its checkpoint, so every record starts as a suspect.
@@ -127,7 +129,7 @@ async function commitOf(store: KeyValueStore): Promise<number> {
 
 /** Gives the main store whatever it has lost, deletions included. Resolves to how many records. */
 async function restore(
-  main: KeyValueStore,
+  main: BackloggedStore,
   copy: KeyValueStore,
   { isCopied, staleAfter }: CopyPolicy,
 ): Promise<number> {
@@ -150,7 +152,7 @@ async function restore(
   }
   if (copyIsAhead) marks.push([COMMIT, String(copyCommit)]);
   const stale = repairs.length > 0 ? staleAfter(repairs, mainKeys) : [];
-  await main.write([...stale.map((key): Change => [key, null]), ...repairs, ...marks]);
+  await main.writeOrOwe([...stale.map((key): Change => [key, null]), ...repairs, ...marks]);
   // Version 1.0.0 recorded a deletion in the copy alone. On a full disk, these can wait.
   await main.write(untallied).catch(() => undefined);
   return repairs.length;
