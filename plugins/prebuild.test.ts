@@ -77,11 +77,13 @@ describe('a release build', () => {
   });
 
   it('silences every Android log function that llama.rn calls', () => {
-    const engine = 'node_modules/llama.rn/cpp';
+    const library = 'node_modules/llama.rn';
     const called = fs
-      .readdirSync(join(root, engine), { recursive: true, encoding: 'utf8' })
-      .filter((name) => /\.(c|cpp|h|hpp)$/.test(name))
-      .flatMap((name) => release.read(join(engine, name)).match(/__android_log_\w+/g) ?? []);
+      .readdirSync(join(root, library), { recursive: true, encoding: 'utf8' })
+      .filter((name) => /^(cpp|android.src)\b.*\.(c|cpp|h|hpp)$/.test(name))
+      .flatMap(
+        (name) => release.read(join(library, name)).match(/(?<!^int )__android_log_\w+/gm) ?? [],
+      );
     const bridge = release.read('node_modules/llama.rn/android/src/main/RNLlamaJSI.cpp');
     const silenced = bridge.match(/(?<=^int )__android_log_\w+(?=\(.*\) \{ return 0; \}$)/gm);
     expect(silenced?.sort()).toEqual([...new Set(called)].sort());
