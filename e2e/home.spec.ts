@@ -147,6 +147,23 @@ test('a search result opens and has its menu, by keyboard and in large text', as
   await expect(cards(page)).toHaveCount(2);
 });
 
+test('focus follows a board that is renamed, and stays on the page when one is deleted', async ({
+  page,
+}) => {
+  await openHome(page);
+  await button(page, 'Options for Why the assay drifts').press('Enter');
+  await button(page, 'Rename').press('Enter');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Drift');
+  await page.keyboard.press('Enter');
+  await expect(cards(page).first()).toContainText('Drift');
+  await expect(button(page, 'Options for Drift')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await button(page, 'Delete').press('Enter');
+  await button(page, 'Delete board').press('Enter');
+  await expect(page.getByRole('main')).toBeFocused();
+});
+
 test('a board is renamed, duplicated and deleted from its menu', async ({ page }) => {
   await openHome(page);
   const options = button(page, 'Options for Damp patch in the back room');
@@ -207,8 +224,11 @@ test('a sheet closes on a swipe or a tap outside, but not over unsaved text', as
   await button(page, 'Rename').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Unsaved');
   await swipeDown();
-  await button(page, 'Close').hover();
-  await page.mouse.click(20, 20);
+  // A tap outside is ignored while the sheet springs back.
+  await expect(async () => {
+    await page.mouse.click(20, 20);
+    await expect(button(page, 'Discard')).toBeVisible({ timeout: 2000 });
+  }).toPass();
   await button(page, 'Discard').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(options).toBeFocused();
@@ -251,8 +271,7 @@ test('a long journal mounts few cards, and all of it can be reached, searched or
   await page.getByRole('searchbox').fill('e');
   await expect(page.getByTestId('search-result')).toHaveText('60 boards found');
   await expect(page.getByTestId(`board-${newest.id}`)).toBeInViewport({ ratio: 1 });
-  // The browser scrolled back only as far as the caret.
-  await page.mouse.wheel(0, -3000);
+  await expect(page.getByRole('searchbox')).toBeInViewport({ ratio: 1 });
   await expect(cards(page)).toHaveCount(11);
   await scrollToOldest();
 });

@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from './Text';
-import { makeStyles, radius, type ScaleStep, type Theme } from './theme';
+import { makeStyles, radius, typography, type ScaleStep, type Theme } from './theme';
 
 export interface Mark {
   glyph: string;
   step: ScaleStep;
 }
+
+/** The spacing keeps two minus signs from reading as one dash. */
+export const GLYPH_TYPE = { ...typography.heading, letterSpacing: 1 };
 
 interface ScaleMarkProps {
   /** Without one, the box is empty and dashed. */
@@ -35,7 +38,7 @@ export function MarkGlyph({ mark }: { mark: Mark }): ReactNode {
   const styles = useStyles();
   const inks = useInks();
   return (
-    <Text aria-hidden variant="heading" style={[styles.glyph, inks[mark.step]]}>
+    <Text aria-hidden style={[styles.glyph, inks[mark.step]]}>
       {mark.glyph}
     </Text>
   );
@@ -53,7 +56,6 @@ const useInks = makeStyles((theme) => byStep(theme, ({ glyph }) => ({ color: gly
 
 const useStyles = makeStyles(({ colors }) => ({
   box: { minHeight: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm },
+  glyph: GLYPH_TYPE,
   empty: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
-  // Keeps two minus signs from reading as one dash.
-  glyph: { letterSpacing: 1 },
 }));

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { PRESSED_OPACITY } from './theme';
 import { useSinglePress, type PressHandler } from './useSinglePress';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -30,4 +31,4 @@ export function Tappable({ onPress, style, ...rest }: TappableProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });
+const styles = StyleSheet.create({ pressed: { opacity: PRESSED_OPACITY } });

@@ -75,6 +75,7 @@ export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger';
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 9, md: 12, lg: 14, sheet: 22, round: 999 } as const;
 export const size = { target: 44, control: 48, column: 640 } as const;
+export const PRESSED_OPACITY = 0.65;
 /** Keeps content to a readable width, in the middle of a wide screen. */
 export const readableColumn = {
   width: '100%',

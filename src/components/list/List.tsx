@@ -3,10 +3,10 @@ import { FlatList, View } from 'react-native';
 
 import { DISMISS_MODE } from '../platform/keyboard';
 import { listLayout } from './layout';
-import type { ListProps } from './types';
+import type { Keyed, ListProps } from './types';
 
 /** Rows for a `Screen` that does not scroll, mounted only near the viewport. */
-export function List<Item>({
+export function List<Item extends Keyed>({
   items,
   renderItem,
   header,
@@ -16,6 +16,7 @@ export function List<Item>({
   return (
     <FlatList
       data={items}
+      // Native views cost more to make than to reuse.
       keyExtractor={(_item, index) => String(index)}
       renderItem={({ item }) => (
         <View style={!searching && listLayout.card}>{renderItem(item)}</View>

@@ -4,7 +4,7 @@ import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { listLayout } from './layout';
-import type { ListProps } from './types';
+import type { Keyed, ListProps } from './types';
 
 /** Rows are held to a least height, so that a screenful of them is sure to fill the screen. */
 const CARD = { ...listLayout.card, minHeight: 104 };
@@ -15,7 +15,7 @@ const SCREENS = { searching: 1, atRest: 2, aheadOfScroll: 3 };
  * Mounts rows as scrolling nears them, and keeps those above. A browser doesn't report a row that
  * moves without resizing, so FlatList would lose its place and leave rows out of reach.
  */
-export function List<Item>({
+export function List<Item extends Keyed>({
   items,
   renderItem,
   header,
@@ -53,8 +53,8 @@ export function List<Item>({
             </div>
           )}
           <div>
-            {mounted.map((item, index) => (
-              <MemoRow key={index} item={item} renderItem={renderItem} style={style} />
+            {mounted.map((item) => (
+              <MemoRow key={item.id} item={item} renderItem={renderItem} style={style} />
             ))}
           </div>
           {mounted.length === 0 && empty}

@@ -1,4 +1,4 @@
-/* The colour variables come from the theme. */
+/* The variables come from the theme. */
 
 /* A change inside is laid out without the page around it. */
 .list {
@@ -6,6 +6,8 @@
   inset: 0;
   overflow: hidden auto;
   contain: strict;
+  /* Typing scrolls to the caret, and this brings the rest of its field with it. */
+  scroll-padding-top: var(--space-xxl);
 }
 
 .list,
@@ -27,18 +29,19 @@
 .result button {
   display: block;
   border: 0;
-  border-radius: 12px;
+  border-radius: var(--radius-md);
   background: none;
   cursor: pointer;
 }
 
 .result button:active {
-  opacity: 0.65;
+  opacity: var(--pressed);
 }
 
 .result-open {
-  width: calc(100% - 44px);
-  padding: 12px 0;
+  width: calc(100% + var(--space-sm) - var(--size-target));
+  margin-left: calc(-1 * var(--space-sm));
+  padding: var(--space-md) 0 var(--space-md) var(--space-sm);
   color: var(--text);
   overflow-wrap: anywhere;
 }
@@ -48,13 +51,13 @@
 }
 
 .result-detail {
-  margin-top: 2px;
+  margin-top: var(--space-xxs);
   color: var(--muted);
 }
 
 .result-menu {
   position: absolute;
-  top: calc(50% - 22px);
+  top: calc(50% - var(--size-target) / 2);
   right: 0;
   padding: 0;
   color: var(--muted);

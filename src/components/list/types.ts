@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
+export interface Keyed {
+  id: string;
+}
+
 export interface ListProps<Item> {
   items: readonly Item[];
-  /** A row is reused for whichever item takes its place, so it must keep no state. */
+  /** On a phone, a row is reused for whichever item takes its place, so it must keep no state. */
   renderItem: (item: Item) => ReactElement;
   /** Scrolls away with the rows. */
   header?: ReactElement;

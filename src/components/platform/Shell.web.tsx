@@ -3,7 +3,7 @@ import './web.css';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
-import { useTheme } from '../theme';
+import { PRESSED_OPACITY, radius, size, space, useTheme } from '../theme';
 import { ToastHost } from '../ToastHost';
 import { handleControlKeys } from './controlKeys';
 import type { ChildrenProps } from './types';
@@ -14,7 +14,13 @@ export function Shell({ children }: ChildrenProps): ReactNode {
   useLayoutEffect(() => {
     const { style } = document.documentElement;
     style.setProperty('color-scheme', scheme);
+    style.setProperty('--pressed', String(PRESSED_OPACITY));
     Object.entries(colors).forEach(([name, color]) => style.setProperty(`--${name}`, color));
+    for (const [kind, lengths] of Object.entries({ radius, size, space })) {
+      Object.entries(lengths).forEach(([name, px]) =>
+        style.setProperty(`--${kind}-${name}`, `${px}px`),
+      );
+    }
   }, [scheme, colors]);
 
   useEffect(() => {

@@ -24,6 +24,12 @@ function wrapTab(dialog: HTMLElement, event: KeyboardEvent): void {
   (event.shiftKey ? last : first)?.focus();
 }
 
+/** The dialog may have removed its own opener, as Delete does. */
+function placeOnPage(): Element | undefined {
+  const places = [openerOnPage, ...document.querySelectorAll('[role=main]')];
+  return places.find((place) => place?.getClientRects().length) ?? undefined;
+}
+
 /** Keeps keyboard and screen reader inside a browser dialog until the returned function is called. */
 export function holdFocus(
   dialog: HTMLElement,
@@ -50,7 +56,7 @@ export function holdFocus(
     dialogs.splice(dialogs.indexOf(dialog), 1);
     disableAllButTop();
     const below = dialogs.at(-1);
-    const target = below ? (below.contains(opener) ? opener : below) : openerOnPage;
+    const target = below ? (below.contains(opener) ? opener : below) : placeOnPage();
     if (target instanceof HTMLElement) target.focus({ preventScroll: true });
   };
 }

@@ -1,4 +1,4 @@
-/* What React Native's styles cannot say. The colour variables come from the theme. */
+/* What React Native's styles cannot say. The variables come from the theme. */
 
 body {
   background: var(--background);
@@ -74,10 +74,10 @@ body .sheet {
 
 .range {
   width: 100%;
-  height: 44px;
+  height: var(--size-target);
   margin: 0;
   appearance: none;
-  border-radius: 9px;
+  border-radius: var(--radius-sm);
   cursor: pointer;
   background: linear-gradient(to right, var(--accent) var(--filled), var(--outline) var(--filled))
     center / 100% 4px no-repeat;

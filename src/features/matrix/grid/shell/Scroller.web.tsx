@@ -12,7 +12,7 @@ import {
 import { flushSync } from 'react-dom';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { typography } from '@/components/theme';
+import { GLYPH_TYPE } from '@/components/ScaleMark';
 
 import { firstColumnAt, rowsBetween, scrollToShow } from '../geometry';
 import { FIRST_COLUMN_INDEX, HEADING_ROW, positionAfterKey, type Position } from './arrowKeys';
@@ -20,7 +20,7 @@ import type { RowFrameProps, ScrollerProps } from './types';
 import { rowsOf, useGlide } from './useGlide';
 
 /** The cells inherit it. */
-const CELL_TYPE = typography.heading as CSSProperties;
+const CELL_TYPE = GLYPH_TYPE as CSSProperties;
 
 /** One box that scrolls both ways, with sticky headings and ARIA's grid roles and keys. */
 export function Scroller({

@@ -1,4 +1,4 @@
-/* The colour variables come from the theme. */
+/* The variables come from the theme. */
 
 /* A flex item can't be laid out without the page around it, so the grid sits in a frame. */
 .matrix-frame {
@@ -55,20 +55,20 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
 }
 
 .matrix-cell {
-  flex: 1 0 44px;
+  flex: 1 0 var(--size-target);
   contain: size layout;
   padding: 0;
   border: 0;
-  border-radius: 9px;
+  border-radius: var(--radius-sm);
   background: none;
   font: inherit;
-  letter-spacing: 1px;
+  letter-spacing: inherit;
   text-align: center;
   cursor: pointer;
 }
 
 .matrix-cell:active {
-  opacity: 0.65;
+  opacity: var(--pressed);
 }
 
 .matrix-cell[data-rated='false'] {
