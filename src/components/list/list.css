@@ -34,6 +34,10 @@
   cursor: pointer;
 }
 
+.result button:focus-visible {
+  outline-offset: -2px;
+}
+
 .result button:active {
   opacity: var(--pressed);
 }
