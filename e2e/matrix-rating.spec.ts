@@ -19,6 +19,8 @@ test('Acceptance 3: Ranking', async ({ page }) => {
   await expect(page.getByTestId(/^refutation-/)).toHaveText(['0', '0', '1']);
   await expect(page.getByTestId(/^support-/)).toHaveText(['3', '1', '0']);
   await expect(rowPart(page, board, 0, 'hypothesis')).toContainText('2 of 3 rated');
+  await expect(cellAt(page, board, 0, 0)).toHaveCSS('letter-spacing', '1px');
+  await expect(rowPart(page, board, 0, 'refutation')).toHaveCSS('letter-spacing', 'normal');
   await expect(page.getByRole('heading', { name: /^(Stars|Observations)$/ })).toHaveCount(2);
   await expectAccessible(page);
 

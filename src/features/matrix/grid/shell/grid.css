@@ -54,6 +54,12 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
   contain: size layout;
 }
 
+/* The rows carry their cells' type, which is not for their headings. */
+.matrix [role='rowheader'] {
+  font: initial;
+  letter-spacing: normal;
+}
+
 .matrix-cell {
   flex: 1 0 var(--size-target);
   contain: size layout;
