@@ -19,8 +19,11 @@ import { FIRST_COLUMN_INDEX, HEADING_ROW, positionAfterKey, type Position } from
 import type { RowFrameProps, ScrollerProps } from './types';
 import { rowsOf, useGlide } from './useGlide';
 
-/** The cells inherit it. */
-const CELL_TYPE = GLYPH_TYPE as CSSProperties;
+/** Set once, not on each of the cells that a fling mounts. */
+const CELL_TYPE = {
+  '--cell-font': `${GLYPH_TYPE.fontSize}/${GLYPH_TYPE.lineHeight} ${GLYPH_TYPE.fontFamily}`,
+  '--cell-spacing': `${GLYPH_TYPE.letterSpacing}px`,
+} as CSSProperties;
 
 /** One box that scrolls both ways, with sticky headings and ARIA's grid roles and keys. */
 export function Scroller({

@@ -54,12 +54,6 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
   contain: size layout;
 }
 
-/* The rows carry their cells' type, which is not for their headings. */
-.matrix [role='rowheader'] {
-  font: initial;
-  letter-spacing: normal;
-}
-
 .matrix-cell {
   flex: 1 0 var(--size-target);
   contain: size layout;
@@ -67,8 +61,8 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
   border: 0;
   border-radius: var(--radius-sm);
   background: none;
-  font: inherit;
-  letter-spacing: inherit;
+  font: var(--cell-font);
+  letter-spacing: var(--cell-spacing);
   text-align: center;
   cursor: pointer;
 }
