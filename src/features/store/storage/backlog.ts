@@ -7,29 +7,25 @@ export interface BackloggedStore extends KeyValueStore {
 
 /** Lets a repair wait for space, so that a full disk still opens. Each call must be awaited. */
 export function withBacklog(store: KeyValueStore): BackloggedStore {
-  let owed: Change[] = [];
-  let view = new Map(owed);
-  const owe = (changes: Change[]): void => {
-    owed = changes;
-    view = new Map(changes);
-  };
+  const owed = new Map<Change[0], Change[1]>();
 
   async function write(changes: readonly Change[]): Promise<void> {
-    if (owed.length > 0) {
-      await store.write(owed);
-      owe([]);
+    if (owed.size > 0) {
+      await store.write([...owed]);
+      owed.clear();
     }
     await store.write(changes);
   }
 
   return {
     write,
-    writeOrOwe: (changes) => write(changes).catch(() => owe([...owed, ...changes])),
-    get: async (key) => (view.has(key) ? (view.get(key) ?? undefined) : store.get(key)),
+    writeOrOwe: (changes) =>
+      write(changes).catch(() => changes.forEach(([key, value]) => owed.set(key, value))),
+    get: async (key) => (owed.has(key) ? (owed.get(key) ?? undefined) : store.get(key)),
     keys: async () =>
-      [...new Set([...(await store.keys()), ...view.keys()])].filter(
-        (key) => view.get(key) !== null,
+      [...new Set([...(await store.keys()), ...owed.keys()])].filter(
+        (key) => owed.get(key) !== null,
       ),
-    clear: () => store.clear().then(() => owe([])),
+    clear: () => store.clear().then(() => owed.clear()),
   };
 }
