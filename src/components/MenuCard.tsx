@@ -4,15 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
 import { IconButton } from './IconButton';
+import { menuLabel, type MenuItemProps } from './menuItem';
 import { Text } from './Text';
 import { space } from './theme';
 
-interface MenuCardProps {
-  title: string;
-  onPress: () => void;
-  onMenu: () => void;
+interface MenuCardProps extends MenuItemProps {
   children: ReactNode;
-  testID?: string;
 }
 
 /** A card that opens, with a menu button in its corner. The two are siblings, as buttons can't nest. */
@@ -26,7 +23,7 @@ export function MenuCard({ title, onMenu, children, ...card }: MenuCardProps): R
         {children}
       </Card>
       <View style={styles.menu}>
-        <IconButton icon={Ellipsis} tone="muted" label={`Options for ${title}`} onPress={onMenu} />
+        <IconButton icon={Ellipsis} tone="muted" label={menuLabel(title)} onPress={onMenu} />
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../IconButton';
+import { menuLabel } from '../menuItem';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { makeStyles, space } from '../theme';
@@ -10,7 +11,7 @@ import type { ResultRowProps } from './types';
 
 /** One match of a search. It is shorter than a card, so that more fit above a keyboard. */
 export function ResultRow(props: ResultRowProps): ReactNode {
-  const { title, detail, menuLabel, onPress, onMenu, testID } = props;
+  const { title, detail, onPress, onMenu, testID } = props;
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -20,7 +21,7 @@ export function ResultRow(props: ResultRowProps): ReactNode {
           {detail}
         </Text>
       </Tappable>
-      <IconButton icon={Ellipsis} tone="muted" label={menuLabel} onPress={onMenu} />
+      <IconButton icon={Ellipsis} tone="muted" label={menuLabel(title)} onPress={onMenu} />
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { MenuItemProps } from '../menuItem';
+
 export interface Keyed {
   id: string;
 }
@@ -15,11 +17,6 @@ export interface ListProps<Item> {
   searching?: boolean;
 }
 
-export interface ResultRowProps {
-  title: string;
+export interface ResultRowProps extends MenuItemProps {
   detail: string;
-  menuLabel: string;
-  onPress: () => void;
-  onMenu: () => void;
-  testID?: string;
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,26 +9,14 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import { isDue } from '@/features/journal/checkInDates';
-import type { BoardSummary } from '@/features/journal/summary';
-import type { Day } from '@/utils/days';
 
+import { boardItem, type BoardItemProps } from './boardItem';
 import { leaderText, statusText, updatedText } from './cardText';
 
-export interface BoardCardProps {
-  summary: BoardSummary;
-  today: Day;
-  onMenu: (summary: BoardSummary) => void;
-}
-
-export function BoardCard({ summary, today, onMenu }: BoardCardProps): ReactNode {
-  const { id, title, leader, forecast } = summary;
+export function BoardCard({ summary, today, onMenu }: BoardItemProps): ReactNode {
+  const { leader, forecast } = summary;
   return (
-    <MenuCard
-      title={title}
-      onPress={() => router.navigate(`/board/${id}`)}
-      onMenu={() => onMenu(summary)}
-      testID={`board-${id}`}
-    >
+    <MenuCard {...boardItem(summary, onMenu)}>
       <Row style={styles.leader}>
         {leader !== undefined && <Icon icon={Star} tone="accent" size={14} />}
         <Text variant="small" tone={leader === undefined ? 'muted' : 'text'} numberOfLines={2}>
