@@ -1,4 +1,5 @@
-const FOUNDATIONS = 'vocabulary|store|journal';
+const FOUNDATIONS = 'ratings|forms|vocabulary|store|domain';
+const BENEATH_SHARED_UI = ['features/(vocabulary|store|domain)', 'components', 'utils'];
 
 /** Forbids imports within src from `from` to anything but `allowed`. */
 function onlyImports(name, from, allowed) {
@@ -19,18 +20,20 @@ module.exports = {
   forbidden: [
     layer('utils', []),
     layer('components', ['utils']),
-    layer('features/journal', ['utils']),
-    layer('features/store', ['features/journal', 'utils']),
-    layer('features/vocabulary', ['features/store', 'features/journal', 'utils']),
+    layer('features/domain', ['utils']),
+    layer('features/store', ['features/domain', 'utils']),
+    layer('features/vocabulary', ['features/store', 'features/domain', 'utils']),
+    layer('features/forms', BENEATH_SHARED_UI),
+    layer('features/ratings', ['features/forms', ...BENEATH_SHARED_UI]),
     onlyImports(
       'screen-features-stay-apart',
       { path: '^src/features/([^/]+)/', pathNot: `^src/features/(${FOUNDATIONS})/` },
       ['features/$1', `features/(${FOUNDATIONS})`, 'components', 'utils'],
     ),
     {
-      name: 'journal-is-pure',
+      name: 'domain-is-pure',
       severity: 'error',
-      from: { path: '^src/features/journal/' },
+      from: { path: '^src/features/domain/' },
       to: { path: '^node_modules/(react|expo|zustand|idb)', reachable: true },
     },
     {

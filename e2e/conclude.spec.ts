@@ -1,7 +1,7 @@
 import { ARGUMENT, boardOf, concluded, NOW } from '@test/builders';
 import { callsAt, resolvedBoards } from '@test/forecasts';
 
-import { ruleOut } from '@/features/journal/hypotheses';
+import { ruleOut } from '@/features/domain/hypotheses';
 
 import { expectAccessible } from './support/accessibility';
 import { radio, reachForecast } from './support/conclude';

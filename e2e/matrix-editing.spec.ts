@@ -1,4 +1,4 @@
-import { rateCell } from '@/features/journal/cells';
+import { rateCell } from '@/features/domain/cells';
 import { ARGUMENT, boardOf, concluded } from '@test/builders';
 import { generateBoard, seededRandom } from '@test/generate';
 

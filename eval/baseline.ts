@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { EVIDENCE, HYPOTHESES } from '@/features/drafting/pipeline/limits';
 import { exchange } from '@/features/drafting/pipeline/prompts';
 import type { DraftBoard } from '@/features/drafting/pipeline/types';
-import { RATING_VALUES } from '@/features/journal/ratings';
+import { RATING_VALUES } from '@/features/domain/ratings';
 
 import { NEVER_ABORTED, type Method, type MethodSetup } from './method';
 

@@ -1,8 +1,8 @@
 import { splitClauses } from '@/features/drafting/pipeline/clauses';
 import { EVIDENCE, HYPOTHESES } from '@/features/drafting/pipeline/limits';
 import type { DraftBoard } from '@/features/drafting/pipeline/types';
-import { TEXT_RULES, textProblem, type TextRule } from '@/features/journal/limits';
-import type { RatingValue } from '@/features/journal/ratings';
+import { TEXT_RULES, textProblem, type TextRule } from '@/features/domain/limits';
+import type { RatingValue } from '@/features/domain/ratings';
 import { foldText } from '@/utils/text';
 
 import type { Case } from './cases';

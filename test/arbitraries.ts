@@ -1,19 +1,19 @@
 import fc from 'fast-check';
 
-import { renameBoard, setQuestion } from '@/features/journal/board';
-import { clearCell, rateCell } from '@/features/journal/cells';
-import { addEvidence, deleteEvidence, editEvidence } from '@/features/journal/evidence';
+import { renameBoard, setQuestion } from '@/features/domain/board';
+import { clearCell, rateCell } from '@/features/domain/cells';
+import { addEvidence, deleteEvidence, editEvidence } from '@/features/domain/evidence';
 import {
   addHypotheses,
   deleteHypothesis,
   editHypothesis,
   reinstate,
   ruleOut,
-} from '@/features/journal/hypotheses';
-import { setPriors } from '@/features/journal/priors';
-import { RATING_VALUES } from '@/features/journal/ratings';
-import { Refusal } from '@/features/journal/refusal';
-import type { Board } from '@/features/journal/schema';
+} from '@/features/domain/hypotheses';
+import { setPriors } from '@/features/domain/priors';
+import { RATING_VALUES } from '@/features/domain/ratings';
+import { Refusal } from '@/features/domain/refusal';
+import type { Board } from '@/features/domain/schema';
 import type { Edit } from '@/features/store/edits';
 
 import { ARGUMENT, NOW, testId } from './builders';

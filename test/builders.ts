@@ -1,9 +1,9 @@
-import { conclude, resolve } from '@/features/journal/conclusion';
-import type { RatingValue } from '@/features/journal/ratings';
-import type { Board, Outcome } from '@/features/journal/schema';
-import { boardFromSeed, type BoardSeed } from '@/features/journal/seed';
-import { summarise } from '@/features/journal/summary';
-import type { Template } from '@/features/journal/template';
+import { conclude, resolve } from '@/features/domain/conclusion';
+import type { RatingValue } from '@/features/domain/ratings';
+import type { Board, Outcome } from '@/features/domain/schema';
+import { boardFromSeed, type BoardSeed } from '@/features/domain/seed';
+import { summarise } from '@/features/domain/summary';
+import type { Template } from '@/features/domain/template';
 import { encode } from '@/features/store/repository/format';
 import { BOARD, INDEX_KEY, SETTINGS_KEY, TEMPLATES_KEY } from '@/features/store/repository/keys';
 import type { Settings } from '@/features/store/repository/settingsSchema';

@@ -1,5 +1,5 @@
-import type { Call } from '@/features/journal/calibration';
-import type { Board } from '@/features/journal/schema';
+import type { Call } from '@/features/domain/calibration';
+import type { Board } from '@/features/domain/schema';
 
 import { boardOf, concluded, daysAfter, NOW } from './builders';
 

@@ -1,6 +1,6 @@
-import { RATING_VALUES } from '@/features/journal/ratings';
-import type { Board } from '@/features/journal/schema';
-import { boardFromSeed } from '@/features/journal/seed';
+import { RATING_VALUES } from '@/features/domain/ratings';
+import type { Board } from '@/features/domain/schema';
+import { boardFromSeed } from '@/features/domain/seed';
 
 import { concluded, daysAfter, NOW, testId } from './builders';
 

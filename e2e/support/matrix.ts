@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Settings } from '@/features/store/repository/settingsSchema';
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 
 import { seedJournal } from './journal';
 

@@ -3,9 +3,9 @@ import { chromium, type Page } from '@playwright/test';
 import { concluded, daysAfter, NOW, testId } from '@test/builders';
 import { callsAt, resolvedBoards } from '@test/forecasts';
 
-import { clearCell } from '@/features/journal/cells';
-import type { Board } from '@/features/journal/schema';
-import { boardFromSeed } from '@/features/journal/seed';
+import { clearCell } from '@/features/domain/cells';
+import type { Board } from '@/features/domain/schema';
+import { boardFromSeed } from '@/features/domain/seed';
 import { starterExamples } from '@/features/library/examples';
 
 import { seedJournal } from '../../e2e/support/journal';

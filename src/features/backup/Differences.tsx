@@ -7,8 +7,8 @@ import { Labelled } from '@/components/Labelled';
 import { ShowMore } from '@/components/ShowMore';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import type { Board } from '@/features/journal/schema';
-import type { Template } from '@/features/journal/template';
+import type { Board } from '@/features/domain/schema';
+import type { Template } from '@/features/domain/template';
 import { formatDayOf } from '@/utils/days';
 
 import { differingCopies, type ImportPlan, type Replacing } from './importPlan';

@@ -1,4 +1,4 @@
-import { summarise } from '@/features/journal/summary';
+import { summarise } from '@/features/domain/summary';
 import { dateOf } from '@/utils/days';
 import { boardOf, concluded } from '@test/builders';
 

@@ -1,4 +1,4 @@
-import type { BoardSummary } from '@/features/journal/summary';
+import type { BoardSummary } from '@/features/domain/summary';
 import { addDays, dayOf, type Day } from '@/utils/days';
 
 const PATIENCE_DAYS = 30;

@@ -1,6 +1,6 @@
-import { MAX_BOARDS } from '@/features/journal/limits';
-import type { Board } from '@/features/journal/schema';
-import { templateSchema, type Template } from '@/features/journal/template';
+import { MAX_BOARDS } from '@/features/domain/limits';
+import type { Board } from '@/features/domain/schema';
+import { templateSchema, type Template } from '@/features/domain/template';
 import { putBoards, readBoards } from '@/features/store/boards';
 import { BOARD } from '@/features/store/repository/keys';
 import { updateSettings } from '@/features/store/settings';

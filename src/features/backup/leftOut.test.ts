@@ -1,4 +1,4 @@
-import { templateFromBoard } from '@/features/journal/template';
+import { templateFromBoard } from '@/features/domain/template';
 import { deleteBoard, putBoards, readBoards } from '@/features/store/boards';
 import { checkpoint } from '@/features/store/journal';
 import { putTemplates } from '@/features/store/templates';

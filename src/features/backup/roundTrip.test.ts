@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { renameBoard } from '@/features/journal/board';
-import type { Board } from '@/features/journal/schema';
-import { templateFromBoard } from '@/features/journal/template';
+import { renameBoard } from '@/features/domain/board';
+import type { Board } from '@/features/domain/schema';
+import { templateFromBoard } from '@/features/domain/template';
 import { readBoards } from '@/features/store/boards';
-import { commitBoard } from '@/features/store/edits';
+import { editOnceSaved } from '@/features/store/edits';
 import { deleteEverything, openJournal } from '@/features/store/journal';
 import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
@@ -123,7 +123,7 @@ test.each([
   const { id } = fixture.boards[0];
   await open();
   await importText(backupText());
-  await commitBoard(id, (board) => renameBoard(board, 'Mine'));
+  await editOnceSaved(id, (board) => renameBoard(board, 'Mine'));
   await renameTemplate(fixture.templates[0].id, 'Mine');
   await updateSettings({ plainEnglish: false });
 
@@ -142,7 +142,7 @@ test('each copy that differs is chosen by itself', async () => {
   const ids = fixture.boards.map(({ id }) => id);
   await open();
   await importText(backupText());
-  for (const id of ids) await commitBoard(id, (board) => renameBoard(board, 'Mine'));
+  for (const id of ids) await editOnceSaved(id, (board) => renameBoard(board, 'Mine'));
 
   const plan = await planFor(backupText());
   const replacing = new Set([plan.boards.differing[1].backup]);

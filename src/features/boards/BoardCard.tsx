@@ -8,7 +8,7 @@ import { MenuCard } from '@/components/MenuCard';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import { isDue } from '@/features/journal/checkInDates';
+import { isDue } from '@/features/domain/checkInDates';
 
 import { boardItem, type BoardItemProps } from './boardItem';
 import { leaderText, statusText, updatedText } from './cardText';

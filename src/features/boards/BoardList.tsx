@@ -4,8 +4,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/list/List';
 import { SearchField } from '@/components/SearchField';
-import { createSearch } from '@/features/journal/search';
-import type { BoardSummary } from '@/features/journal/summary';
+import { createSearch } from '@/features/domain/search';
+import type { BoardSummary } from '@/features/domain/summary';
 import { useWords } from '@/features/vocabulary/useWords';
 import { useToday } from '@/utils/useToday';
 

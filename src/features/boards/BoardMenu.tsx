@@ -7,11 +7,11 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuSheet } from '@/components/MenuSheet';
 import { PromptSheet } from '@/components/PromptSheet';
 import { showToast } from '@/components/toast';
-import { renameBoard, type BoardStatus } from '@/features/journal/board';
-import { checksFor, TEXT_RULES } from '@/features/journal/limits';
-import type { BoardSummary } from '@/features/journal/summary';
+import { renameBoard, type BoardStatus } from '@/features/domain/board';
+import { checksFor, TEXT_RULES } from '@/features/domain/limits';
+import type { BoardSummary } from '@/features/domain/summary';
 import { deleteBoard, duplicateBoard } from '@/features/store/boards';
-import { commitBoard } from '@/features/store/edits';
+import { editOnceSaved } from '@/features/store/edits';
 import { textKeeper } from '@/features/store/textKeeper';
 import { quoted } from '@/utils/text';
 
@@ -46,7 +46,7 @@ export function BoardMenu({ summary: { id, title, status }, onClose }: BoardMenu
         {...checksFor(TEXT_RULES.boardTitle)}
         onSubmit={(text) =>
           finish(
-            commitBoard(id, (board) => renameBoard(board, text)),
+            editOnceSaved(id, (board) => renameBoard(board, text)),
             'Board renamed',
           )
         }

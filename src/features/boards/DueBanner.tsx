@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import { dueBoards, type BoardSummary } from '@/features/journal/summary';
+import { dueBoards, type BoardSummary } from '@/features/domain/summary';
 import { formatDay, type Day } from '@/utils/days';
 import { formatCount } from '@/utils/text';
 

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useCramped } from '@/components/useCramped';
-import type { Example } from '@/features/journal/example';
+import type { Example } from '@/features/domain/example';
 import { useSetting } from '@/features/store/settings';
 import { useSummaries } from '@/features/store/useSummaries';
 

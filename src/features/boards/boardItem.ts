@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { MenuItemProps } from '@/components/menuItem';
-import type { BoardSummary } from '@/features/journal/summary';
+import type { BoardSummary } from '@/features/domain/summary';
 import type { Day } from '@/utils/days';
 
 export interface BoardItemProps {

@@ -1,6 +1,6 @@
 import { boardOf, concluded } from '@test/builders';
 
-import { summarise } from '@/features/journal/summary';
+import { summarise } from '@/features/domain/summary';
 
 import { leaderText, statusText, updatedText } from './cardText';
 

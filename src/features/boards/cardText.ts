@@ -1,5 +1,5 @@
-import { isDue } from '@/features/journal/checkInDates';
-import type { BoardSummary } from '@/features/journal/summary';
+import { isDue } from '@/features/domain/checkInDates';
+import type { BoardSummary } from '@/features/domain/summary';
 import { OUTCOME_LABELS, STATUS_LABELS } from '@/features/vocabulary/labels';
 import { addDays, dayOf, formatDay, type Day } from '@/utils/days';
 

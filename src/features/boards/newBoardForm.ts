@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Example } from '@/features/journal/example';
-import type { BoardSeed } from '@/features/journal/seed';
-import { seedFromTemplate, type Template } from '@/features/journal/template';
+import type { Example } from '@/features/domain/example';
+import type { BoardSeed } from '@/features/domain/seed';
+import { seedFromTemplate, type Template } from '@/features/domain/template';
 
 export const newBoardFormSchema = z.object({
   title: z.string(),

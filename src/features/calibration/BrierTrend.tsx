@@ -6,8 +6,8 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
-import { formatBrier, runningBrier } from '@/features/journal/brier';
-import type { Decision } from '@/features/journal/calibration';
+import { formatBrier, runningBrier } from '@/features/domain/brier';
+import type { Decision } from '@/features/domain/calibration';
 import { formatDayOf } from '@/utils/days';
 
 import { Canvas, ChartLabel, useChartWidth, useLabelSize, useStrokes } from './chartParts';

@@ -8,7 +8,7 @@ import { Row } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/components/theme';
-import { bucketLabel, type Bucket, type Decision } from '@/features/journal/calibration';
+import { bucketLabel, type Bucket, type Decision } from '@/features/domain/calibration';
 import { percent } from '@/utils/text';
 
 import { BucketSheet } from './BucketSheet';

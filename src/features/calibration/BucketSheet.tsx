@@ -14,7 +14,7 @@ import {
   hitRateInterval,
   type Bucket,
   type Decision,
-} from '@/features/journal/calibration';
+} from '@/features/domain/calibration';
 import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
 import { formatCount, percent } from '@/utils/text';
 

@@ -4,8 +4,8 @@ import { Circle, G, Line, Polyline } from 'react-native-svg';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
-import { bucketLabel, hitRateInterval, type Bucket } from '@/features/journal/calibration';
-import { FEWEST_FOR_VERDICT } from '@/features/journal/verdict';
+import { bucketLabel, hitRateInterval, type Bucket } from '@/features/domain/calibration';
+import { FEWEST_FOR_VERDICT } from '@/features/domain/verdict';
 import { percent } from '@/utils/text';
 
 import { Canvas, ChartLabel, useChartWidth, useLabelSize, useStrokes } from './chartParts';

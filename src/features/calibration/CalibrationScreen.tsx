@@ -4,7 +4,7 @@ import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { bucketsOf, scoredDecisions } from '@/features/journal/calibration';
+import { bucketsOf, scoredDecisions } from '@/features/domain/calibration';
 import { useSummaries } from '@/features/store/useSummaries';
 import { useToday } from '@/utils/useToday';
 

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { isDue } from '@/features/journal/checkInDates';
-import { awaitingCheckIn, type BoardSummary } from '@/features/journal/summary';
+import { isDue } from '@/features/domain/checkInDates';
+import { awaitingCheckIn, type BoardSummary } from '@/features/domain/summary';
 import { formatDay, type Day } from '@/utils/days';
 
 import { leftOut } from './sentences';

@@ -5,8 +5,8 @@ import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { formatBrier } from '@/features/journal/brier';
-import { totalsOf, type Call } from '@/features/journal/calibration';
+import { formatBrier } from '@/features/domain/brier';
+import { totalsOf, type Call } from '@/features/domain/calibration';
 import { percent, plural } from '@/utils/text';
 
 export function BrierCard({ calls, leftOut }: { calls: Call[]; leftOut?: string }): ReactNode {

@@ -1,4 +1,4 @@
-import type { Decision } from '@/features/journal/calibration';
+import type { Decision } from '@/features/domain/calibration';
 import { addDays, dateOf, type Day } from '@/utils/days';
 
 const RECENT = 20;

@@ -1,9 +1,9 @@
 import { boardOf, concluded, NOW } from '@test/builders';
 import { callsAt, resolvedBoards } from '@test/forecasts';
 
-import { scoredDecisions } from '@/features/journal/calibration';
-import { postpone, resolve } from '@/features/journal/conclusion';
-import { summarise } from '@/features/journal/summary';
+import { scoredDecisions } from '@/features/domain/calibration';
+import { postpone, resolve } from '@/features/domain/conclusion';
+import { summarise } from '@/features/domain/summary';
 import { dayOf } from '@/utils/days';
 
 import { decisionsIn } from './periods';

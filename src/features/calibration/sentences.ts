@@ -1,7 +1,7 @@
-import { totalsOf, type Call } from '@/features/journal/calibration';
-import { isDue } from '@/features/journal/checkInDates';
-import type { BoardSummary } from '@/features/journal/summary';
-import { FEWEST_FOR_VERDICT, verdictOf } from '@/features/journal/verdict';
+import { totalsOf, type Call } from '@/features/domain/calibration';
+import { isDue } from '@/features/domain/checkInDates';
+import type { BoardSummary } from '@/features/domain/summary';
+import { FEWEST_FOR_VERDICT, verdictOf } from '@/features/domain/verdict';
 import type { Day } from '@/utils/days';
 import { formatCount, percent, plural } from '@/utils/text';
 

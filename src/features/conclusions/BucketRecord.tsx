@@ -2,7 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
-import { bucketLabel, bucketOf, type Bucket } from '@/features/journal/calibration';
+import { bucketLabel, bucketOf, type Bucket } from '@/features/domain/calibration';
 import { formatCount, percent } from '@/utils/text';
 
 /** Fewer would be an anecdote, and would anchor the user on it. */

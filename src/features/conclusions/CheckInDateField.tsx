@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
 import { DateField } from '@/components/DateField';
 import { Column, Row } from '@/components/Stack';
-import { checkInDateProblem, checkInRange } from '@/features/journal/checkInDates';
+import { checkInDateProblem, checkInRange } from '@/features/domain/checkInDates';
 import { dateOf, dayOf, formatDay, type Day } from '@/utils/days';
 import { useToday } from '@/utils/useToday';
 

@@ -4,9 +4,9 @@ import { Button } from '@/components/Button';
 import { goBack } from '@/components/goBack';
 import { announce } from '@/components/platform/announce';
 import { Screen } from '@/components/Screen';
-import { resolve } from '@/features/journal/conclusion';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
-import { commitBoard } from '@/features/store/edits';
+import { resolve } from '@/features/domain/conclusion';
+import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import { editOnceSaved } from '@/features/store/edits';
 import { useDraft } from '@/features/store/useDraft';
 
 import { ForecastRecord, type ConcludedProps } from './ConclusionRecord';
@@ -38,7 +38,7 @@ export function CheckInForm({ board, conclusion, onFinish }: CheckInFormProps): 
   const save = async (): Promise<void> => {
     if (!answers.outcome) return;
     const input = outcomeInput(answers.outcome, answers);
-    if (!(await commitBoard(board.id, (latest, now) => resolve(latest, input, now)))) return;
+    if (!(await editOnceSaved(board.id, (latest, now) => resolve(latest, input, now)))) return;
     finish();
     announce('Outcome saved');
   };

@@ -9,9 +9,9 @@ import { Figure } from '@/components/Figure';
 import { goBack } from '@/components/goBack';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { scoredDecisions } from '@/features/journal/calibration';
-import type { Outcome } from '@/features/journal/schema';
-import { awaitingCheckIn } from '@/features/journal/summary';
+import { scoredDecisions } from '@/features/domain/calibration';
+import type { Outcome } from '@/features/domain/schema';
+import { awaitingCheckIn } from '@/features/domain/summary';
 import { useSummaries } from '@/features/store/useSummaries';
 
 import { ForecastRecord, OutcomeRecord, type ConcludedProps } from './ConclusionRecord';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 
 import { CheckInForm } from './CheckInForm';
 import { CheckInResult } from './CheckInResult';

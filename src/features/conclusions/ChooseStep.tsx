@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ChoiceList, type Choice } from '@/components/ChoiceList';
 import { Text } from '@/components/Text';
-import { rankRows, type RankedRow } from '@/features/journal/rank';
+import { rankRows, type RankedRow } from '@/features/domain/rank';
 import { describeScores } from '@/features/vocabulary/describeScores';
 import { useWords } from '@/features/vocabulary/useWords';
 

@@ -9,9 +9,9 @@ import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
-import { conclude } from '@/features/journal/conclusion';
-import type { Board } from '@/features/journal/schema';
-import { commitBoard } from '@/features/store/edits';
+import { conclude } from '@/features/domain/conclusion';
+import type { Board } from '@/features/domain/schema';
+import { editOnceSaved } from '@/features/store/edits';
 import { useDraft } from '@/features/store/useDraft';
 import { useWords } from '@/features/vocabulary/useWords';
 import { say } from '@/features/vocabulary/words';
@@ -69,7 +69,7 @@ export function ConcludeFlow({ board, onConcluded }: ConcludeProps): ReactNode {
 
   const save = async (): Promise<void> => {
     const input = inputFrom(answers);
-    if (!(await commitBoard(board.id, (latest, now) => conclude(latest, input, now)))) return;
+    if (!(await editOnceSaved(board.id, (latest, now) => conclude(latest, input, now)))) return;
     draft.discard();
     leave();
     showToast(`Concluded. Your check-in is on ${formatDay(input.checkInDate, today)}.`);

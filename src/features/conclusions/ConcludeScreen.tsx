@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { statusOf } from '@/features/journal/board';
-import { concludeProblem } from '@/features/journal/conclusion';
+import { statusOf } from '@/features/domain/board';
+import { concludeProblem } from '@/features/domain/conclusion';
 
 import { ConcludeFlow, type ConcludeProps } from './ConcludeFlow';
 import { WrongMoment } from './WrongMoment';

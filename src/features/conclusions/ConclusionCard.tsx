@@ -12,9 +12,9 @@ import { Column, Row } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Span, Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import { hypothesisOf } from '@/features/journal/board';
-import { isDue } from '@/features/journal/checkInDates';
-import type { Board, Conclusion } from '@/features/journal/schema';
+import { hypothesisOf } from '@/features/domain/board';
+import { isDue } from '@/features/domain/checkInDates';
+import type { Board, Conclusion } from '@/features/domain/schema';
 import { formatDay, formatDayOf, type Day } from '@/utils/days';
 import { useToday } from '@/utils/useToday';
 

@@ -7,8 +7,8 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
 import { Span, Text } from '@/components/Text';
-import { falsifierState, falsifyingEvidence, isActive } from '@/features/journal/board';
-import type { Board, Hypothesis } from '@/features/journal/schema';
+import { falsifierState, falsifyingEvidence, isActive } from '@/features/domain/board';
+import type { Board, Hypothesis } from '@/features/domain/schema';
 import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
 import { useWords } from '@/features/vocabulary/useWords';
 

@@ -6,8 +6,8 @@ import { Slider } from '@/components/Slider';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import { bucketsOf, scoredDecisions } from '@/features/journal/calibration';
-import type { Hypothesis } from '@/features/journal/schema';
+import { bucketsOf, scoredDecisions } from '@/features/domain/calibration';
+import type { Hypothesis } from '@/features/domain/schema';
 import { useSummaries } from '@/features/store/useSummaries';
 
 import type { StepProps } from './answers';

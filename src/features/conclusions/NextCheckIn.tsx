@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { space } from '@/components/theme';
-import { isDue } from '@/features/journal/checkInDates';
-import type { ForecastSummary } from '@/features/journal/summary';
+import { isDue } from '@/features/domain/checkInDates';
+import type { ForecastSummary } from '@/features/domain/summary';
 import { formatDay } from '@/utils/days';
 import { useToday } from '@/utils/useToday';
 

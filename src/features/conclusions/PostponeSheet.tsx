@@ -4,9 +4,9 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
-import { checkInDateProblem } from '@/features/journal/checkInDates';
-import { postpone } from '@/features/journal/conclusion';
-import { commitBoard } from '@/features/store/edits';
+import { checkInDateProblem } from '@/features/domain/checkInDates';
+import { postpone } from '@/features/domain/conclusion';
+import { editOnceSaved } from '@/features/store/edits';
 import { formatDay, type Day } from '@/utils/days';
 import { useToday } from '@/utils/useToday';
 
@@ -31,7 +31,7 @@ export function PostponeSheet({
     // Choosing the date that it already has is no postponement.
     const saved =
       chosen === conclusion.checkInDate ||
-      (await commitBoard(board.id, (latest, now) => postpone(latest, chosen, now)));
+      (await editOnceSaved(board.id, (latest, now) => postpone(latest, chosen, now)));
     if (!saved) return;
     onClose();
     onPostponed();

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/TextField';
-import { TEXT_RULES } from '@/features/journal/limits';
-import type { Hypothesis } from '@/features/journal/schema';
+import { TEXT_RULES } from '@/features/domain/limits';
+import type { Hypothesis } from '@/features/domain/schema';
 
 import type { StepProps } from './answers';
 import { Question } from './Question';

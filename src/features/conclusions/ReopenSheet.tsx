@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { reopen } from '@/features/journal/conclusion';
-import { commitBoard } from '@/features/store/edits';
+import { reopen } from '@/features/domain/conclusion';
+import { editOnceSaved } from '@/features/store/edits';
 import { useSetting } from '@/features/store/settings';
 
 const EFFECT =
@@ -19,7 +19,7 @@ interface ReopenSheetProps {
 export function ReopenSheet({ boardId, due, onCheckIn, onClose }: ReopenSheetProps): ReactNode {
   const strictBayes = useSetting('strictBayes');
   const confirm = async (): Promise<void> => {
-    if (await commitBoard(boardId, (board) => reopen(board, strictBayes))) onClose();
+    if (await editOnceSaved(boardId, (board) => reopen(board, strictBayes))) onClose();
   };
   return (
     <ConfirmSheet

@@ -6,8 +6,8 @@ import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { rankRows } from '@/features/journal/rank';
-import type { Hypothesis } from '@/features/journal/schema';
+import { rankRows } from '@/features/domain/rank';
+import type { Hypothesis } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { warningKey, type StepProps } from './answers';

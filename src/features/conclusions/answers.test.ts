@@ -1,8 +1,8 @@
 import { ARGUMENT, boardOf, NOW } from '@test/builders';
 
-import { editEvidence } from '@/features/journal/evidence';
-import { deleteHypothesis, ruleOut } from '@/features/journal/hypotheses';
-import type { Board } from '@/features/journal/schema';
+import { editEvidence } from '@/features/domain/evidence';
+import { deleteHypothesis, ruleOut } from '@/features/domain/hypotheses';
+import type { Board } from '@/features/domain/schema';
 
 import { stepProblems, stepToShow, warningKey, type Answers } from './answers';
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { falsifyingEvidence, isActive } from '@/features/journal/board';
-import { checkInDateProblem } from '@/features/journal/checkInDates';
-import type { ConclusionInput } from '@/features/journal/conclusion';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
-import type { Board, Hypothesis } from '@/features/journal/schema';
+import { falsifyingEvidence, isActive } from '@/features/domain/board';
+import { checkInDateProblem } from '@/features/domain/checkInDates';
+import type { ConclusionInput } from '@/features/domain/conclusion';
+import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import type { Board, Hypothesis } from '@/features/domain/schema';
 import type { Day } from '@/utils/days';
 
 export const STEPS = ['Choose', 'Falsifier review', 'Pre-mortem', 'Confidence'] as const;

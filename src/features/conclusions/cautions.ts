@@ -1,6 +1,6 @@
-import { leadersOf } from '@/features/journal/rank';
-import type { Board, Hypothesis } from '@/features/journal/schema';
-import { tallyOf } from '@/features/journal/scores';
+import { leadersOf } from '@/features/domain/rank';
+import type { Board, Hypothesis } from '@/features/domain/schema';
+import { tallyOf } from '@/features/domain/scores';
 import type { Words } from '@/features/vocabulary/words';
 import { plural, quoted } from '@/utils/text';
 

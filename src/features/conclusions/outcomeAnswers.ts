@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { OutcomeInput } from '@/features/journal/conclusion';
-import { outcomeSchema, type Conclusion, type Outcome } from '@/features/journal/schema';
+import type { OutcomeInput } from '@/features/domain/conclusion';
+import { outcomeSchema, type Conclusion, type Outcome } from '@/features/domain/schema';
 
 /** The answer that takes back another, on a question that may be left blank. */
 export const UNSURE = 'unsure';

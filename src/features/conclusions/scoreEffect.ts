@@ -1,5 +1,5 @@
-import { formatBrier } from '@/features/journal/brier';
-import type { Call } from '@/features/journal/calibration';
+import { formatBrier } from '@/features/domain/brier';
+import type { Call } from '@/features/domain/calibration';
 
 import { asFrequency } from './odds';
 

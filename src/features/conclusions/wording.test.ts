@@ -1,7 +1,7 @@
 import { boardOf } from '@test/builders';
 import { callsAt } from '@test/forecasts';
 
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 import { wordsFor } from '@/features/vocabulary/words';
 
 import { cautionsAbout } from './cautions';

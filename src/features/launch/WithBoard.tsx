@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { goHome } from '@/components/goBack';
 import { Screen } from '@/components/Screen';
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 import { useBoard } from '@/features/store/useBoard';
 
 const ABSENCES = {

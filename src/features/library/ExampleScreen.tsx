@@ -10,7 +10,7 @@ import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import { rankRows } from '@/features/journal/rank';
+import { rankRows } from '@/features/domain/rank';
 import { createBoard } from '@/features/store/boards';
 import { useWords } from '@/features/vocabulary/useWords';
 import { say } from '@/features/vocabulary/words';

@@ -1,10 +1,10 @@
 import { NOW, testId } from '@test/builders';
 
-import { falsifierState } from '@/features/journal/board';
-import { leadersOf } from '@/features/journal/rank';
-import { boardSchema } from '@/features/journal/schema';
-import { tallyOf } from '@/features/journal/scores';
-import { boardFromSeed } from '@/features/journal/seed';
+import { falsifierState } from '@/features/domain/board';
+import { leadersOf } from '@/features/domain/rank';
+import { boardSchema } from '@/features/domain/schema';
+import { tallyOf } from '@/features/domain/scores';
+import { boardFromSeed } from '@/features/domain/seed';
 import { say, wordsFor } from '@/features/vocabulary/words';
 
 import { previewBoard, starterExamples } from './examples';

@@ -1,6 +1,6 @@
-import { exampleSchema, type Example } from '@/features/journal/example';
-import type { Board } from '@/features/journal/schema';
-import { boardFromSeed } from '@/features/journal/seed';
+import { exampleSchema, type Example } from '@/features/domain/example';
+import type { Board } from '@/features/domain/schema';
+import { boardFromSeed } from '@/features/domain/seed';
 
 import bundled from './examples.json';
 

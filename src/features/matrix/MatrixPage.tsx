@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/Screen';
-import type { Cell } from '@/features/journal/cells';
-import { concludeProblem } from '@/features/journal/conclusion';
-import type { Board } from '@/features/journal/schema';
+import type { Cell } from '@/features/domain/cells';
+import { concludeProblem } from '@/features/domain/conclusion';
+import type { Board } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { FooterActions } from './board/FooterActions';

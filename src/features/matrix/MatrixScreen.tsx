@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 import { useCanStep } from '@/features/store/useBoard';
 import { useLatest } from '@/utils/useLatest';
 

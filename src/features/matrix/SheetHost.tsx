@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 
 import { BoardMenu } from './board/BoardMenu';
 import { AddMenu } from './board/FooterActions';

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Cell } from '@/features/journal/cells';
-import type { Board, Evidence, Hypothesis } from '@/features/journal/schema';
+import type { Cell } from '@/features/domain/cells';
+import type { Board, Evidence, Hypothesis } from '@/features/domain/schema';
 
 import { currentCell, type Pass } from './rating/pass';
 

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { rateCell } from '@/features/journal/cells';
-import { ruleOut } from '@/features/journal/hypotheses';
+import { rateCell } from '@/features/domain/cells';
+import { ruleOut } from '@/features/domain/hypotheses';
 import { boardOf, NOW } from '@test/builders';
 
 import { useSettled } from './useSettled';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 
 function sameRowsAndColumns(a: Board, b: Board): boolean {
   return (

@@ -1,4 +1,4 @@
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 import { useSetting } from '@/features/store/settings';
 
 /** A backup can bring a board in Bayes mode to a device that doesn't offer it. Its priors are kept. */

@@ -1,7 +1,7 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
 import { boardOf, concluded } from '@test/builders';
 
-import { summarise } from '@/features/journal/summary';
+import { summarise } from '@/features/domain/summary';
 
 import { planReminders } from './plan';
 

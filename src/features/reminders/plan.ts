@@ -1,7 +1,7 @@
 import { setHours } from 'date-fns/setHours';
 
-import { reminderIdOf } from '@/features/journal/conclusion';
-import { awaitingCheckIn, type BoardSummary } from '@/features/journal/summary';
+import { reminderIdOf } from '@/features/domain/conclusion';
+import { awaitingCheckIn, type BoardSummary } from '@/features/domain/summary';
 import { dateOf } from '@/utils/days';
 
 const FIRING_HOUR = 9;

@@ -5,10 +5,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState, Linking } from 'react-native';
 
-import { postpone, reminderIdOf, reopen, resolve } from '@/features/journal/conclusion';
-import type { Board } from '@/features/journal/schema';
+import { postpone, reminderIdOf, reopen, resolve } from '@/features/domain/conclusion';
+import type { Board } from '@/features/domain/schema';
 import { deleteBoard } from '@/features/store/boards';
-import { commitBoard } from '@/features/store/edits';
+import { editOnceSaved } from '@/features/store/edits';
 import { deleteEverything } from '@/features/store/journal';
 import { useJournalState } from '@/features/store/state';
 
@@ -134,7 +134,7 @@ test('a moved date moves its reminder, and an unchanged one is left alone', asyn
   device.scheduleCalls = 0;
   jest.setSystemTime(NOW.getTime() + DAY);
   await returnToApp();
-  await settled(() => commitBoard(moved.id, (board, now) => postpone(board, '2026-12-24', now)));
+  await settled(() => editOnceSaved(moved.id, (board, now) => postpone(board, '2026-12-24', now)));
 
   expect(device.scheduleCalls).toBe(1);
   expect(alarms()).toEqual({
@@ -144,8 +144,11 @@ test('a moved date moves its reminder, and an unchanged one is left alone', asyn
 });
 
 test.each<[string, (id: string) => Promise<boolean>]>([
-  ['Reopen', (id) => commitBoard(id, (board) => reopen(board, false))],
-  ['Check-in', (id) => commitBoard(id, (board, now) => resolve(board, { outcome: 'right' }, now))],
+  ['Reopen', (id) => editOnceSaved(id, (board) => reopen(board, false))],
+  [
+    'Check-in',
+    (id) => editOnceSaved(id, (board, now) => resolve(board, { outcome: 'right' }, now)),
+  ],
   ['Delete', deleteBoard],
   ['Delete all data', deleteEverything],
 ])('%s cancels the reminder', async (_name, action) => {

@@ -4,12 +4,12 @@ import { generateJournal, seededRandom } from '@test/generate';
 import { PhoneDisk } from '@test/phoneDisk';
 import fc from 'fast-check';
 
-import { renameBoard } from '@/features/journal/board';
-import { rateCell } from '@/features/journal/cells';
-import { reopen } from '@/features/journal/conclusion';
+import { renameBoard } from '@/features/domain/board';
+import { rateCell } from '@/features/domain/cells';
+import { reopen } from '@/features/domain/conclusion';
 
 import { createBoard, deleteBoard, putBoards, readBoards } from './boards';
-import { commitBoard, editBoard, redo, undo } from './edits';
+import { editOnceSaved, editAtOnce, redo, undo } from './edits';
 import { onFailure } from './failures';
 import { checkpoint, deleteEverything, journal } from './journal';
 import { holdBoard, loadBoard } from './loadedBoards';
@@ -43,7 +43,7 @@ beforeEach(() => start());
 
 describe('an edit', () => {
   test('shows before its write, and is there after a kill', async () => {
-    const saved = editBoard(id, rating(0));
+    const saved = editAtOnce(id, rating(0));
     const atOnce = shown();
     expect(atOnce.hypotheses[0].ratings).toBe('d.');
     expect(await saved).toBe(true);
@@ -54,21 +54,21 @@ describe('an edit', () => {
 
   test('on a full disk is reported once and leaves the previous state', async () => {
     disk.fill();
-    expect(await Promise.all([editBoard(id, rating(0)), editBoard(id, rating(1))])).toEqual([
+    expect(await Promise.all([editAtOnce(id, rating(0)), editAtOnce(id, rating(1))])).toEqual([
       false,
       false,
     ]);
     expect(failures.mock.calls).toEqual([[expect.stringMatching("Couldn't save")]]);
     expect(state().loaded[id]).toEqual({ board, past: [], future: [] });
     disk.free();
-    expect(await editBoard(id, rating(1))).toBe(true);
+    expect(await editAtOnce(id, rating(1))).toBe(true);
     expect((await stored()).hypotheses[0].ratings).toBe('.d');
   });
 
   test('that fails takes back no edit that was saved before it', async () => {
-    await editBoard(id, rating(0));
+    await editAtOnce(id, rating(0));
     disk.fill();
-    await editBoard(id, rating(1));
+    await editAtOnce(id, rating(1));
     expect(shown().hypotheses[0].ratings).toBe('d.');
   });
 
@@ -76,7 +76,7 @@ describe('an edit', () => {
     disk.beforeChange = jest.fn().mockImplementationOnce(() => {
       throw new Error('Busy');
     });
-    expect(await Promise.all([editBoard(id, rating(0)), editBoard(id, rating(1))])).toEqual([
+    expect(await Promise.all([editAtOnce(id, rating(0)), editAtOnce(id, rating(1))])).toEqual([
       true,
       true,
     ]);
@@ -90,7 +90,7 @@ describe('an edit', () => {
       await start([board, ...generateJournal(seededRandom(1), others)]);
       let size = 0;
       disk.beforeChange = (key, value) => (size += key.length + value.length);
-      await editBoard(id, rating(0));
+      await editAtOnce(id, rating(0));
       written.push(size);
     }
     expect(written[0]).toBeGreaterThan(0);
@@ -100,8 +100,8 @@ describe('an edit', () => {
 
 test('a conclusion shows only once saved, and a second tap adds nothing', async () => {
   const taps = [
-    commitBoard(id, (each) => concluded(each)),
-    commitBoard(id, (each) => concluded(each)),
+    editOnceSaved(id, (each) => concluded(each)),
+    editOnceSaved(id, (each) => concluded(each)),
   ];
   expect(shown().conclusion).toBeUndefined();
   expect(await Promise.all(taps)).toEqual([true, false]);
@@ -114,7 +114,7 @@ test('the latest updated board is listed first', async () => {
     updatedAt: `${year}-01-01T00:00:00.000Z`,
   }));
   await putBoards([newer, older]);
-  await commitBoard(older.id, (each) => renameBoard(each, 'Touched'));
+  await editOnceSaved(older.id, (each) => renameBoard(each, 'Touched'));
   expect(state().summaries.map((each) => each.id)).toEqual([older.id, id, newer.id]);
 });
 
@@ -129,7 +129,7 @@ test('a board makes way for the next one loaded, unless a screen holds it', asyn
 });
 
 test('an index that could not be saved is saved at the next checkpoint', async () => {
-  await commitBoard(id, (each) => renameBoard(each, 'Renamed'));
+  await editOnceSaved(id, (each) => renameBoard(each, 'Renamed'));
   disk.fill();
   await checkpoint();
   disk.free();
@@ -142,7 +142,7 @@ describe('undo', () => {
     const run = fc.asyncProperty(anyBoard, anyRandom, fc.nat(60), async (first, random, edits) => {
       await start([first]);
       for (let step = 0; step < edits; step++)
-        await editBoard(first.id, randomEdit(random, shown(first.id)));
+        await editAtOnce(first.id, randomEdit(random, shown(first.id)));
       const last = shown(first.id);
       for (let step = 0; step < edits; step++) await undo(first.id);
       expect(await readBoards([first.id])).toEqual([first]);
@@ -154,19 +154,19 @@ describe('undo', () => {
 
   test('keeps a bounded number of steps, and a new edit ends redo', async () => {
     for (let step = 0; step < 120; step++)
-      await editBoard(id, (each) => renameBoard(each, `Name ${step}`));
+      await editAtOnce(id, (each) => renameBoard(each, `Name ${step}`));
     await undo(id);
-    await editBoard(id, rating(0));
+    await editAtOnce(id, rating(0));
     expect(state().loaded[id].past).toHaveLength(100);
     expect(state().loaded[id].future).toEqual([]);
   });
 
   test('crosses neither Conclude nor Reopen', async () => {
-    await editBoard(id, rating(0));
-    await commitBoard(id, (each) => concluded(each));
+    await editAtOnce(id, rating(0));
+    await editOnceSaved(id, (each) => concluded(each));
     await undo(id);
     expect(shown().conclusion).toBeDefined();
-    await commitBoard(id, (each) => reopen(each, false));
+    await editOnceSaved(id, (each) => reopen(each, false));
     await undo(id);
     expect(shown().conclusion).toBeUndefined();
   });
@@ -213,7 +213,7 @@ describe('deleting', () => {
 
   beforeEach(async () => {
     journal().drafts.set(`conclude:${id}`, 'Secret fear');
-    await editBoard(id, rating(0));
+    await editAtOnce(id, rating(0));
     await checkpoint();
     expect(JSON.stringify([...disk.copy])).toMatch('Secret');
   });

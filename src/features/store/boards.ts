@@ -1,8 +1,8 @@
-import { copyBoard } from '@/features/journal/copy';
-import { MAX_BOARDS } from '@/features/journal/limits';
-import { Refusal } from '@/features/journal/refusal';
-import type { Board } from '@/features/journal/schema';
-import { boardFromSeed, type BoardSeed, type NewBoardContext } from '@/features/journal/seed';
+import { copyBoard } from '@/features/domain/copy';
+import { MAX_BOARDS } from '@/features/domain/limits';
+import { Refusal } from '@/features/domain/refusal';
+import type { Board } from '@/features/domain/schema';
+import { boardFromSeed, type BoardSeed, type NewBoardContext } from '@/features/domain/seed';
 import { inBatches, type OnProgress } from '@/utils/batches';
 import { newId } from '@/utils/ids';
 import { formatCount } from '@/utils/text';

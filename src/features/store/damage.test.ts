@@ -1,10 +1,10 @@
 import { boardOf } from '@test/builders';
 import { PhoneDisk } from '@test/phoneDisk';
 
-import { renameBoard } from '@/features/journal/board';
+import { renameBoard } from '@/features/domain/board';
 
 import { deleteBoard, putBoards, readBoards } from './boards';
-import { commitBoard } from './edits';
+import { editOnceSaved } from './edits';
 import { checkpoint, deleteEverything, readRaw } from './journal';
 import { updateSettings } from './settings';
 import { useJournalState } from './state';
@@ -19,7 +19,7 @@ const [first, second, third] = ['First', 'Second', 'Third'].map((title) =>
   boardOf({ A: '+' }, { title }),
 );
 const firstKey = `hypotheses:${first.id}`;
-const rename = (board, title) => commitBoard(board.id, (each) => renameBoard(each, title));
+const rename = (board, title) => editOnceSaved(board.id, (each) => renameBoard(each, title));
 
 let disk;
 beforeEach(() => {

@@ -1,5 +1,5 @@
-import { Refusal } from '@/features/journal/refusal';
-import type { Board } from '@/features/journal/schema';
+import { Refusal } from '@/features/domain/refusal';
+import type { Board } from '@/features/domain/schema';
 
 import { attempt, BOARD_GONE } from './failures';
 import { advance, rewrite, stepBack, stepForward, type History } from './history';
@@ -8,7 +8,7 @@ import { holdBoard, loadBoard } from './loadedBoards';
 import type { SavedValue, Showing } from './savedValue';
 import { publishSummaries } from './summaries';
 
-/** One of the journal's pure edits. It throws a `Refusal` when the rules forbid it. */
+/** One of the domain's pure edits. It throws a `Refusal` when the rules forbid it. */
 export type Edit = (board: Board, now: Date) => Board;
 
 type Step = (history: History) => History;
@@ -50,12 +50,12 @@ function applying(edit: Edit): Step {
  * a failed write the user gets a toast and the last saved board. A form awaits this before it
  * closes, so that its text is not lost.
  */
-export function editBoard(id: string, edit: Edit): Promise<boolean> {
+export function editAtOnce(id: string, edit: Edit): Promise<boolean> {
   return change(id, applying(edit), 'atOnce');
 }
 
-/** Like `editBoard`, but shows nothing until it is saved, and then updates the summaries too. */
-export async function commitBoard(id: string, edit: Edit): Promise<boolean> {
+/** Like `editAtOnce`, but shows nothing until it is saved, and then updates the summaries too. */
+export async function editOnceSaved(id: string, edit: Edit): Promise<boolean> {
   const saved = await change(id, applying(edit), 'onceSaved');
   await publishSummaries();
   return saved;

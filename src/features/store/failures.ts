@@ -1,4 +1,4 @@
-import { Refusal } from '@/features/journal/refusal';
+import { Refusal } from '@/features/domain/refusal';
 
 const STORAGE_FAILED =
   "Couldn't save that change. The device may be out of space. Everything saved before is safe.";

@@ -3,11 +3,11 @@ import { concluded, testId } from '@test/builders';
 import { generateBoard, pick, seededRandom } from '@test/generate';
 import { PhoneDisk } from '@test/phoneDisk';
 
-import { reopen, resolve } from '@/features/journal/conclusion';
-import { summarise } from '@/features/journal/summary';
+import { reopen, resolve } from '@/features/domain/conclusion';
+import { summarise } from '@/features/domain/summary';
 
 import { createBoard, deleteBoard, duplicateBoard, putBoards, readBoards } from './boards';
-import { commitBoard, editBoard, undo } from './edits';
+import { editOnceSaved, editAtOnce, undo } from './edits';
 import { checkpoint, deleteEverything, journal } from './journal';
 import { updateSettings } from './settings';
 import { useJournalState } from './state';
@@ -27,7 +27,7 @@ async function act(random, told, disk, samples) {
     if (await saved) told.boards.set(id, state().loaded[id].board);
   };
   const added = async (adding) => shown(await adding, await adding);
-  const commit = (edit) => shown(commitBoard(board.id, edit), board.id);
+  const commit = (edit) => shown(editOnceSaved(board.id, edit), board.id);
   const onJournal = [
     () => added(createBoard({ ...incoming, evidence: [] }, 'blank')),
     async () => (await putBoards([incoming])) && told.boards.set(incoming.id, incoming),
@@ -40,10 +40,10 @@ async function act(random, told, disk, samples) {
     () => disk.launch(),
   ];
   const onBoard = [
-    () => shown(editBoard(board.id, randomEdit(random, board)), board.id),
+    () => shown(editAtOnce(board.id, randomEdit(random, board)), board.id),
     () => {
       const taps = [1, 2, 3].map(() =>
-        shown(editBoard(board.id, randomEdit(random, board)), board.id),
+        shown(editAtOnce(board.id, randomEdit(random, board)), board.id),
       );
       return Promise.all(taps).then(() => shown(state().loaded[board.id], board.id));
     },

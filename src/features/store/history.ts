@@ -1,4 +1,4 @@
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 
 // Edits share most of a board with the one before, so a step costs little.
 const UNDO_STEPS = 100;

@@ -1,4 +1,4 @@
-import { templatesSchema, type Template } from '@/features/journal/template';
+import { templatesSchema, type Template } from '@/features/domain/template';
 
 import { attempt } from './failures';
 import type { History } from './history';

@@ -1,4 +1,4 @@
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 
 import { startHistory, type History } from './history';
 import { journal } from './journal';

@@ -1,12 +1,12 @@
 import { boardOf, concluded } from '@test/builders';
 import { PhoneDisk } from '@test/phoneDisk';
 
-import { renameBoard } from '@/features/journal/board';
-import { reopen } from '@/features/journal/conclusion';
-import { setPriors } from '@/features/journal/priors';
+import { renameBoard } from '@/features/domain/board';
+import { reopen } from '@/features/domain/conclusion';
+import { setPriors } from '@/features/domain/priors';
 
 import { createBoard, deleteBoard, duplicateBoard, putBoards, readBoards } from './boards';
-import { commitBoard, editBoard, undo } from './edits';
+import { editOnceSaved, editAtOnce, undo } from './edits';
 import { checkpoint, deleteEverything, journal } from './journal';
 import { loadBoard } from './loadedBoards';
 import { setStrictBayes, updateSettings } from './settings';
@@ -17,7 +17,7 @@ const state = useJournalState.getState;
 const board = boardOf({ A: '+', B: '-' }, { title: 'Secret plan' });
 const closed = concluded(boardOf({ A: '+', B: '-' }));
 const { id } = board;
-const edit = () => editBoard(id, (each) => setPriors(each, [0.75, 0.25]));
+const edit = () => editAtOnce(id, (each) => setPriors(each, [0.75, 0.25]));
 const stored = () => readBoards(state().summaries.map((summary) => summary.id));
 
 type Action = () => unknown;
@@ -31,7 +31,7 @@ async function interleave(first: Action, second: Action, check: (disk: PhoneDisk
     for (let delay = 0, overlapped = true; overlapped; delay++) {
       const disk = new PhoneDisk({ boards: [board, closed] });
       await disk.launch();
-      await commitBoard(id, (each) => renameBoard(each, 'Secret plans'));
+      await editOnceSaved(id, (each) => renameBoard(each, 'Secret plans'));
       if (!loaded) await loadBoard(closed.id);
 
       const running = Promise.resolve(first()).then(() => (overlapped = false));
@@ -112,7 +112,7 @@ describe('the Bayes toggle', () => {
   test('loses no conclusion', () =>
     inEitherOrder(
       toggle,
-      () => commitBoard(id, (each) => concluded(each)),
+      () => editOnceSaved(id, (each) => concluded(each)),
       async () => expect((await readBoards([id]))[0].conclusion).toBeDefined(),
     ));
 
@@ -121,7 +121,7 @@ describe('the Bayes toggle', () => {
     ['duplicated', () => duplicateBoard(closed.id)],
     [
       'reopened',
-      () => commitBoard(closed.id, (each) => reopen(each, journal().settings.latest.strictBayes)),
+      () => editOnceSaved(closed.id, (each) => reopen(each, journal().settings.latest.strictBayes)),
     ],
   ])('reaches a board that is %s meanwhile', (_, action) =>
     inEitherOrder(toggle, action, expectAllOpenSwitched),

@@ -1,7 +1,7 @@
 import version1 from '@test/fixtures/stored-journal-v1.json';
 import { PhoneDisk } from '@test/phoneDisk';
 
-import { ratingAt } from '@/features/journal/ratings';
+import { ratingAt } from '@/features/domain/ratings';
 
 import { readBoards } from './boards';
 import { useJournalState } from './state';

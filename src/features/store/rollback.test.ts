@@ -1,10 +1,10 @@
 import { boardOf } from '@test/builders';
 import { PhoneDisk } from '@test/phoneDisk';
 
-import { renameBoard } from '@/features/journal/board';
+import { renameBoard } from '@/features/domain/board';
 
 import { deleteBoard, putBoards, readBoards } from './boards';
-import { commitBoard } from './edits';
+import { editOnceSaved } from './edits';
 import { checkpoint, journal } from './journal';
 import { useJournalState } from './state';
 
@@ -17,7 +17,7 @@ const [secret, other] = ['Secret', 'Other'].map((title) => boardOf({ A: '+' }, {
 const secretKey = `hypotheses:${secret.id}`;
 const remove = () => deleteBoard(secret.id);
 const importAgain = () => putBoards([{ ...secret, title: 'Imported' }]);
-const renameOther = () => commitBoard(other.id, (each) => renameBoard(each, 'Renamed'));
+const renameOther = () => editOnceSaved(other.id, (each) => renameBoard(each, 'Renamed'));
 
 let disk;
 const stored = () => JSON.stringify([[...disk.main], [...disk.copy]]);

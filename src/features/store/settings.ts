@@ -1,4 +1,4 @@
-import { setBayesMode } from '@/features/journal/board';
+import { setBayesMode } from '@/features/domain/board';
 import { inBatches } from '@/utils/batches';
 
 import { reviseBoard } from './edits';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import type { BoardSummary } from '@/features/journal/summary';
-import type { Template } from '@/features/journal/template';
+import type { BoardSummary } from '@/features/domain/summary';
+import type { Template } from '@/features/domain/template';
 
 import type { History } from './history';
 import type { Trouble } from './repository/records';

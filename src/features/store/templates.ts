@@ -1,5 +1,5 @@
-import type { Board } from '@/features/journal/schema';
-import { templateFromBoard, withName, type Template } from '@/features/journal/template';
+import type { Board } from '@/features/domain/schema';
+import { templateFromBoard, withName, type Template } from '@/features/domain/template';
 import { newId } from '@/utils/ids';
 
 import { attempt } from './failures';

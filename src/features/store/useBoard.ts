@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 
 import { holdBoard, loadBoard } from './loadedBoards';
 import { BOARD } from './repository/keys';

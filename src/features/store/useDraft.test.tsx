@@ -3,11 +3,11 @@ import { PhoneDisk } from '@test/phoneDisk';
 import { act, renderHook } from '@testing-library/react-native';
 import { z } from 'zod';
 
-import { reopen } from '@/features/journal/conclusion';
-import { deleteHypothesis } from '@/features/journal/hypotheses';
+import { reopen } from '@/features/domain/conclusion';
+import { deleteHypothesis } from '@/features/domain/hypotheses';
 
 import { putBoards } from './boards';
-import { commitBoard } from './edits';
+import { editOnceSaved } from './edits';
 import { journal } from './journal';
 import { loadBoard } from './loadedBoards';
 import { useDraft } from './useDraft';
@@ -44,7 +44,7 @@ test('a draft goes with its subject, once undo is past, and with a board that is
   await disk.launch();
   for (const name of names) journal().drafts.set(`form:${name}`, 'Typed');
 
-  await commitBoard(id, (each) => deleteHypothesis(reopen(each, false), hypotheses[1].id));
+  await editOnceSaved(id, (each) => deleteHypothesis(reopen(each, false), hypotheses[1].id));
   expect(kept()).toEqual([true, true, true, true]);
   await disk.launch();
   await loadBoard(id);

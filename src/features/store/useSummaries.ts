@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 
-import type { BoardSummary } from '@/features/journal/summary';
+import type { BoardSummary } from '@/features/domain/summary';
 
 import { useJournalState } from './state';
 import { publishSummaries } from './summaries';

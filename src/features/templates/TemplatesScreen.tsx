@@ -8,7 +8,7 @@ import { List } from '@/components/list/List';
 import { MenuCard } from '@/components/MenuCard';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import type { Template } from '@/features/journal/template';
+import type { Template } from '@/features/domain/template';
 import { useTemplates } from '@/features/store/templates';
 import { useWords } from '@/features/vocabulary/useWords';
 import { compareText, embedded, plural } from '@/utils/text';

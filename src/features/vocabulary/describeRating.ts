@@ -1,4 +1,4 @@
-import type { Rating } from '@/features/journal/ratings';
+import type { Rating } from '@/features/domain/ratings';
 
 import { RATING_LABELS } from './labels';
 

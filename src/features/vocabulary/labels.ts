@@ -1,6 +1,6 @@
-import type { BoardStatus, FalsifierState } from '@/features/journal/board';
-import type { RatingValue } from '@/features/journal/ratings';
-import type { Outcome } from '@/features/journal/schema';
+import type { BoardStatus, FalsifierState } from '@/features/domain/board';
+import type { RatingValue } from '@/features/domain/ratings';
+import type { Outcome } from '@/features/domain/schema';
 
 export const RATING_LABELS: Record<RatingValue, string> = {
   strongAgainst: 'Strongly against',

@@ -1,4 +1,4 @@
-import type { RatingValue } from '@/features/journal/ratings';
+import type { RatingValue } from '@/features/domain/ratings';
 
 /** How each rating is drawn: its glyph, and its step on the theme's scale. */
 export const RATING_MARKS = {

@@ -39,7 +39,7 @@ export function wordsFor(plainEnglish: boolean): Words {
   return plainEnglish ? PLAIN : CELESTIAL;
 }
 
-/** Fills in the words in braces of one of the journal's messages. Not for the user's own text. */
+/** Fills in the words in braces of one of the domain's messages. Not for the user's own text. */
 export function say(words: Words, message: string): string {
   return message.replace(/\{(\w+)\}/g, (braced, word: keyof Words) => words[word] ?? braced);
 }

@@ -2,14 +2,14 @@ import { textFile } from '@test/backups';
 import { NOW } from '@test/builders';
 import { generateBoard, generateJournal, seededRandom } from '@test/generate';
 
-import { rateCell } from '@/features/journal/cells';
+import { rateCell } from '@/features/domain/cells';
 import {
   MAX_EVIDENCE,
   MAX_HYPOTHESES,
   MAX_RATING_NOTES_LENGTH,
   TEXT_RULES,
-} from '@/features/journal/limits';
-import { boardSchema } from '@/features/journal/schema';
+} from '@/features/domain/limits';
+import { boardSchema } from '@/features/domain/schema';
 
 import { BackupWriter } from './BackupWriter';
 import { flatten } from './flatten';

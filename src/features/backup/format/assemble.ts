@@ -1,13 +1,13 @@
-import { statusOf } from '@/features/journal/board';
-import { reminderIdOf } from '@/features/journal/conclusion';
-import { MAX_EVIDENCE, MAX_HYPOTHESES } from '@/features/journal/limits';
-import { packRating, UNRATED } from '@/features/journal/ratings';
+import { statusOf } from '@/features/domain/board';
+import { reminderIdOf } from '@/features/domain/conclusion';
+import { MAX_EVIDENCE, MAX_HYPOTHESES } from '@/features/domain/limits';
+import { packRating, UNRATED } from '@/features/domain/ratings';
 import {
   boardSchema,
   type Board,
   type Conclusion,
   type Hypothesis,
-} from '@/features/journal/schema';
+} from '@/features/domain/schema';
 
 import { badRecord, causeOf, checked, duplicate, type Entry } from './problems';
 import type { ListName, RecordOf } from './records';

@@ -1,6 +1,6 @@
-import { statusOf } from '@/features/journal/board';
-import { ratingAt } from '@/features/journal/ratings';
-import type { Board, Hypothesis } from '@/features/journal/schema';
+import { statusOf } from '@/features/domain/board';
+import { ratingAt } from '@/features/domain/ratings';
+import type { Board, Hypothesis } from '@/features/domain/schema';
 
 import type { Lists, RecordOf } from './records';
 

@@ -1,5 +1,5 @@
-import { MAX_BOARDS } from '@/features/journal/limits';
-import type { Board } from '@/features/journal/schema';
+import { MAX_BOARDS } from '@/features/domain/limits';
+import type { Board } from '@/features/domain/schema';
 import { inBatches, type OnProgress } from '@/utils/batches';
 import { formatCount } from '@/utils/text';
 

@@ -1,22 +1,22 @@
 import { z } from 'zod';
 
-import { BOARD_STATUSES } from '@/features/journal/board';
-import { idField, instantField, noteField, optional } from '@/features/journal/fields';
-import { RATING_VALUES } from '@/features/journal/ratings';
+import { BOARD_STATUSES } from '@/features/domain/board';
+import { idField, instantField, noteField, optional } from '@/features/domain/fields';
+import { RATING_VALUES } from '@/features/domain/ratings';
 import {
   boardFieldsSchema,
   conclusionSchema,
   evidenceSchema,
   hypothesisSchema,
   type Board,
-} from '@/features/journal/schema';
-import { templateSchema, type Template } from '@/features/journal/template';
+} from '@/features/domain/schema';
+import { templateSchema, type Template } from '@/features/domain/template';
 
 export const FORMAT = 'hypothesis-decision-log';
 export const VERSION = 1;
 export const MAX_FILE_BYTES = 100_000_000;
 
-/** The journal's own schemas, flattened: a record names its board instead of sitting in it. */
+/** The domain's own schemas, flattened: a record names its board instead of sitting in it. */
 export const recordSchemas = {
   boards: boardFieldsSchema.extend({ status: z.enum(BOARD_STATUSES) }),
   hypotheses: hypothesisSchema

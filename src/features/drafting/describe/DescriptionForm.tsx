@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { space } from '@/components/theme';
-import { textProblem } from '@/features/journal/limits';
+import { textProblem } from '@/features/domain/limits';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { EXAMPLE, SCREEN_TITLE } from '../messages';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { boardSeedSchema } from '@/features/journal/seed';
+import { boardSeedSchema } from '@/features/domain/seed';
 import { SITUATION } from '@test/drafting/fixedReply';
 import { answering, FAILURES, fixed, standIn } from '@test/drafting/standIns';
 

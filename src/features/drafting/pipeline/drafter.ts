@@ -1,4 +1,4 @@
-import { textProblem } from '@/features/journal/limits';
+import { textProblem } from '@/features/domain/limits';
 import { onAbort } from '@/utils/abort';
 
 import type { Engine } from '../engines/engine';

@@ -1,4 +1,4 @@
-import { TEXT_RULES } from '@/features/journal/limits';
+import { TEXT_RULES } from '@/features/domain/limits';
 
 import type { Clause } from './clauses';
 import type { Conversation } from './conversation';

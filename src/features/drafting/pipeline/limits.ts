@@ -1,4 +1,4 @@
-import type { TextRule } from '@/features/journal/limits';
+import type { TextRule } from '@/features/domain/limits';
 
 export const DESCRIPTION_RULE: TextRule = { min: 40, max: 2000 };
 export const HYPOTHESES = { min: 2, wanted: 4, max: 6 } as const;

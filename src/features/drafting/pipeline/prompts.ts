@@ -1,4 +1,4 @@
-import type { RatingValue } from '@/features/journal/ratings';
+import type { RatingValue } from '@/features/domain/ratings';
 
 import type { Message } from '../engines/engine';
 

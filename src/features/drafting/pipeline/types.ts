@@ -1,4 +1,4 @@
-import type { RatingValue } from '@/features/journal/ratings';
+import type { RatingValue } from '@/features/domain/ratings';
 
 export interface DraftEvidence {
   title: string;

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { size } from '@/components/theme';
-import { RATING_VALUES, type RatingValue } from '@/features/journal/ratings';
+import { RATING_VALUES, type RatingValue } from '@/features/domain/ratings';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
 import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 

@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Span, Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
+import { TEXT_RULES, textProblem } from '@/features/domain/limits';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { CellStrip } from './CellStrip';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { PromptSheet } from '@/components/PromptSheet';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
+import { TEXT_RULES, textProblem } from '@/features/domain/limits';
 import { textKeeper } from '@/features/store/textKeeper';
 import { useWords } from '@/features/vocabulary/useWords';
 import { cleanText } from '@/utils/text';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { RATING_VALUES, type RatingValue } from '@/features/journal/ratings';
-import type { BoardSeed } from '@/features/journal/seed';
+import { RATING_VALUES, type RatingValue } from '@/features/domain/ratings';
+import type { BoardSeed } from '@/features/domain/seed';
 
 import type { DraftBoard } from '../pipeline/types';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { space } from '@/components/theme';
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
 export type NextStep = 'addHypotheses' | 'addEvidence';

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { Sheet } from '@/components/Sheet';
 import { useSinglePress } from '@/components/useSinglePress';
-import { renameBoard, setQuestion } from '@/features/journal/board';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
-import { commitBoard } from '@/features/store/edits';
+import { renameBoard, setQuestion } from '@/features/domain/board';
+import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import { editOnceSaved } from '@/features/store/edits';
 
 import { RuledField } from '../editors/RuledField';
 import { SaveButton } from '../editors/SaveButton';
@@ -28,7 +28,7 @@ export function RenameSheet({ board, onClose }: BoardSheetProps): ReactNode {
   ];
   const { press: save } = useSinglePress(() =>
     submit(problems, () =>
-      commitBoard(board.id, (latest) =>
+      editOnceSaved(board.id, (latest) =>
         renameBoard(
           latest.conclusion ? latest : setQuestion(latest, values.question),
           values.title,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
-import { TEXT_RULES } from '@/features/journal/limits';
+import { TEXT_RULES } from '@/features/domain/limits';
 import { saveAsTemplate } from '@/features/store/templates';
 import { useWords } from '@/features/vocabulary/useWords';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/Tappable';
 import { Span, Text } from '@/components/Text';
 import { size, space } from '@/components/theme';
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import type { OpenSheet } from '../sheets';

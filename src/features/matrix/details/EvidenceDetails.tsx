@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { columnOf, hypothesisOf } from '@/features/journal/board';
+import { columnOf, hypothesisOf } from '@/features/domain/board';
 import { useWords } from '@/features/vocabulary/useWords';
 import { formatDay } from '@/utils/days';
 import { plural } from '@/utils/text';

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { columnOf, falsifierState, falsifyingEvidence } from '@/features/journal/board';
+import { columnOf, falsifierState, falsifyingEvidence } from '@/features/domain/board';
 import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
 import { useWords } from '@/features/vocabulary/useWords';
 

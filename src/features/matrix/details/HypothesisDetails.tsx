@@ -8,9 +8,9 @@ import { View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
-import { falsifierState, isActive } from '@/features/journal/board';
-import { reinstate } from '@/features/journal/hypotheses';
-import { editBoard } from '@/features/store/edits';
+import { falsifierState, isActive } from '@/features/domain/board';
+import { reinstate } from '@/features/domain/hypotheses';
+import { editAtOnce } from '@/features/store/edits';
 import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
 
 import type { HypothesisSheetKind, HypothesisSheetProps } from '../sheets';
@@ -30,7 +30,7 @@ export function HypothesisDetails({
   });
   const bringBack = (): void => {
     onClose();
-    void editBoard(board.id, (latest) => reinstate(latest, id));
+    void editAtOnce(board.id, (latest) => reinstate(latest, id));
   };
   return (
     <Sheet title={title} onClose={onClose}>

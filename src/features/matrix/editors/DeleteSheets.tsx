@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { isActive } from '@/features/journal/board';
-import { deleteEvidence } from '@/features/journal/evidence';
-import { deleteHypothesis } from '@/features/journal/hypotheses';
-import { editBoard } from '@/features/store/edits';
+import { isActive } from '@/features/domain/board';
+import { deleteEvidence } from '@/features/domain/evidence';
+import { deleteHypothesis } from '@/features/domain/hypotheses';
+import { editAtOnce } from '@/features/store/edits';
 import { useWords } from '@/features/vocabulary/useWords';
 import { quoted } from '@/utils/text';
 
@@ -29,7 +29,7 @@ export function DeleteHypothesisSheet({
       alternative={ruleOut}
       onConfirm={() => {
         onClose();
-        return editBoard(board.id, (latest) => deleteHypothesis(latest, id));
+        return editAtOnce(board.id, (latest) => deleteHypothesis(latest, id));
       }}
       onClose={onClose}
     />
@@ -45,7 +45,7 @@ export function DeleteEvidenceSheet({ board, evidence, onClose }: EvidenceSheetP
       danger
       onConfirm={() => {
         onClose();
-        return editBoard(board.id, (latest) => deleteEvidence(latest, evidence.id));
+        return editAtOnce(board.id, (latest) => deleteEvidence(latest, evidence.id));
       }}
       onClose={onClose}
     />

@@ -4,11 +4,11 @@ import { z } from 'zod';
 import { DateField } from '@/components/DateField';
 import { Sheet } from '@/components/Sheet';
 import { useSinglePress } from '@/components/useSinglePress';
-import { rateCell } from '@/features/journal/cells';
-import { editEvidence } from '@/features/journal/evidence';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
-import type { Board } from '@/features/journal/schema';
-import { editBoard } from '@/features/store/edits';
+import { rateCell } from '@/features/domain/cells';
+import { editEvidence } from '@/features/domain/evidence';
+import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import type { Board } from '@/features/domain/schema';
+import { editAtOnce } from '@/features/store/edits';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import type { EvidenceSheetProps } from '../sheets';
@@ -56,7 +56,7 @@ export function EvidenceEditor({ board, evidence, onClose }: EvidenceSheetProps)
     textProblem(TEXT_RULES.note, values.source),
   ];
   const { press: save } = useSinglePress(() =>
-    submit(problems, () => editBoard(board.id, (latest) => withForm(latest, evidence.id, values))),
+    submit(problems, () => editAtOnce(board.id, (latest) => withForm(latest, evidence.id, values))),
   );
 
   return (

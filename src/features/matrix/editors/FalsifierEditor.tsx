@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/Text';
-import { editHypothesis } from '@/features/journal/hypotheses';
-import { TEXT_RULES } from '@/features/journal/limits';
-import { editBoard } from '@/features/store/edits';
+import { editHypothesis } from '@/features/domain/hypotheses';
+import { TEXT_RULES } from '@/features/domain/limits';
+import { editAtOnce } from '@/features/store/edits';
 
 import type { HypothesisSheetProps } from '../sheets';
 import { TextSheet } from './TextSheet';
@@ -24,7 +24,7 @@ export function FalsifierEditor({ board, hypothesis, onClose }: HypothesisSheetP
       field={FALSIFIER_FIELD}
       initial={hypothesis.falsifier}
       onSave={(falsifier) =>
-        editBoard(board.id, (latest) => editHypothesis(latest, id, { falsifier }))
+        editAtOnce(board.id, (latest) => editHypothesis(latest, id, { falsifier }))
       }
       onClose={onClose}
     >

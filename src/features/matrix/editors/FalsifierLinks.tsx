@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Checkbox } from '@/components/Checkbox';
 import { Text } from '@/components/Text';
-import { columnOf } from '@/features/journal/board';
-import { ratingAt } from '@/features/journal/ratings';
-import type { Board, Evidence } from '@/features/journal/schema';
+import { columnOf } from '@/features/domain/board';
+import { ratingAt } from '@/features/domain/ratings';
+import type { Board, Evidence } from '@/features/domain/schema';
 import { FALSIFIER_LABELS, RATING_LABELS } from '@/features/vocabulary/labels';
 
 interface Links {

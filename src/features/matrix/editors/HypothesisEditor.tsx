@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import { Sheet } from '@/components/Sheet';
 import { useSinglePress } from '@/components/useSinglePress';
-import { editHypothesis } from '@/features/journal/hypotheses';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
-import { setPriors } from '@/features/journal/priors';
-import { editBoard } from '@/features/store/edits';
+import { editHypothesis } from '@/features/domain/hypotheses';
+import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import { setPriors } from '@/features/domain/priors';
+import { editAtOnce } from '@/features/store/edits';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import type { HypothesisSheetProps } from '../sheets';
@@ -46,7 +46,7 @@ export function HypothesisEditor({ board, hypothesis, onClose }: HypothesisSheet
   ];
   const { press: save } = useSinglePress(() =>
     submit(problems, () =>
-      editBoard(board.id, (latest) => {
+      editAtOnce(board.id, (latest) => {
         const edited = editHypothesis(latest, id, values);
         return priorsChanged
           ? setPriors(

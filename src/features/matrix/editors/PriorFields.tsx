@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { MIN_PRIOR } from '@/features/journal/limits';
-import { parsePrior, priorProblem, priorsOf, renormalise } from '@/features/journal/priors';
-import type { Board } from '@/features/journal/schema';
+import { MIN_PRIOR } from '@/features/domain/limits';
+import { parsePrior, priorProblem, priorsOf, renormalise } from '@/features/domain/priors';
+import type { Board } from '@/features/domain/schema';
 
 interface PriorRow {
   id: string;

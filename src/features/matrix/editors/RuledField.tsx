@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { TextField } from '@/components/TextField';
-import { textProblem, type TextRule } from '@/features/journal/limits';
+import { textProblem, type TextRule } from '@/features/domain/limits';
 
 interface RuledFieldProps extends ComponentProps<typeof TextField> {
   rule: TextRule;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/Text';
-import { ruleOut } from '@/features/journal/hypotheses';
-import { TEXT_RULES } from '@/features/journal/limits';
-import { editBoard } from '@/features/store/edits';
+import { ruleOut } from '@/features/domain/hypotheses';
+import { TEXT_RULES } from '@/features/domain/limits';
+import { editAtOnce } from '@/features/store/edits';
 
 import type { HypothesisSheetProps } from '../sheets';
 import { TextSheet } from './TextSheet';
@@ -23,7 +23,7 @@ export function SteelManSheet({ board, hypothesis, onClose }: HypothesisSheetPro
       field={FIELD}
       initial={steelMan}
       submitLabel="Confirm"
-      onSave={(text) => editBoard(board.id, (latest, now) => ruleOut(latest, id, text, now))}
+      onSave={(text) => editAtOnce(board.id, (latest, now) => ruleOut(latest, id, text, now))}
       onClose={onClose}
     >
       <Text strong>{title}</Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { PromptSheet } from '@/components/PromptSheet';
-import { checksFor, type TextRule } from '@/features/journal/limits';
+import { checksFor, type TextRule } from '@/features/domain/limits';
 import { textKeeper } from '@/features/store/textKeeper';
 
 interface TextSheetProps {

@@ -1,8 +1,8 @@
-import type { NewId } from '@/features/journal/board';
-import { addEvidence, evidenceRoomProblem } from '@/features/journal/evidence';
-import { addHypotheses, hypothesisRoomProblem } from '@/features/journal/hypotheses';
-import { TEXT_RULES, textProblem, type TextRule } from '@/features/journal/limits';
-import type { Board } from '@/features/journal/schema';
+import type { NewId } from '@/features/domain/board';
+import { addEvidence, evidenceRoomProblem } from '@/features/domain/evidence';
+import { addHypotheses, hypothesisRoomProblem } from '@/features/domain/hypotheses';
+import { TEXT_RULES, textProblem, type TextRule } from '@/features/domain/limits';
+import type { Board } from '@/features/domain/schema';
 
 /** What differs between adding rows and adding columns. Words in braces go through the vocabulary. */
 export interface EntryKind {

@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
 
 import { announce } from '@/components/platform/announce';
-import type { Board } from '@/features/journal/schema';
-import { editBoard } from '@/features/store/edits';
+import type { Board } from '@/features/domain/schema';
+import { editAtOnce } from '@/features/store/edits';
 import { useDraft } from '@/features/store/useDraft';
 import { newId } from '@/utils/ids';
 import { useLatest } from '@/utils/useLatest';
@@ -48,7 +48,7 @@ export function useEntry(kind: EntryKind, board: Board): Entry {
     const text = draft.value;
     draft.set('');
     const items = titles.map((title) => ({ title }));
-    void editBoard(board.id, (latest) => kind.add(latest, items, newId)).then((saved) =>
+    void editAtOnce(board.id, (latest) => kind.add(latest, items, newId)).then((saved) =>
       saved ? announce('Added') : putBack(text),
     );
   };

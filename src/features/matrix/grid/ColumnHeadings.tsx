@@ -5,7 +5,7 @@ import { useTextScale } from '@/components/platform/textSize';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { makeStyles, size, typeScale } from '@/components/theme';
-import type { Board, Evidence } from '@/features/journal/schema';
+import type { Board, Evidence } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { charactersPerLine, estimateLines } from '../estimateLines';

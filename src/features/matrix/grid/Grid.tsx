@@ -1,10 +1,10 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { falsifierState } from '@/features/journal/board';
-import type { Cell } from '@/features/journal/cells';
-import { leadersOf, rankRows } from '@/features/journal/rank';
-import type { Board, Evidence } from '@/features/journal/schema';
+import { falsifierState } from '@/features/domain/board';
+import type { Cell } from '@/features/domain/cells';
+import { leadersOf, rankRows } from '@/features/domain/rank';
+import type { Board, Evidence } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 import { useLatest } from '@/utils/useLatest';
 

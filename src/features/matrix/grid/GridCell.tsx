@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 
 import type { Mark } from '@/components/ScaleMark';
-import type { Rating } from '@/features/journal/ratings';
-import type { Evidence } from '@/features/journal/schema';
+import type { Rating } from '@/features/domain/ratings';
+import type { Evidence } from '@/features/domain/schema';
 import { describeRating } from '@/features/vocabulary/describeRating';
 import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 

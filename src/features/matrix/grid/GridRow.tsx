@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 
 import { useTextScale } from '@/components/platform/textSize';
 import { size, space } from '@/components/theme';
-import { isActive } from '@/features/journal/board';
-import { ratingAt } from '@/features/journal/ratings';
-import type { Evidence } from '@/features/journal/schema';
+import { isActive } from '@/features/domain/board';
+import { ratingAt } from '@/features/domain/ratings';
+import type { Evidence } from '@/features/domain/schema';
 
 import { cellBeingRated, type Sheets } from '../sheets';
 import { CELL_GAP, GUTTER, type Columns, type Span } from './geometry';

@@ -8,10 +8,10 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Span, Text } from '@/components/Text';
 import { size, space } from '@/components/theme';
-import { isActive, type FalsifierState } from '@/features/journal/board';
-import { reinstate } from '@/features/journal/hypotheses';
-import { tallyOf } from '@/features/journal/scores';
-import { editBoard } from '@/features/store/edits';
+import { isActive, type FalsifierState } from '@/features/domain/board';
+import { reinstate } from '@/features/domain/hypotheses';
+import { tallyOf } from '@/features/domain/scores';
+import { editAtOnce } from '@/features/store/edits';
 
 import type { OpenSheet } from '../sheets';
 import { GUTTER } from './geometry';
@@ -79,7 +79,7 @@ export function RowHeading({
             icon={RotateCcw}
             variant="quiet"
             compact
-            onPress={() => editBoard(boardId, (board) => reinstate(board, id))}
+            onPress={() => editAtOnce(boardId, (board) => reinstate(board, id))}
             style={styles.reinstate}
           />
         )}

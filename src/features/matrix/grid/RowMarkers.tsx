@@ -9,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { space, type Tone } from '@/components/theme';
-import type { FalsifierState } from '@/features/journal/board';
+import type { FalsifierState } from '@/features/domain/board';
 import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
 
 import type { OpenSheet } from '../sheets';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Span, Text } from '@/components/Text';
-import { isActive } from '@/features/journal/board';
-import { formatPosterior, posteriorsOf } from '@/features/journal/posteriors';
-import { tallyOf } from '@/features/journal/scores';
+import { isActive } from '@/features/domain/board';
+import { formatPosterior, posteriorsOf } from '@/features/domain/posteriors';
+import { tallyOf } from '@/features/domain/scores';
 import { useJournalState } from '@/features/store/state';
 
 import { useLiveRow, type RowSubject } from './useLiveRow';

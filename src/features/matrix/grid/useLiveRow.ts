@@ -1,4 +1,4 @@
-import type { Hypothesis } from '@/features/journal/schema';
+import type { Hypothesis } from '@/features/domain/schema';
 import { useJournalState } from '@/features/store/state';
 
 export interface RowSubject {

@@ -1,4 +1,4 @@
-import { RATING_VALUES, type RatingValue } from '@/features/journal/ratings';
+import { RATING_VALUES, type RatingValue } from '@/features/domain/ratings';
 
 /** Takes a name such as `3`, `ArrowLeft` or `Mod+z`, and returns whether it used the key. */
 export type KeyHandler = (key: string) => boolean;

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { announce } from '@/components/platform/announce';
-import { clearCell, rateCell, type Cell } from '@/features/journal/cells';
-import { editBoard } from '@/features/store/edits';
+import { clearCell, rateCell, type Cell } from '@/features/domain/cells';
+import { editAtOnce } from '@/features/store/edits';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
 
 import { CLEAR_KEYS, ratingForKey } from './keyMeanings';
@@ -31,7 +31,7 @@ export function useCellKeys(boardId: string): CellKeys {
     const edits = value !== undefined || CLEAR_KEYS.includes(key);
     setKeysInRun((count) => (edits || count > 0 ? count + 1 : 0));
     if (!edits) return false;
-    void editBoard(boardId, (board) =>
+    void editAtOnce(boardId, (board) =>
       value ? rateCell(board, cell, value) : clearCell(board, cell),
     ).then((saved) => saved && announce(value ? RATING_LABELS[value] : 'Cleared'));
     return true;

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { clearCell, rateCell, type Cell } from '@/features/journal/cells';
-import type { RatingValue } from '@/features/journal/ratings';
-import { editBoard } from '@/features/store/edits';
+import { clearCell, rateCell, type Cell } from '@/features/domain/cells';
+import type { RatingValue } from '@/features/domain/ratings';
+import { editAtOnce } from '@/features/store/edits';
 import { describeRating } from '@/features/vocabulary/describeRating';
 import { useWords } from '@/features/vocabulary/useWords';
 
@@ -35,11 +35,11 @@ export function CellSheet({ board, cell, onClose }: BoardSheetProps & { cell: Ce
   const rate = async (value: RatingValue, newNote?: string): Promise<boolean> => {
     onClose();
     const same = value === rating?.value && !rating.suggested && newNote === undefined;
-    return same || editBoard(board.id, (latest) => rateCell(latest, cell, value, newNote));
+    return same || editAtOnce(board.id, (latest) => rateCell(latest, cell, value, newNote));
   };
   const clear = (): void => {
     onClose();
-    void editBoard(board.id, (latest) => clearCell(latest, cell));
+    void editAtOnce(board.id, (latest) => clearCell(latest, cell));
   };
 
   return (

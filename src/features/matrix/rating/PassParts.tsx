@@ -7,10 +7,10 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { typeScale } from '@/components/theme';
-import { columnOf } from '@/features/journal/board';
-import type { Cell } from '@/features/journal/cells';
-import type { Rating } from '@/features/journal/ratings';
-import type { Board } from '@/features/journal/schema';
+import { columnOf } from '@/features/domain/board';
+import type { Cell } from '@/features/domain/cells';
+import type { Rating } from '@/features/domain/ratings';
+import type { Board } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 import { formatCount } from '@/utils/text';
 

@@ -5,10 +5,10 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { rateCell, type Cell } from '@/features/journal/cells';
-import type { RatingValue } from '@/features/journal/ratings';
-import type { Board } from '@/features/journal/schema';
-import { editBoard, undo } from '@/features/store/edits';
+import { rateCell, type Cell } from '@/features/domain/cells';
+import type { RatingValue } from '@/features/domain/ratings';
+import type { Board } from '@/features/domain/schema';
+import { editAtOnce, undo } from '@/features/store/edits';
 import { useCanStep } from '@/features/store/useBoard';
 import { useLatest } from '@/utils/useLatest';
 
@@ -55,7 +55,7 @@ export function PassSheet({ board, pass, cell, sheets, onClose }: PassSheetProps
     const target = currentCell(before);
     if (!target) return false;
     goTo(step(before, 'rated'));
-    const saved = await editBoard(boardId, (current) => rateCell(current, target, value, note));
+    const saved = await editAtOnce(boardId, (current) => rateCell(current, target, value, note));
     // The board has gone back to its last saved state, so the pass goes back with it.
     if (!saved && latest.current.position > before.position) goTo(before);
     return saved;

@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, type ScaledSize } from 'react-native';
 import { useTextScale } from '@/components/platform/textSize';
 import { Span, Text } from '@/components/Text';
 import { size, space, typeScale } from '@/components/theme';
-import type { Rating } from '@/features/journal/ratings';
-import type { Board } from '@/features/journal/schema';
+import type { Rating } from '@/features/domain/ratings';
+import type { Board } from '@/features/domain/schema';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
 
 import { estimateLines } from '../estimateLines';

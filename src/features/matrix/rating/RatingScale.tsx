@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { radius, size, space } from '@/components/theme';
-import { RATING_VALUES, type Rating, type RatingValue } from '@/features/journal/ratings';
+import { RATING_VALUES, type Rating, type RatingValue } from '@/features/domain/ratings';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
 
 import { HAS_KEYBOARD } from '../keys/useKeys';

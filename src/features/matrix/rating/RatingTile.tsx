@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScaleMark, type Mark } from '@/components/ScaleMark';
 import { radius, space, useTheme } from '@/components/theme';
-import type { Rating } from '@/features/journal/ratings';
+import type { Rating } from '@/features/domain/ratings';
 import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 
 /** Fills its parent. */

@@ -1,7 +1,7 @@
-import { columnOf, hypothesisOf } from '@/features/journal/board';
-import type { Cell } from '@/features/journal/cells';
-import { ratingAt, type Rating } from '@/features/journal/ratings';
-import type { Board } from '@/features/journal/schema';
+import { columnOf, hypothesisOf } from '@/features/domain/board';
+import type { Cell } from '@/features/domain/cells';
+import { ratingAt, type Rating } from '@/features/domain/ratings';
+import type { Board } from '@/features/domain/schema';
 
 interface CellFacts {
   hypothesis: string;

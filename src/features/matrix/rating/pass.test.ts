@@ -1,4 +1,4 @@
-import { ruleOut } from '@/features/journal/hypotheses';
+import { ruleOut } from '@/features/domain/hypotheses';
 import { ARGUMENT, boardOf, NOW } from '@test/builders';
 
 import { cellFacts } from './cellFacts';

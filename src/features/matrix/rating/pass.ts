@@ -1,9 +1,9 @@
-import { isActive } from '@/features/journal/board';
-import type { Cell } from '@/features/journal/cells';
-import { rankRows } from '@/features/journal/rank';
-import { ratingAt } from '@/features/journal/ratings';
-import type { Board } from '@/features/journal/schema';
-import { tallyOf } from '@/features/journal/scores';
+import { isActive } from '@/features/domain/board';
+import type { Cell } from '@/features/domain/cells';
+import { rankRows } from '@/features/domain/rank';
+import { ratingAt } from '@/features/domain/ratings';
+import type { Board } from '@/features/domain/schema';
+import { tallyOf } from '@/features/domain/scores';
 
 interface Step {
   from: number;

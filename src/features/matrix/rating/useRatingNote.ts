@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import type { Cell } from '@/features/journal/cells';
-import { TEXT_RULES, textProblem } from '@/features/journal/limits';
+import type { Cell } from '@/features/domain/cells';
+import { TEXT_RULES, textProblem } from '@/features/domain/limits';
 import { useDraft } from '@/features/store/useDraft';
 
 const notesSchema = z.record(z.string(), z.string());

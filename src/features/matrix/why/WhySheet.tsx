@@ -8,7 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { makeStyles, space } from '@/components/theme';
-import type { Rating } from '@/features/journal/ratings';
+import type { Rating } from '@/features/domain/ratings';
 import { describeRating } from '@/features/vocabulary/describeRating';
 import { useWords } from '@/features/vocabulary/useWords';
 

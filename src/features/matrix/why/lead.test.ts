@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { ruleOut } from '@/features/journal/hypotheses';
-import type { Board } from '@/features/journal/schema';
+import { ruleOut } from '@/features/domain/hypotheses';
+import type { Board } from '@/features/domain/schema';
 import { wordsFor } from '@/features/vocabulary/words';
 import { ARGUMENT, boardOf, NOW } from '@test/builders';
 

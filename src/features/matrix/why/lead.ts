@@ -1,8 +1,8 @@
-import { isActive } from '@/features/journal/board';
-import { leadersOf } from '@/features/journal/rank';
-import { ratingAt } from '@/features/journal/ratings';
-import type { Board, Hypothesis } from '@/features/journal/schema';
-import { compareScores, POINTS, tallyOf, type Scores } from '@/features/journal/scores';
+import { isActive } from '@/features/domain/board';
+import { leadersOf } from '@/features/domain/rank';
+import { ratingAt } from '@/features/domain/ratings';
+import type { Board, Hypothesis } from '@/features/domain/schema';
+import { compareScores, POINTS, tallyOf, type Scores } from '@/features/domain/scores';
 
 const MOST_POINTS = POINTS.strongAgainst.refutation;
 

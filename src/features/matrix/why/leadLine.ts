@@ -1,8 +1,8 @@
-import { isActive } from '@/features/journal/board';
-import { formatPosterior, posteriorsOf } from '@/features/journal/posteriors';
-import { leadersOf } from '@/features/journal/rank';
-import type { Board } from '@/features/journal/schema';
-import { tallyOf } from '@/features/journal/scores';
+import { isActive } from '@/features/domain/board';
+import { formatPosterior, posteriorsOf } from '@/features/domain/posteriors';
+import { leadersOf } from '@/features/domain/rank';
+import type { Board } from '@/features/domain/schema';
+import { tallyOf } from '@/features/domain/scores';
 import type { Words } from '@/features/vocabulary/words';
 import { plural, quoted } from '@/utils/text';
 

@@ -1,7 +1,7 @@
-import { falsifierState, isActive } from '@/features/journal/board';
-import { leadersOf, rankRows } from '@/features/journal/rank';
-import { ratingAt, type Rating } from '@/features/journal/ratings';
-import type { Board, Hypothesis } from '@/features/journal/schema';
+import { falsifierState, isActive } from '@/features/domain/board';
+import { leadersOf, rankRows } from '@/features/domain/rank';
+import { ratingAt, type Rating } from '@/features/domain/ratings';
+import type { Board, Hypothesis } from '@/features/domain/schema';
 import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
 import type { Words } from '@/features/vocabulary/words';
 import { quoted } from '@/utils/text';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { boardSchema, type Board } from '@/features/journal/schema';
-import { boardSummarySchema, summarise, type BoardSummary } from '@/features/journal/summary';
+import { boardSchema, type Board } from '@/features/domain/schema';
+import { boardSummarySchema, summarise, type BoardSummary } from '@/features/domain/summary';
 import { inBatches } from '@/utils/batches';
 
 import type { Change } from '../storage/keyValue';

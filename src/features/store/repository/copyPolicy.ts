@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { boardSchema } from '@/features/journal/schema';
-import { templatesSchema } from '@/features/journal/template';
+import { boardSchema } from '@/features/domain/schema';
+import { templatesSchema } from '@/features/domain/template';
 
 import type { Change } from '../storage/keyValue';
 import type { CopyPolicy } from '../storage/safetyCopy';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Board } from '@/features/journal/schema';
+import type { Board } from '@/features/domain/schema';
 import { inBatches } from '@/utils/batches';
 
 import type { Change, KeyValueStore } from '../storage/keyValue';

@@ -1,4 +1,4 @@
-import { Refusal } from '@/features/journal/refusal';
+import { Refusal } from '@/features/domain/refusal';
 
 import type { KeyValueStore } from '../storage/keyValue';
 

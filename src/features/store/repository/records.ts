@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { Refusal } from '@/features/journal/refusal';
+import { Refusal } from '@/features/domain/refusal';
 
 import type { Change, KeyValueStore } from '../storage/keyValue';
 import { decode, encode, type Fault } from './format';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instantField } from '@/features/journal/fields';
+import { instantField } from '@/features/domain/fields';
 
 export const settingsSchema = z.object({
   plainEnglish: z.boolean().default(false),
