@@ -189,7 +189,7 @@ test('an import that would pass 10,000 boards is refused', async () => {
 
 test("a newer version's board is not overwritten, is missed by an export, and comes out raw", async () => {
   const key = `hypotheses:${fixture.boards[0].id}`;
-  const text = '{"version":2,"data":"from the future"}';
+  const text = '{"version":3,"data":"from the future"}';
   const data = new Map([[key, text]]);
   await openJournal({ store: memoryStore(data), restored: 0 });
 

@@ -1,4 +1,4 @@
-import { leadersOf } from '@/features/domain/rank';
+import { firstPlaced } from '@/features/domain/rank';
 import type { Board, Hypothesis } from '@/features/domain/schema';
 import { tallyOf } from '@/features/domain/scores';
 import type { Words } from '@/features/vocabulary/words';
@@ -11,10 +11,10 @@ export interface Caution {
 
 /** What is worth a second look before concluding on `chosen`. None of it stands in the way. */
 export function cautionsAbout(board: Board, chosen: Hypothesis, words: Words): Caution[] {
-  const { oneSided, rated } = tallyOf(chosen);
+  const { oneSided, rated } = tallyOf(board, chosen);
   const columns = board.evidence.length;
-  const suggested = board.hypotheses.reduce((sum, each) => sum + tallyOf(each).suggested, 0);
-  const leaders = leadersOf(board);
+  const suggested = board.hypotheses.reduce((sum, each) => sum + tallyOf(board, each).suggested, 0);
+  const leaders = firstPlaced(board);
   const rival = leaders.find((each) => each !== chosen);
   const cautions: Caution[] = [];
 

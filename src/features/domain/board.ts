@@ -55,6 +55,14 @@ export function setQuestion(board: Board, question: string): Board {
   return { ...board, question: checkedNote(question) };
 }
 
+export function setKind(board: Board, kind: Board['kind']): Board {
+  return board.kind === kind ? board : { ...board, kind };
+}
+
+export function dismissLesson(board: Board): Board {
+  return { ...board, exampleId: undefined };
+}
+
 /** A concluded board keeps the mode that it was concluded in. */
 export function setBayesMode(board: Board, bayesMode: boolean): Board {
   return board.conclusion || board.bayesMode === bayesMode ? board : { ...board, bayesMode };

@@ -27,9 +27,10 @@ export function reminderIdOf(boardId: string): string {
 }
 
 /** Why the board can't be concluded yet, if it can't. */
-export function concludeProblem({ hypotheses }: Board): string | undefined {
+export function concludeProblem(board: Board): string | undefined {
+  const { hypotheses } = board;
   if (hypotheses.length < 2) return 'Add at least two rival {hypotheses} before you conclude.';
-  if (!hypotheses.some((hypothesis) => tallyOf(hypothesis).rated > 0)) {
+  if (!hypotheses.some((hypothesis) => tallyOf(board, hypothesis).rated > 0)) {
     return 'Rate at least one {piece} before you conclude.';
   }
   if (!hypotheses.some(isActive)) return 'Every {hypothesis} is ruled out. Reinstate or add one.';

@@ -12,6 +12,8 @@ export function copyBoard(board: Board, { now, newId, bayesMode }: NewBoardConte
     title: textProblem(TEXT_RULES.boardTitle, title) ? board.title : title,
     question: board.question,
     origin: board.origin,
+    kind: board.kind,
+    description: board.description,
     bayesMode,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),

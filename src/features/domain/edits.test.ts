@@ -39,7 +39,7 @@ test('a note stays through a new rating, and goes with the rating or its column'
 test('a suggestion counts in the scores, and rating it confirms it', () => {
   const drafted = boardOf({ A: '- -' }, { suggested: [[true, true]] });
   const cell = { hypothesisId: drafted.hypotheses[0].id, evidenceId: drafted.evidence[0].id };
-  expect(tallyOf(rateCell(drafted, cell, 'against').hypotheses[0])).toMatchObject({
+  expect(tallyOf(drafted, rateCell(drafted, cell, 'against').hypotheses[0])).toMatchObject({
     refutation: 2,
     suggested: 1,
   });

@@ -13,6 +13,7 @@ export type EvidenceInput = Partial<EvidenceDetails> & Pick<Evidence, 'title'>;
 function checked(board: Board, input: EvidenceInput): EvidenceDetails {
   if (input.observedAt && !isDay(input.observedAt)) throw new Refusal('That is not a real date.');
   return {
+    ...input,
     title: checkedText(TEXT_RULES.evidenceTitle, input.title),
     source: checkedNote(input.source),
     observedAt: input.observedAt || undefined,
@@ -29,7 +30,7 @@ export function evidenceRoomProblem(board: Board, adding: number): string | unde
 export function addEvidence(board: Board, inputs: EvidenceInput[], newId: NewId): Board {
   requireOpen(board);
   refuseIf(evidenceRoomProblem(board, inputs.length));
-  const added = inputs.map((input) => ({ id: newId(), ...checked(board, input) }));
+  const added = inputs.map((input) => ({ ...checked(board, input), id: newId() }));
   return {
     ...board,
     evidence: [...board.evidence, ...added],
@@ -47,9 +48,13 @@ export function editEvidence(board: Board, id: string, input: Partial<EvidenceIn
   return {
     ...board,
     evidence: board.evidence.map((item, index) =>
-      index === column ? { id, ...checked(board, { ...item, ...input }) } : item,
+      index === column ? { ...checked(board, { ...item, ...input }), id } : item,
     ),
   };
+}
+
+export function setEvidenceAside(board: Board, id: string, aside: boolean): Board {
+  return editEvidence(board, id, { setAside: aside || undefined });
 }
 
 export function deleteEvidence(board: Board, id: string): Board {

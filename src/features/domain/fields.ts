@@ -38,3 +38,6 @@ export function optional<T>(field: z.ZodType<T>): z.ZodOptional<z.ZodType<T | un
 }
 
 export const noteField = optional(textField(TEXT_RULES.note));
+
+/** False reads as absent, so that equal boards are stored alike. */
+export const flagField = optional(z.boolean().transform((on) => on || undefined));

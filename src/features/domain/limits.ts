@@ -3,6 +3,7 @@ import { formatCount, plural, textLength } from '@/utils/text';
 export const MAX_BOARDS = 10_000;
 export const MAX_HYPOTHESES = 30;
 export const MAX_EVIDENCE = 300;
+export const MAX_EARLIER_CALLS = 100;
 /** All of a board's rating notes together, so that any board fits in one backup file. */
 export const MAX_RATING_NOTES_LENGTH = 10_000_000;
 export const MIN_PRIOR = 0.01;

@@ -1,27 +1,28 @@
 import { isActive } from './board';
 import { priorsOf } from './priors';
-import type { Board, Hypothesis } from './schema';
+import type { Board } from './schema';
 import { tallyOf } from './scores';
 
 type Posteriors = ReadonlyMap<string, number>;
 
 // Every row of the grid asks for them after a tap.
-const known = new WeakMap<Hypothesis[], Posteriors>();
+const known = new WeakMap<Board, Posteriors>();
 
 /** The posterior of each active hypothesis, by id. */
-export function posteriorsOf({ hypotheses }: Board): Posteriors {
-  let posteriors = known.get(hypotheses);
-  if (!posteriors) known.set(hypotheses, (posteriors = weigh(hypotheses)));
+export function posteriorsOf(board: Board): Posteriors {
+  let posteriors = known.get(board);
+  if (!posteriors) known.set(board, (posteriors = weigh(board)));
   return posteriors;
 }
 
-function weigh(hypotheses: Hypothesis[]): Posteriors {
+function weigh(board: Board): Posteriors {
+  const { hypotheses } = board;
   const priors = priorsOf(hypotheses);
   // The likelihood ratios ¼, ½, 1, 2 and 4 are 2 to the power of a rating's support minus its
   // refutation, so the scores already hold the logarithm of a row's product.
   const rows = hypotheses.flatMap((hypothesis, index) => {
     if (!isActive(hypothesis)) return [];
-    const { support, refutation } = tallyOf(hypothesis);
+    const { support, refutation } = tallyOf(board, hypothesis);
     return { id: hypothesis.id, log: Math.log2(priors[index] ?? 0) + support - refutation };
   });
   const largest = Math.max(...rows.map(({ log }) => log));

@@ -3,7 +3,7 @@ import { ARGUMENT, boardOf, NOW } from '@test/builders';
 import fc from 'fast-check';
 
 import { ruleOut } from './hypotheses';
-import { leadersOf, rankRows } from './rank';
+import { firstPlaced, rankRows } from './rank';
 import { ratingAt } from './ratings';
 import { tallyOf } from './scores';
 
@@ -14,8 +14,12 @@ test('fewest refutations rank first, and support breaks ties', () => {
 });
 
 test('strong ratings count twice; neutral, not applicable and unrated count nothing', () => {
-  const [row] = boardOf({ H: '-- - 0 na . + ++ ++' }).hypotheses;
-  expect(tallyOf(row)).toMatchObject({ refutation: 3, support: 5, rated: 7 });
+  const board = boardOf({ H: '-- - 0 na . + ++ ++' });
+  expect(tallyOf(board, board.hypotheses[0])).toMatchObject({
+    refutation: 3,
+    support: 5,
+    rated: 7,
+  });
 });
 
 // From "A Tradecraft Primer" (US government, 2009), which publishes the scores 1, 1, 2 and 3.
@@ -57,12 +61,12 @@ test('a ruled-out row goes last, with no rank, and cannot lead', () => {
     ['Worst', 1],
     ['Best', undefined],
   ]);
-  expect(leadersOf(board).map(({ title }) => title)).toEqual(['Worst']);
+  expect(firstPlaced(board).map(({ title }) => title)).toEqual(['Worst']);
 });
 
 test('there is no leader until something is rated; then an unrated row can lead', () => {
-  expect(leadersOf(boardOf({ A: '.', B: '.' }))).toEqual([]);
-  expect(leadersOf(boardOf({ A: '-', B: '.' })).map(({ title }) => title)).toEqual(['B']);
+  expect(firstPlaced(boardOf({ A: '.', B: '.' }))).toEqual([]);
+  expect(firstPlaced(boardOf({ A: '-', B: '.' })).map(({ title }) => title)).toEqual(['B']);
 });
 
 test.each([
@@ -72,7 +76,8 @@ test.each([
   ['+ + -', false],
   ['++ ++ --', false],
 ])('the bias flag on %s is %s', (row, flagged) => {
-  expect(tallyOf(boardOf({ H: row }).hypotheses[0]).oneSided).toBe(flagged);
+  const board = boardOf({ H: row });
+  expect(tallyOf(board, board.hypotheses[0]).oneSided).toBe(flagged);
 });
 
 test('a rank is one more than the rows that beat it, whatever the stored order', () => {

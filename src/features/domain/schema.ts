@@ -1,7 +1,22 @@
 import { z } from 'zod';
 
-import { dayField, idField, instantField, noteField, optional, textField } from './fields';
-import { MAX_EVIDENCE, MAX_HYPOTHESES, MIN_PRIOR, ratingNotesProblem, TEXT_RULES } from './limits';
+import {
+  dayField,
+  flagField,
+  idField,
+  instantField,
+  noteField,
+  optional,
+  textField,
+} from './fields';
+import {
+  MAX_EARLIER_CALLS,
+  MAX_EVIDENCE,
+  MAX_HYPOTHESES,
+  MIN_PRIOR,
+  ratingNotesProblem,
+  TEXT_RULES,
+} from './limits';
 import { PACKED_ROW, ratingAt } from './ratings';
 
 export const hypothesisSchema = z.object({
@@ -25,19 +40,36 @@ export const evidenceSchema = z.object({
   source: noteField,
   observedAt: optional(dayField),
   falsifiesHypothesisIds: z.array(idField),
+  /** It keeps its ratings, and they count for nothing. */
+  setAside: flagField,
 });
 
 export const outcomeSchema = z.enum(['right', 'wrong', 'unclear']);
 
-export const conclusionSchema = z.object({
+/** What the person stated on concluding. */
+const callSchema = z.object({
   hypothesisId: idField,
   preMortem: textField(TEXT_RULES.argument),
   confidence: z.int().min(0).max(100),
   checkInDate: dayField,
   /** The date first chosen, once the check-in has been postponed. */
   firstCheckInDate: optional(dayField),
-  reminderId: optional(z.string()),
   concludedAt: instantField,
+  /** What will count as right. */
+  rightIf: noteField,
+  /** Why this hypothesis. */
+  reason: noteField,
+});
+
+/** A call that Reopen withdrew. Its hypothesis may since have been changed or deleted. */
+export const earlierCallSchema = callSchema.extend({
+  hypothesisTitle: textField(TEXT_RULES.hypothesisTitle),
+  reopenedAt: instantField,
+  reopenNote: noteField,
+});
+
+export const conclusionSchema = callSchema.extend({
+  reminderId: optional(z.string()),
   outcome: optional(outcomeSchema),
   outcomeNote: noteField,
   resolvedAt: optional(instantField),
@@ -55,8 +87,16 @@ export const boardFieldsSchema = z.object({
   createdAt: instantField,
   updatedAt: instantField,
   origin: z.enum(['blank', 'template', 'library', 'ai']),
-  /** Kept by Reopen as the next conclusion's starting text. */
+  /** The pre-mortem of a call withdrawn in format 1, which kept nothing else of it. */
   lastPreMortem: noteField,
+  /** Absent on a board that finds out what is true. */
+  kind: optional(z.literal('choice')),
+  /** The paragraph that it was drafted from. */
+  description: noteField,
+  /** The library example that it was copied from, until its lesson is dismissed. */
+  exampleId: optional(z.string().max(100)),
+  /** Every change raises it, Undo included, so that no clock decides which copy is newer. */
+  revision: optional(z.int().min(0)),
 });
 
 const uncheckedBoardSchema = boardFieldsSchema.extend({
@@ -64,12 +104,15 @@ const uncheckedBoardSchema = boardFieldsSchema.extend({
   /** In column order. */
   evidence: z.array(evidenceSchema).max(MAX_EVIDENCE),
   conclusion: optional(conclusionSchema),
+  /** Oldest first. */
+  earlierCalls: optional(z.array(earlierCallSchema).max(MAX_EARLIER_CALLS)),
 });
 
 export type Hypothesis = z.infer<typeof hypothesisSchema>;
 export type Evidence = z.infer<typeof evidenceSchema>;
 export type Outcome = z.infer<typeof outcomeSchema>;
 export type Conclusion = z.infer<typeof conclusionSchema>;
+export type EarlierCall = z.infer<typeof earlierCallSchema>;
 export type Board = z.infer<typeof uncheckedBoardSchema>;
 
 export const boardSchema = uncheckedBoardSchema.superRefine((board, context) => {

@@ -1,5 +1,5 @@
 import { ratingAt, type RatingValue } from './ratings';
-import type { Hypothesis } from './schema';
+import type { Board, Evidence, Hypothesis } from './schema';
 
 export interface Scores {
   refutation: number;
@@ -15,37 +15,50 @@ export const POINTS: Record<RatingValue, Scores> = {
   na: { refutation: 0, support: 0 },
 };
 
+/** A row's figures, over the evidence that is not set aside. */
 export interface Tally extends Scores {
   rated: number;
+  unrated: number;
   /** Of those rated, how many are the model's suggestions still. */
   suggested: number;
+  /** The scores without those suggestions. */
+  own: Scores;
   /** The bias flag: two or more supporting ratings and none against. */
   oneSided: boolean;
 }
 
-// Edits share the rows that they leave alone, so a tap recounts one row.
-const tallies = new WeakMap<Hypothesis, Tally>();
+// Edits share the rows and columns that they leave alone, so a tap recounts one row.
+const tallies = new WeakMap<Hypothesis, { evidence: Evidence[]; tally: Tally }>();
 
-export function tallyOf(hypothesis: Hypothesis): Tally {
-  let tally = tallies.get(hypothesis);
-  if (!tally) tallies.set(hypothesis, (tally = count(hypothesis)));
+export function tallyOf({ evidence }: Pick<Board, 'evidence'>, hypothesis: Hypothesis): Tally {
+  const known = tallies.get(hypothesis);
+  if (known?.evidence === evidence) return known.tally;
+  const tally = count(hypothesis, evidence);
+  tallies.set(hypothesis, { evidence, tally });
   return tally;
 }
 
-function count({ ratings }: Hypothesis): Tally {
-  const tally = { refutation: 0, support: 0, rated: 0, suggested: 0 };
+function count({ ratings }: Hypothesis, evidence: Evidence[]): Tally {
+  const tally = { refutation: 0, support: 0, rated: 0, unrated: 0, suggested: 0 };
+  const own = { refutation: 0, support: 0 };
   let supporting = 0;
   for (let column = 0; column < ratings.length; column++) {
+    if (evidence[column]?.setAside) continue;
     const rating = ratingAt(ratings, column);
+    tally[rating ? 'rated' : 'unrated']++;
     if (!rating) continue;
-    const { refutation, support } = POINTS[rating.value];
-    tally.refutation += refutation;
-    tally.support += support;
-    tally.rated++;
+    const points = POINTS[rating.value];
+    add(tally, points);
     if (rating.suggested) tally.suggested++;
-    if (support > 0) supporting++;
+    else add(own, points);
+    if (points.support > 0) supporting++;
   }
-  return { ...tally, oneSided: supporting >= 2 && tally.refutation === 0 };
+  return { ...tally, own, oneSided: supporting >= 2 && tally.refutation === 0 };
+}
+
+function add(total: Scores, { refutation, support }: Scores): void {
+  total.refutation += refutation;
+  total.support += support;
 }
 
 /** Negative when `a` ranks higher: fewer refutations first, then more support. */

@@ -5,23 +5,25 @@ import { addEvidence } from './evidence';
 import { addHypotheses } from './hypotheses';
 import { TEXT_RULES } from './limits';
 import { packRating, RATING_VALUES } from './ratings';
-import { checkedText } from './refusal';
+import { checkedNote, checkedText } from './refusal';
 import { boardFieldsSchema, evidenceSchema, hypothesisSchema, type Board } from './schema';
 
 /** What a new board starts from, be it blank, a template, an example or a model's draft. */
-export const boardSeedSchema = boardFieldsSchema.pick({ title: true, question: true }).extend({
-  hypotheses: z.array(hypothesisSchema.pick({ title: true, notes: true, falsifier: true })),
-  evidence: z.array(
-    evidenceSchema
-      .pick({ title: true, source: true })
-      // Positions in `hypotheses`.
-      .extend({ falsifies: z.array(z.int().min(0)).optional() }),
-  ),
-  /** A row for each hypothesis, a column for each piece of evidence. */
-  ratings: z.array(z.array(z.enum(RATING_VALUES).nullable())).optional(),
-  /** In the shape of `ratings`: which of them the user has yet to confirm. */
-  suggested: z.array(z.array(z.boolean())).optional(),
-});
+export const boardSeedSchema = boardFieldsSchema
+  .pick({ title: true, question: true, kind: true, description: true, exampleId: true })
+  .extend({
+    hypotheses: z.array(hypothesisSchema.pick({ title: true, notes: true, falsifier: true })),
+    evidence: z.array(
+      evidenceSchema
+        .pick({ title: true, source: true })
+        // Positions in `hypotheses`.
+        .extend({ falsifies: z.array(z.int().min(0)).optional() }),
+    ),
+    /** A row for each hypothesis, a column for each piece of evidence. */
+    ratings: z.array(z.array(z.enum(RATING_VALUES).nullable())).optional(),
+    /** In the shape of `ratings`: which of them the user has yet to confirm. */
+    suggested: z.array(z.array(z.boolean())).optional(),
+  });
 
 export type BoardSeed = z.infer<typeof boardSeedSchema>;
 
@@ -43,6 +45,9 @@ export function boardFromSeed(
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
     origin,
+    kind: seed.kind,
+    description: checkedNote(seed.description),
+    exampleId: seed.exampleId,
     hypotheses: [],
     evidence: [],
   };

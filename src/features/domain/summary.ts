@@ -5,8 +5,8 @@ import { foldText } from '@/utils/text';
 
 import { BOARD_STATUSES, hypothesisOf, statusOf } from './board';
 import { isDue } from './checkInDates';
-import { leadersOf } from './rank';
 import { outcomeSchema, type Board } from './schema';
+import { standingOf } from './standing';
 
 // Summaries come from checked boards and thousands are read at launch, so only types are checked.
 export const boardSummarySchema = z.object({
@@ -17,6 +17,8 @@ export const boardSummarySchema = z.object({
   /** The title of the concluded hypothesis, or of an open board's sole leader. */
   leader: z.string().optional(),
   tied: z.boolean(),
+  /** The suggestions to review, where they keep a leader from being named. */
+  toReview: z.number().optional(),
   /** The title, question and hypotheses, folded for search. */
   searchText: z.string(),
   forecast: z
@@ -37,14 +39,17 @@ export type ForecastSummary = BoardSummary & Required<Pick<BoardSummary, 'foreca
 
 export function summarise(board: Board): BoardSummary {
   const { id, title, question, updatedAt, hypotheses, conclusion } = board;
-  const leaders = conclusion ? [hypothesisOf(board, conclusion.hypothesisId)] : leadersOf(board);
+  const standing = conclusion
+    ? ({ state: 'leader', leader: hypothesisOf(board, conclusion.hypothesisId) } as const)
+    : standingOf(board);
   return {
     id,
     title,
     status: statusOf(board),
     updatedAt,
-    leader: leaders.length === 1 ? leaders[0]?.title : undefined,
-    tied: leaders.length > 1,
+    leader: standing.state === 'leader' ? standing.leader.title : undefined,
+    tied: standing.state === 'tied',
+    toReview: standing.state === 'toReview' ? standing.suggestions : undefined,
     searchText: foldText([title, question, ...hypotheses.map((each) => each.title)].join('\n')),
     forecast: conclusion && {
       confidence: conclusion.confidence,

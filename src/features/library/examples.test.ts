@@ -1,7 +1,7 @@
 import { NOW, testId } from '@test/builders';
 
 import { falsifierState } from '@/features/domain/board';
-import { leadersOf } from '@/features/domain/rank';
+import { firstPlaced } from '@/features/domain/rank';
 import { boardSchema } from '@/features/domain/schema';
 import { tallyOf } from '@/features/domain/scores';
 import { boardFromSeed } from '@/features/domain/seed';
@@ -14,7 +14,7 @@ const examples = starterExamples();
 test('each of the six examples has the single leader that its lesson speaks of', () => {
   const leaders = examples.map((example) => [
     example.id,
-    ...leadersOf(previewBoard(example)).map(({ title }) => title),
+    ...firstPlaced(previewBoard(example)).map(({ title }) => title),
   ]);
   expect(leaders).toEqual([
     ['shortseller', 'Dealers are being pushed stock that they cannot sell'],
@@ -45,7 +45,7 @@ describe.each(examples)('$id', (example) => {
       falsifies.map((row) => seed.ratings?.[row]?.[column]),
     );
     expect(new Set(ratings)).toEqual(new Set(['strongAgainst']));
-    expect(leadersOf(board).map((leader) => falsifierState(board, leader))).toEqual([
+    expect(firstPlaced(board).map((leader) => falsifierState(board, leader))).toEqual([
       'notObserved',
     ]);
   });
@@ -55,7 +55,7 @@ describe.each(examples)('$id', (example) => {
   });
 
   test('has a bias flag exactly when its lesson says so', () => {
-    const flagged = board.hypotheses.some((hypothesis) => tallyOf(hypothesis).oneSided);
+    const flagged = board.hypotheses.some((hypothesis) => tallyOf(board, hypothesis).oneSided);
     expect(flagged).toBe(lesson.includes('one-sided'));
   });
 
@@ -67,8 +67,8 @@ describe.each(examples)('$id', (example) => {
 
 test('the first guess wins once, and two boards show a bias flag', () => {
   const boards = examples.map(previewBoard);
-  expect(boards.filter((board) => leadersOf(board)[0] === board.hypotheses[0])).toHaveLength(1);
+  expect(boards.filter((board) => firstPlaced(board)[0] === board.hypotheses[0])).toHaveLength(1);
   expect(
-    boards.filter((board) => board.hypotheses.some((row) => tallyOf(row).oneSided)),
+    boards.filter((board) => board.hypotheses.some((row) => tallyOf(board, row).oneSided)),
   ).toHaveLength(2);
 });

@@ -64,7 +64,7 @@ describe('an unreadable record', () => {
 });
 
 test("a newer version's records are reported and left alone", async () => {
-  const newer = '{"version":2,"data":{}}';
+  const newer = '{"version":3,"data":{}}';
   for (const key of [firstKey, 'settings', 'boards']) disk.main.set(key, newer);
   await disk.launch();
   expect(titles()).toEqual(['Second']);

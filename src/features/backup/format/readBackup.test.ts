@@ -82,7 +82,7 @@ describe('a wrong file is refused with its cause', () => {
     ['cut off', backupText().slice(0, -40), 'cut off'],
     ['Latin-1', Buffer.from(backupText().replace('🍞', ''), 'latin1'), "isn't UTF-8"],
     ['undecoded UTF-16', Buffer.from(`\uFEFF${backupText()}`, 'utf16le'), "isn't UTF-8"],
-    ['newer', backupText((b) => Object.assign(b, { version: 2, boards: {} })), 'newer version'],
+    ['newer', backupText((b) => Object.assign(b, { version: 3, boards: {} })), 'newer version'],
     ['no version', backupText((b) => delete b.version), '"version" is missing'],
     ['no list', backupText((b) => Reflect.deleteProperty(b, 'ratings')), '"ratings" is missing'],
     ['not a list', backupText((b) => Object.assign(b, { evidence: {} })), 'must be a list'],

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { falsifierState } from '@/features/domain/board';
 import type { Cell } from '@/features/domain/cells';
-import { leadersOf, rankRows } from '@/features/domain/rank';
+import { firstPlaced, rankRows } from '@/features/domain/rank';
 import type { Board, Evidence } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 import { useLatest } from '@/utils/useLatest';
@@ -41,7 +41,7 @@ export function Grid({ board, above, below, sheets, onCellKey }: GridProps): Rea
   const rowLimit = useDeferredValue(Infinity, mounted.rows.end);
   const rows = rankRows(board).slice(0, rowLimit);
   const falsifiers = rows.map(({ hypothesis }) => falsifierState(board, hypothesis));
-  const [leader, ...levelWithLeader] = leadersOf(board);
+  const [leader, ...levelWithLeader] = firstPlaced(board);
   const bayes = useShowsBayes(board);
   const shownColumn = useStore(sheets, (sheet) => columnToShow(sheet, evidence));
 

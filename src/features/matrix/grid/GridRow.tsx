@@ -46,7 +46,7 @@ export const GridRow = memo(function GridRow({
       id={hypothesis.id}
       highlighted={leading}
       viewWidth={columns.viewWidth}
-      heading={<RowHeading {...heading} open={sheets.open} />}
+      heading={<RowHeading {...heading} evidence={evidence} open={sheets.open} />}
     >
       {evidence.length > 0 && (
         <View
@@ -67,7 +67,7 @@ export const GridRow = memo(function GridRow({
 });
 
 function Cells({ evidence, start, end, tabStop, sheets, ...row }: CellsProps): ReactNode {
-  const hypothesis = useLiveRow(row, (live) => live);
+  const hypothesis = useLiveRow({ ...row, evidence }, (live) => live);
   const ringedId = useStore(sheets, (sheet) => {
     const cell = cellBeingRated(sheet);
     return cell?.hypothesisId === hypothesis.id ? cell.evidenceId : undefined;

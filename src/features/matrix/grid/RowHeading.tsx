@@ -32,6 +32,7 @@ export interface RowHeadingProps extends RowSubject {
 
 export function RowHeading({
   boardId,
+  evidence,
   readOnly,
   hypothesis,
   rank,
@@ -42,7 +43,7 @@ export function RowHeading({
   open,
 }: RowHeadingProps): ReactNode {
   const { id, title, steelMan } = hypothesis;
-  const { oneSided } = tallyOf(hypothesis);
+  const { oneSided } = tallyOf({ evidence }, hypothesis);
   const active = isActive(hypothesis);
   const tone = active ? 'text' : 'muted';
   return (
@@ -63,7 +64,7 @@ export function RowHeading({
           </Tappable>
         </View>
         <View style={styles.facts}>
-          <RowScores boardId={boardId} hypothesis={hypothesis} bayes={bayes} />
+          <RowScores boardId={boardId} evidence={evidence} hypothesis={hypothesis} bayes={bayes} />
           <RowMarkers id={id} oneSided={oneSided} falsifier={falsifier} open={open} />
         </View>
         {!active && (

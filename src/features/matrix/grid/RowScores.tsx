@@ -14,7 +14,7 @@ export function RowScores({ bayes, ...row }: RowSubject & { bayes: boolean }): R
   const { id, ratings } = row.hypothesis;
   const active = isActive(row.hypothesis);
   // Which notes show is settled, since one that came or went could rewrap the row.
-  const { rated, suggested } = tallyOf(row.hypothesis);
+  const { rated, suggested } = tallyOf(row, row.hypothesis);
   return (
     <>
       {bayes && active && (
@@ -64,7 +64,7 @@ interface CountProps extends RowSubject {
 }
 
 function Count({ of, ...row }: CountProps): ReactNode {
-  return useLiveRow(row, (live) => tallyOf(live)[of]);
+  return useLiveRow(row, (live) => tallyOf(row, live)[of]);
 }
 
 function Posterior({ boardId, hypothesis }: RowSubject): ReactNode {

@@ -1,8 +1,9 @@
-import type { Hypothesis } from '@/features/domain/schema';
+import type { Evidence, Hypothesis } from '@/features/domain/schema';
 import { useJournalState } from '@/features/store/state';
 
 export interface RowSubject {
   boardId: string;
+  evidence: Evidence[];
   /** As it was when the rating began. */
   hypothesis: Hypothesis;
 }

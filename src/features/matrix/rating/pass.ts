@@ -20,11 +20,11 @@ export interface Pass {
 }
 
 /** Unrated and merely suggested cells of the active hypotheses. */
-export function countWaiting({ hypotheses, evidence }: Board): number {
-  return hypotheses
+export function countWaiting(board: Board): number {
+  return board.hypotheses
     .filter(isActive)
-    .map(tallyOf)
-    .reduce((count, { rated, suggested }) => count + evidence.length - rated + suggested, 0);
+    .map((row) => tallyOf(board, row))
+    .reduce((count, { unrated, suggested }) => count + unrated + suggested, 0);
 }
 
 /** One piece of evidence at a time, down the rows as they are ranked. */

@@ -1,5 +1,5 @@
 import { isActive } from '@/features/domain/board';
-import { leadersOf } from '@/features/domain/rank';
+import { firstPlaced } from '@/features/domain/rank';
 import { ratingAt } from '@/features/domain/ratings';
 import type { Board, Hypothesis } from '@/features/domain/schema';
 import { compareScores, POINTS, tallyOf, type Scores } from '@/features/domain/scores';
@@ -10,9 +10,9 @@ function pointsAt({ ratings }: Hypothesis, column: number): Scores {
   return POINTS[ratingAt(ratings, column)?.value ?? 'neutral'];
 }
 
-function firstWithout(contenders: Hypothesis[], column: number): Hypothesis[] {
+function firstWithout(board: Board, contenders: Hypothesis[], column: number): Hypothesis[] {
   const scored = contenders.map((hypothesis) => {
-    const { refutation, support } = tallyOf(hypothesis);
+    const { refutation, support } = tallyOf(board, hypothesis);
     const left = pointsAt(hypothesis, column);
     return {
       hypothesis,
@@ -32,16 +32,16 @@ export interface Dependency {
 
 /** The columns that, left out one at a time, change who is first. */
 export function leadDependencies(board: Board): Dependency[] {
-  const leaders = leadersOf(board);
+  const leaders = firstPlaced(board);
   if (!leaders[0]) return [];
   // One column can't close a wider gap, which spares a large board most of the recount.
-  const reach = tallyOf(leaders[0]).refutation + MOST_POINTS;
+  const reach = tallyOf(board, leaders[0]).refutation + MOST_POINTS;
   const contenders = board.hypotheses.filter(
-    (each) => isActive(each) && tallyOf(each).refutation <= reach,
+    (each) => isActive(each) && tallyOf(board, each).refutation <= reach,
   );
   return board.evidence.flatMap((_, column) => {
     if (contenders.every((each) => !ratingAt(each.ratings, column))) return [];
-    const first = firstWithout(contenders, column);
+    const first = firstWithout(board, contenders, column);
     const same = first.length === leaders.length && first.every((each) => leaders.includes(each));
     return same ? [] : { column, leaders: first };
   });

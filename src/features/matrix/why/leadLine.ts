@@ -1,6 +1,6 @@
 import { isActive } from '@/features/domain/board';
 import { formatPosterior, posteriorsOf } from '@/features/domain/posteriors';
-import { leadersOf } from '@/features/domain/rank';
+import { firstPlaced } from '@/features/domain/rank';
 import type { Board } from '@/features/domain/schema';
 import { tallyOf } from '@/features/domain/scores';
 import type { Words } from '@/features/vocabulary/words';
@@ -21,7 +21,7 @@ export function listOf(items: (string | number)[]): string {
 export function leadLine(board: Board, words: Words): string {
   const active = board.hypotheses.filter(isActive);
   if (active.length === 0) return `Every ${words.hypothesis} is ruled out.`;
-  const leaders = leadersOf(board);
+  const leaders = firstPlaced(board);
   const [leader] = leaders;
   if (!leader) return 'No leader yet. Tap a cell to rate it.';
   if (active.length === 1) return `The only ${words.hypothesis} standing has no rival.`;
@@ -35,7 +35,7 @@ export function leadLine(board: Board, words: Words): string {
     const noun = numbers.length === 1 ? words.evidence : words.allEvidence;
     return `The lead depends on ${noun} ${listOf(numbers)}.`;
   }
-  const gaps = board.evidence.length - tallyOf(leader).rated;
+  const gaps = board.evidence.length - tallyOf(board, leader).rated;
   if (gaps > 0) return `The leader still has ${plural(gaps, 'unrated cell')}.`;
   return `No single ${words.piece} decides the lead.`;
 }
@@ -47,7 +47,7 @@ export function bayesLines(board: Board, words: Words): string[] {
   const highest = Math.max(...posteriors.values());
   const isLikeliest = ({ id }: { id: string }): boolean =>
     (posteriors.get(id) ?? 0) > highest - ROUNDING;
-  const leaders = leadersOf(board);
+  const leaders = firstPlaced(board);
   const likeliest = board.hypotheses.find(isLikeliest);
   if (!likeliest || leaders.length === 0 || leaders.some(isLikeliest)) return [assumption];
   return [

@@ -1,5 +1,5 @@
 import { falsifierState, isActive } from '@/features/domain/board';
-import { leadersOf, rankRows } from '@/features/domain/rank';
+import { firstPlaced, rankRows } from '@/features/domain/rank';
 import { ratingAt, type Rating } from '@/features/domain/ratings';
 import type { Board, Hypothesis } from '@/features/domain/schema';
 import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
@@ -31,7 +31,7 @@ export function reasonsFor(board: Board, words: Words): ReasonGroup[] {
     .map(({ hypothesis }) => hypothesis)
     .filter(isActive);
   const [leader, rival] = active;
-  const leaders = leadersOf(board);
+  const leaders = firstPlaced(board);
 
   const about = (column: number, detail?: string, row?: Hypothesis): Reason => {
     const { id = '', title } = board.evidence[column] ?? {};

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** Raising this needs a migration in `decode`, and a stored journal among the test fixtures. */
-const FORMAT_VERSION = 1;
+/** Version 2 only adds optional fields. Each version has a stored journal among the fixtures. */
+const FORMAT_VERSION = 2;
 
 const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown().optional() });
 
