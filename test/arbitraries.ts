@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 
-import { renameBoard, setQuestion } from '@/features/domain/board';
+import { renameBoard, setKind, setQuestion } from '@/features/domain/board';
 import { clearCell, rateCell } from '@/features/domain/cells';
-import { addEvidence, deleteEvidence, editEvidence } from '@/features/domain/evidence';
+import {
+  addEvidence,
+  deleteEvidence,
+  editEvidence,
+  setEvidenceAside,
+} from '@/features/domain/evidence';
 import {
   addHypotheses,
   deleteHypothesis,
@@ -13,7 +18,7 @@ import {
 import { setPriors } from '@/features/domain/priors';
 import { RATING_VALUES } from '@/features/domain/ratings';
 import { Refusal } from '@/features/domain/refusal';
-import type { Board } from '@/features/domain/schema';
+import { boardSchema, type Board } from '@/features/domain/schema';
 import type { Edit } from '@/features/store/edits';
 
 import { ARGUMENT, NOW, testId } from './builders';
@@ -33,6 +38,7 @@ export function randomEdit(random: Random, board: Board): Edit {
   const [title, value] = [pick(random, TEXTS), pick(random, RATING_VALUES)];
   const priors = board.hypotheses.map(() => 0.05 + random() * 0.9);
   const id = testId();
+  const on = random() < 0.7;
   return pick<Edit>(random, [
     (b) => rateCell(b, cell, value),
     (b) => rateCell(b, cell, value, title),
@@ -45,6 +51,8 @@ export function randomEdit(random: Random, board: Board): Edit {
     (b) => addEvidence(b, [{ title, observedAt: '2026-02-28' }], () => id),
     (b) => editEvidence(b, evidenceId, { falsifiesHypothesisIds: [hypothesisId] }),
     (b) => deleteEvidence(b, evidenceId),
+    (b) => setEvidenceAside(b, evidenceId, on),
+    (b) => setKind(b, on ? 'choice' : undefined),
     (b) => setPriors(b, priors),
     (b) => renameBoard(b, title),
     (b) => setQuestion(b, title),
@@ -61,6 +69,32 @@ export function randomlyEdited(random: Random, board: Board, edits: number): Boa
     }
   }
   return board;
+}
+
+/** The board with some of what its origin, its calls and its changes would have left on it. */
+export function withRandomHistory(random: Random, board: Board): Board {
+  const maybe = <T>(value: T): T | undefined => (random() < 0.5 ? value : undefined);
+  const text = (): string | undefined => maybe(pick(random, TEXTS));
+  const earlierCalls = Array.from({ length: pick(random, [1, 2, 5]) }, () => ({
+    hypothesisId: maybe(board.hypotheses[0]?.id) ?? testId(),
+    hypothesisTitle: pick(random, TEXTS),
+    confidence: Math.floor(random() * 101),
+    preMortem: ARGUMENT,
+    checkInDate: '2026-07-01',
+    concludedAt: board.createdAt,
+    reopenedAt: NOW.toISOString(),
+    rightIf: text(),
+    reason: text(),
+    reopenNote: text(),
+  }));
+  return boardSchema.parse({
+    ...board,
+    description: text(),
+    exampleId: maybe('doctor'),
+    revision: maybe(Math.floor(random() * 500)),
+    conclusion: board.conclusion && { ...board.conclusion, rightIf: text(), reason: text() },
+    earlierCalls: maybe(earlierCalls),
+  });
 }
 
 export const anyRandom = fc.integer().map(seededRandom);

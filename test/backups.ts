@@ -1,12 +1,12 @@
 import type { TextFile } from '@/features/backup/format/fileText';
+import type { ListName } from '@/features/backup/format/records';
 
-import fixture from './fixtures/backup-v1.json';
+import fixture from './fixtures/backup-v2.json';
 
 type Fields = Record<string, unknown>;
-type ListName = 'boards' | 'hypotheses' | 'evidence' | 'ratings' | 'conclusions' | 'templates';
 export type EditableBackup = Fields & Record<ListName, Fields[]>;
 
-/** The version 1 fixture as text, after an optional edit. */
+/** The version 2 fixture as text, after an optional edit. */
 export function backupText(edit: (backup: EditableBackup) => unknown = () => undefined): string {
   const backup = JSON.parse(JSON.stringify(fixture));
   edit(backup);

@@ -9,10 +9,11 @@ import { deleteEverything, openJournal } from '@/features/store/journal';
 import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { renameTemplate } from '@/features/store/templates';
-import { anyRandom, randomlyEdited } from '@test/arbitraries';
+import { anyRandom, randomlyEdited, withRandomHistory } from '@test/arbitraries';
 import { backupText, contentOf, textFile } from '@test/backups';
 import { boardOf, NOW, storedRecords, testId, type JournalContents } from '@test/builders';
-import fixture from '@test/fixtures/backup-v1.json';
+import versionOne from '@test/fixtures/backup-v1.json';
+import fixture from '@test/fixtures/backup-v2.json';
 import { generateJournal } from '@test/generate';
 import { memoryStore } from '@test/memoryStore';
 
@@ -55,7 +56,9 @@ test('export, wipe and import leave any journal as it was', async () => {
         const titled = renameBoard(boardOf({ H1: '+' }), `Is it ${text}`);
         const boards = [
           titled,
-          ...generateJournal(random, count, 0.3).map((b) => randomlyEdited(random, b, 25)),
+          ...generateJournal(random, count, 0.3).map((b) =>
+            withRandomHistory(random, randomlyEdited(random, b, 25)),
+          ),
         ];
         const templates = [templateFromBoard(titled, `${text}!`, testId(), NOW)];
         await open({ boards, templates, settings });
@@ -88,7 +91,15 @@ test('a journal that holds only a template keeps its settings', async () => {
   expect([state().summaries.length, state().settings.plainEnglish]).toEqual([3, false]);
 });
 
-test('the version 1 fixture exports again as it came', async () => {
+test('a version 1 file opens unchanged', async () => {
+  await open();
+  await importText(JSON.stringify(versionOne));
+  expect(contentOf(await exported())).toEqual(
+    contentOf(JSON.stringify({ ...versionOne, version: 2, earlierCalls: [] })),
+  );
+});
+
+test('the version 2 fixture exports again as it came', async () => {
   await open();
   await importText(backupText());
   expect(contentOf(await exported())).toEqual(contentOf(backupText()));

@@ -1,6 +1,6 @@
 import { statusOf } from '@/features/domain/board';
 import { reminderIdOf } from '@/features/domain/conclusion';
-import { MAX_EVIDENCE, MAX_HYPOTHESES } from '@/features/domain/limits';
+import { MAX_EARLIER_CALLS, MAX_EVIDENCE, MAX_HYPOTHESES } from '@/features/domain/limits';
 import { packRating, UNRATED } from '@/features/domain/ratings';
 import {
   boardSchema,
@@ -20,9 +20,10 @@ export interface BoardEntries {
   evidence: Entry<'evidence'>[];
   ratings: Entry<'ratings'>[];
   conclusions: Entry<'conclusions'>[];
+  earlierCalls: Entry<'earlierCalls'>[];
 }
 
-type ListWithIds = Exclude<ListName, 'ratings' | 'conclusions'>;
+type ListWithIds = Exclude<ListName, 'ratings' | 'conclusions' | 'earlierCalls'>;
 
 export function checkedUnique<List extends ListWithIds>(entries: Entry<List>[]): RecordOf<List>[] {
   const ids = new Set<string>();
@@ -82,6 +83,7 @@ export function assemble(entries: BoardEntries): Board {
   const { status, ...fields } = entries.record;
   refuseBeyond(entries.hypotheses, MAX_HYPOTHESES);
   refuseBeyond(entries.evidence, MAX_EVIDENCE);
+  refuseBeyond(entries.earlierCalls, MAX_EARLIER_CALLS);
   const evidence = checkedUnique(entries.evidence);
   const nested = {
     ...fields,
@@ -91,6 +93,7 @@ export function assemble(entries: BoardEntries): Board {
       evidence.map(({ id }) => id),
     ),
     conclusion: conclusionFrom(entries.conclusions),
+    earlierCalls: entries.earlierCalls.length > 0 ? entries.earlierCalls.map(checked) : undefined,
   };
   const { data: board, error } = boardSchema.safeParse(nested);
   if (error) throw badRecord(entries.board, causeOf(error, nested));

@@ -21,7 +21,7 @@ function ratingsOf(board: Board, hypothesis: Hypothesis): RecordOf<'ratings'>[] 
 
 /** A board as the records of a backup. */
 export function flatten(board: Board): Lists {
-  const { hypotheses, evidence, conclusion, ...fields } = board;
+  const { hypotheses, evidence, conclusion, earlierCalls = [], ...fields } = board;
   const boardId = board.id;
   return {
     boards: [{ ...fields, status: statusOf(board) }],
@@ -32,5 +32,6 @@ export function flatten(board: Board): Lists {
       boardId,
       ...kept,
     })),
+    earlierCalls: earlierCalls.map((call) => ({ boardId, ...call })),
   };
 }

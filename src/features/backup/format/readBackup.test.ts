@@ -1,6 +1,6 @@
 import { backupText, textFile, type EditableBackup } from '@test/backups';
 import { testId } from '@test/builders';
-import fixture from '@test/fixtures/backup-v1.json';
+import fixture from '@test/fixtures/backup-v2.json';
 
 import { BadBackup } from './problems';
 import { readBackup } from './readBackup';
@@ -15,7 +15,7 @@ async function refusal(content: string | Buffer) {
   return error.message;
 }
 
-test('the version 1 fixture uses every field, so that none can be dropped unnoticed', () => {
+test('the version 2 fixture uses every field, so that none can be dropped unnoticed', () => {
   for (const list of LIST_NAMES) {
     const used = new Set(fixture[list].flatMap((record) => Object.keys(record)));
     expect(used).toEqual(new Set(Object.keys(recordSchemas[list].shape)));
@@ -31,6 +31,15 @@ test('ratings land in their cells, with evidence in the order of the file', asyn
   });
   expect(concluded.conclusion?.reminderId).toBe(`check-in:${concluded.id}`);
   expect(resolved.conclusion?.reminderId).toBeUndefined();
+});
+
+test('earlier calls stay in order, and may name a hypothesis that is gone', async () => {
+  const [open, concluded] = (await read(backupText())).boards;
+  expect(open.earlierCalls?.map(({ hypothesisTitle }) => hypothesisTitle)).toEqual([
+    'The oven runs cool',
+    'The starter is weak',
+  ]);
+  expect(concluded.earlierCalls).toBeUndefined();
 });
 
 describe('a backup that passed through other hands', () => {
@@ -125,6 +134,11 @@ describe('a wrong record is named, with its cause', () => {
     ['conclusions', 1, 'confidence', 101, 'at most 100'],
     ['conclusions', 1, 'confidence', 0.65, 'a whole number'],
     ['conclusions', 2, 'confidence', '70', 'a number'],
+    ['boards', 1, 'kind', 'poll', 'must be choice'],
+    ['boards', 1, 'revision', -1, 'at least 0'],
+    ['evidence', 1, 'setAside', 'yes', 'true or false'],
+    ['earlierCalls', 2, 'boardId', UNKNOWN, 'matches no board'],
+    ['earlierCalls', 3, 'reopenedAt', null, '"reopenedAt" is missing'],
     ['templates', 1, 'createdAt', '9999-12-31T23:30:00-01:00', 'years 0 to 9999'],
     ['boards', 1, 'updatedAt', '0000-01-01T00:30:00+01:00', 'years 0 to 9999'],
     ['templates', 1, 'hypotheses', [{}], '"hypotheses.0.title" is missing'],
@@ -155,6 +169,7 @@ describe('a wrong record is named, with its cause', () => {
     ['Record 7 of "ratings": It must be an object', (b) => b.ratings.push(null as never)],
     ['at most 30 of these', (b) => b.hypotheses.push(...copies(b.hypotheses[0], 28))],
     ['at most 300 of these', (b) => b.evidence.push(...copies(b.evidence[0], 299))],
+    ['Record 102 of "earlierCalls"', (b) => b.earlierCalls.push(...copies(b.earlierCalls[0], 99))],
     ['ruled out with no steelMan', (b) => delete b.hypotheses[2].steelMan],
     ['falsifies a hypothesis that', (b) => (b.evidence[1].falsifiesHypothesisIds = [UNKNOWN])],
     ['not name an active hypothesis', (b) => (b.conclusions[0].hypothesisId = UNKNOWN)],

@@ -30,7 +30,7 @@ function checkedFile(json: unknown): BackupFile {
 }
 
 function entriesOf<List extends ListName>(file: BackupFile, list: List): Entry<List>[] {
-  return file[list].map((raw, index) => ({ list, index, raw }));
+  return (file[list] ?? []).map((raw, index) => ({ list, index, raw }));
 }
 
 function boardsOf(file: BackupFile, onProgress?: OnProgress): Promise<Board[]> {
@@ -45,6 +45,7 @@ function boardsOf(file: BackupFile, onProgress?: OnProgress): Promise<Board[]> {
       evidence: [],
       ratings: [],
       conclusions: [],
+      earlierCalls: [],
     });
   }
   const groupOf = (entry: Entry): BoardEntries => {
@@ -58,6 +59,7 @@ function boardsOf(file: BackupFile, onProgress?: OnProgress): Promise<Board[]> {
   for (const entry of entriesOf(file, 'evidence')) groupOf(entry).evidence.push(entry);
   for (const entry of entriesOf(file, 'ratings')) groupOf(entry).ratings.push(entry);
   for (const entry of entriesOf(file, 'conclusions')) groupOf(entry).conclusions.push(entry);
+  for (const entry of entriesOf(file, 'earlierCalls')) groupOf(entry).earlierCalls.push(entry);
   return inBatches([...groups.values()], async (group) => assemble(group), onProgress);
 }
 

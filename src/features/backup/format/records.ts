@@ -6,6 +6,7 @@ import { RATING_VALUES } from '@/features/domain/ratings';
 import {
   boardFieldsSchema,
   conclusionSchema,
+  earlierCallSchema,
   evidenceSchema,
   hypothesisSchema,
   type Board,
@@ -13,7 +14,7 @@ import {
 import { templateSchema, type Template } from '@/features/domain/template';
 
 export const FORMAT = 'hypothesis-decision-log';
-export const VERSION = 1;
+export const VERSION = 2;
 export const MAX_FILE_BYTES = 100_000_000;
 
 /** The domain's own schemas, flattened: a record names its board instead of sitting in it. */
@@ -33,6 +34,7 @@ export const recordSchemas = {
     suggested: optional(z.boolean()),
   }),
   conclusions: conclusionSchema.omit({ reminderId: true }).extend({ boardId: idField }),
+  earlierCalls: earlierCallSchema.extend({ boardId: idField }),
   templates: templateSchema,
 };
 
@@ -46,7 +48,8 @@ const uncheckedList = z.custom<unknown[]>(Array.isArray, 'It must be a list.');
 
 /** The file's top level. Its records are checked later, a board at a time. */
 export const fileSchema = z.object({
-  version: z.literal(VERSION),
+  // Version 2 only adds optional fields, so one reader serves both.
+  version: z.literal([1, VERSION]),
   exportedAt: instantField,
   settings: z.object({ plainEnglish: z.boolean(), strictBayes: z.boolean() }),
   boards: uncheckedList,
@@ -54,6 +57,7 @@ export const fileSchema = z.object({
   evidence: uncheckedList,
   ratings: uncheckedList,
   conclusions: uncheckedList,
+  earlierCalls: uncheckedList.nullish(),
   templates: uncheckedList,
 });
 
