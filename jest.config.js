@@ -23,11 +23,20 @@ const node = {
 
 /** Components, routes and phone adapters, resolved as that platform's bundler would. */
 function phone(displayName, { watchPlugins, ...preset }) {
+  const caller = { name: 'metro', bundler: 'jest', platform: displayName };
   return {
     ...preset,
     ...shared,
     displayName,
     testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+    transform: {
+      // The app's own code goes through the React Compiler, as it does for a phone.
+      '^(?!.*(node_modules|\\.test\\.)).*[\\\\/]src[\\\\/].*\\.tsx?$': [
+        'babel-jest',
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      ...preset.transform,
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       ...preset.moduleNameMapper,
@@ -35,7 +44,11 @@ function phone(displayName, { watchPlugins, ...preset }) {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      '<rootDir>/test/setup/devTools.ts',
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+    ],
     setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/test/setup/phone.ts'],
   };
 }
