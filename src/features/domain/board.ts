@@ -47,12 +47,14 @@ export function falsifierState(board: Board, hypothesis: Hypothesis): FalsifierS
 
 /** The title only labels the record, so it can change after a conclusion too. */
 export function renameBoard(board: Board, title: string): Board {
-  return { ...board, title: checkedText(TEXT_RULES.boardTitle, title) };
+  const checked = checkedText(TEXT_RULES.boardTitle, title, board.title);
+  return checked === board.title ? board : { ...board, title: checked };
 }
 
 export function setQuestion(board: Board, question: string): Board {
   requireOpen(board);
-  return { ...board, question: checkedNote(question) };
+  const checked = checkedNote(question, board.question);
+  return checked === board.question ? board : { ...board, question: checked };
 }
 
 export function setKind(board: Board, kind: Board['kind']): Board {

@@ -2,10 +2,10 @@ import { anyBoard, anyRandom, randomlyEdited } from '@test/arbitraries';
 import { ARGUMENT, boardOf, concluded, NOW, testId } from '@test/builders';
 import fc from 'fast-check';
 
-import { falsifierState } from './board';
 import { clearCell, rateCell } from './cells';
 import { copyBoard } from './copy';
-import { addEvidence, deleteEvidence, editEvidence } from './evidence';
+import { addEvidence, deleteEvidence, editEvidence, setDateObserved } from './evidence';
+import { falsifierState } from './falsifiers';
 import { addHypotheses, deleteHypothesis, editHypothesis, reinstate, ruleOut } from './hypotheses';
 import { ratingAt } from './ratings';
 import { boardSchema } from './schema';
@@ -97,7 +97,7 @@ test('a copy keeps a title that has no room for "(copy)"', () => {
 });
 
 test('evidence cannot be dated on a day that does not exist', () => {
-  expect(() => editEvidence(board, e1, { observedAt: '2026-02-30' })).toThrow('not a real date');
+  expect(() => setDateObserved(board, e1, '2026-02-30', NOW)).toThrow('not a real date');
 });
 
 test('a template keeps titles and falsifiers only', () => {

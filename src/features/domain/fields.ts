@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { isDay } from '@/utils/days';
 import { cleanText } from '@/utils/text';
 
-import { TEXT_RULES, textProblem, type TextRule } from './limits';
+import { storedTextProblem, TEXT_RULES, type TextRule } from './limits';
 
 // Zod compiles its checks with `new Function`, which the content security policy forbids.
 z.config({ jitless: true });
@@ -24,7 +24,7 @@ export function textField(rule: TextRule): z.ZodString {
     .string()
     .overwrite(cleanText)
     .superRefine((text, context) => {
-      const message = textProblem(rule, text);
+      const message = storedTextProblem(rule, text);
       if (message) context.addIssue({ code: 'custom', message });
     });
 }

@@ -1,5 +1,5 @@
 import { hypothesisOf, requireOpen, type NewId } from './board';
-import { MAX_HYPOTHESES, roomProblem, TEXT_RULES } from './limits';
+import { MAX_HYPOTHESES, ratingNotesProblem, roomProblem, TEXT_RULES } from './limits';
 import { rebalancePriors } from './priors';
 import { UNRATED } from './ratings';
 import { checkedNote, checkedText, refuseIf } from './refusal';
@@ -7,11 +7,14 @@ import type { Board, Hypothesis } from './schema';
 
 export type HypothesisText = Pick<Hypothesis, 'title' | 'notes' | 'falsifier'>;
 
-function checked({ title, notes, falsifier }: HypothesisText): HypothesisText {
+function checked(
+  { title, notes, falsifier }: HypothesisText,
+  saved?: HypothesisText,
+): HypothesisText {
   return {
-    title: checkedText(TEXT_RULES.hypothesisTitle, title),
-    notes: checkedNote(notes),
-    falsifier: checkedNote(falsifier),
+    title: checkedText(TEXT_RULES.hypothesisTitle, title, saved?.title),
+    notes: checkedNote(notes, saved?.notes),
+    falsifier: checkedNote(falsifier, saved?.falsifier),
   };
 }
 
@@ -31,6 +34,15 @@ export function hypothesisRoomProblem(board: Board, adding: number): string | un
 }
 
 export function addHypotheses(board: Board, texts: HypothesisText[], newId: NewId): Board {
+  return addSavedHypotheses(
+    board,
+    texts.map((text) => checked(text)),
+    newId,
+  );
+}
+
+/** For texts that are already stored, such as a template's, which the rules for new text spare. */
+export function addSavedHypotheses(board: Board, texts: HypothesisText[], newId: NewId): Board {
   requireOpen(board);
   refuseIf(hypothesisRoomProblem(board, texts.length));
   // An imported row may hold the highest order that can be stored.
@@ -39,7 +51,7 @@ export function addHypotheses(board: Board, texts: HypothesisText[], newId: NewI
   );
   const added = texts.map((text, index): Hypothesis => ({
     id: newId(),
-    ...checked(text),
+    ...checked(text, text),
     status: 'active',
     order: kept.length + index,
     ratings: UNRATED.repeat(board.evidence.length),
@@ -49,7 +61,35 @@ export function addHypotheses(board: Board, texts: HypothesisText[], newId: NewI
 
 /** Fields left out keep their text. */
 export function editHypothesis(board: Board, id: string, text: Partial<HypothesisText>): Board {
-  return changeHypothesis(board, id, (hypothesis) => checked({ ...hypothesis, ...text }));
+  return changeHypothesis(board, id, (hypothesis) =>
+    checked({ ...hypothesis, ...text }, hypothesis),
+  );
+}
+
+/** A copy with the ratings, notes and falsifier links, in play, so that one can be split in two. */
+export function duplicateHypothesis(
+  board: Board,
+  id: string,
+  title: string,
+  copyId: string,
+): Board {
+  const { notes, falsifier, ratings, ratingNotes } = hypothesisOf(board, id);
+  const added = addHypotheses(board, [{ title }], () => copyId);
+  const copied = changeHypothesis(added, copyId, () => ({
+    notes,
+    falsifier,
+    ratings,
+    ratingNotes,
+  }));
+  refuseIf(ratingNotesProblem(copied.hypotheses));
+  return {
+    ...copied,
+    evidence: board.evidence.map((item) =>
+      item.falsifiesHypothesisIds.includes(id)
+        ? { ...item, falsifiesHypothesisIds: [...item.falsifiesHypothesisIds, copyId] }
+        : item,
+    ),
+  };
 }
 
 export function deleteHypothesis(board: Board, id: string): Board {
@@ -67,9 +107,9 @@ export function deleteHypothesis(board: Board, id: string): Board {
 }
 
 export function ruleOut(board: Board, id: string, steelMan: string, now: Date): Board {
-  return changeHypothesis(board, id, () => ({
+  return changeHypothesis(board, id, (saved) => ({
     status: 'ruledOut',
-    steelMan: checkedText(TEXT_RULES.argument, steelMan),
+    steelMan: checkedText(TEXT_RULES.argument, steelMan, saved.steelMan),
     ruledOutAt: now.toISOString(),
   }));
 }

@@ -1,6 +1,6 @@
-import { cleanText } from '@/utils/text';
+import { textLength } from '@/utils/text';
 
-import { TEXT_RULES, textProblem, type TextRule } from './limits';
+import { asEntered, TEXT_RULES, textProblem, type TextRule } from './limits';
 
 /**
  * An edit that the rules don't allow. The message is for the user, once the vocabulary has filled
@@ -12,12 +12,15 @@ export function refuseIf(problem: string | undefined): void {
   if (problem) throw new Refusal(problem);
 }
 
-export function checkedText(rule: TextRule, text: string): string {
+/** The text to store. One that is still as it was `saved` is left alone. */
+export function checkedText(rule: TextRule, text: string, saved?: string): string {
+  if (saved && text === saved) return saved;
   refuseIf(textProblem(rule, text));
-  return cleanText(text);
+  return asEntered(rule, text);
 }
 
 /** Blank optional text is stored as absent. */
-export function checkedNote(text: string = ''): string | undefined {
-  return checkedText(TEXT_RULES.note, text) || undefined;
+export function checkedNote(text: string = '', saved?: string): string | undefined {
+  const note = checkedText(TEXT_RULES.note, text, saved);
+  return note === saved || textLength(note) > 0 ? note : undefined;
 }

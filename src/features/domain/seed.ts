@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { setQuestion, type NewId } from './board';
 import { addEvidence } from './evidence';
-import { addHypotheses } from './hypotheses';
+import { addHypotheses, addSavedHypotheses } from './hypotheses';
 import { TEXT_RULES } from './limits';
 import { packRating, RATING_VALUES } from './ratings';
 import { checkedNote, checkedText } from './refusal';
@@ -51,7 +51,8 @@ export function boardFromSeed(
     hypotheses: [],
     evidence: [],
   };
-  const withRows = addHypotheses(setQuestion(empty, seed.question ?? ''), seed.hypotheses, newId);
+  const addRows = origin === 'template' ? addSavedHypotheses : addHypotheses;
+  const withRows = addRows(setQuestion(empty, seed.question ?? ''), seed.hypotheses, newId);
   const evidence = seed.evidence.map(({ falsifies, ...text }) => ({
     ...text,
     falsifiesHypothesisIds: withRows.hypotheses

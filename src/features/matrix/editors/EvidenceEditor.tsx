@@ -5,7 +5,7 @@ import { DateField } from '@/components/DateField';
 import { Sheet } from '@/components/Sheet';
 import { useSinglePress } from '@/components/useSinglePress';
 import { rateCell } from '@/features/domain/cells';
-import { editEvidence } from '@/features/domain/evidence';
+import { editEvidence, setDateObserved } from '@/features/domain/evidence';
 import { TEXT_RULES, textProblem } from '@/features/domain/limits';
 import type { Board } from '@/features/domain/schema';
 import { editAtOnce } from '@/features/store/edits';
@@ -33,7 +33,16 @@ function withForm(board: Board, evidenceId: string, form: z.infer<typeof formSch
     .filter((id) => form.refuted.includes(id))
     .reduce(
       (edited, hypothesisId) => rateCell(edited, { hypothesisId, evidenceId }, 'strongAgainst'),
-      editEvidence(board, evidenceId, { ...form, falsifiesHypothesisIds: linked }),
+      setDateObserved(
+        editEvidence(board, evidenceId, {
+          title: form.title,
+          source: form.source,
+          falsifiesHypothesisIds: linked,
+        }),
+        evidenceId,
+        form.observedAt,
+        new Date(),
+      ),
     );
 }
 

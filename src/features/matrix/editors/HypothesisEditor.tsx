@@ -39,7 +39,7 @@ export function HypothesisEditor({ board, hypothesis, onClose }: HypothesisSheet
   const priorsChanged = priors.some((row) => row.changed);
 
   const problems = [
-    textProblem(TEXT_RULES.hypothesisTitle, values.title),
+    textProblem(TEXT_RULES.hypothesisTitle, values.title, title),
     textProblem(TEXT_RULES.note, values.notes),
     textProblem(TEXT_RULES.note, values.falsifier),
     ...priors.map(({ problem }) => problem),
