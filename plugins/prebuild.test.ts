@@ -3,11 +3,34 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, CodeGenerator } from 'expo/config-plugins';
 
 const root = resolve(__dirname, '..');
 const scratch = fs.mkdtempSync(join(tmpdir(), 'prebuild-'));
 afterAll(() => fs.rmSync(scratch, { recursive: true }));
+
+const LLAMA = 'node_modules/llama.rn';
+const BRIDGE = `${LLAMA}/android/src/main/RNLlamaJSI.cpp`;
+const installedBridge = fs.readFileSync(join(root, BRIDGE), 'utf8');
+const OUTDATED_PATCH = `// @generated begin quiet-model-log - expo prebuild (DO NOT MODIFY) sync-0
+int __android_log_outdated(int) { return 0; }
+// @generated end quiet-model-log
+`;
+
+/** Links every package but llama.rn, which a plugin edits. Its copy holds an outdated patch. */
+function install(project: string) {
+  fs.cpSync(join(root, LLAMA), join(project, LLAMA), { recursive: true });
+  const unpatched = CodeGenerator.removeContents({ src: installedBridge, tag: 'quiet-model-log' });
+  fs.writeFileSync(join(project, BRIDGE), OUTDATED_PATCH + unpatched.contents);
+  for (const name of fs.readdirSync(join(root, 'node_modules'))) {
+    if (name === 'llama.rn' || name.startsWith('.')) continue;
+    fs.symlinkSync(
+      join(root, 'node_modules', name),
+      join(project, 'node_modules', name),
+      'junction',
+    );
+  }
+}
 
 /** Generates the native projects in a copy of this one. It needs neither SDK. */
 async function prebuild(platform: string, variant?: string) {
@@ -15,7 +38,7 @@ async function prebuild(platform: string, variant?: string) {
   for (const name of ['package.json', 'app.config.ts', 'assets', 'plugins']) {
     fs.cpSync(join(root, name), join(project, name), { recursive: true });
   }
-  fs.symlinkSync(join(root, 'node_modules'), join(project, 'node_modules'), 'junction');
+  install(project);
   const expo = require.resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'prebuild', '--no-install', '--platform', platform], {
     cwd: project,
@@ -77,16 +100,21 @@ describe('a release build', () => {
   });
 
   it('silences every Android log function that llama.rn calls', () => {
-    const library = 'node_modules/llama.rn';
     const called = fs
-      .readdirSync(join(root, library), { recursive: true, encoding: 'utf8' })
+      .readdirSync(join(root, LLAMA), { recursive: true, encoding: 'utf8' })
       .filter((name) => /^(cpp|android.src)\b.*\.(c|cpp|h|hpp)$/.test(name))
       .flatMap(
-        (name) => release.read(join(library, name)).match(/(?<!^int )__android_log_\w+/gm) ?? [],
+        (name) => release.read(join(LLAMA, name)).match(/(?<!^int )__android_log_\w+/gm) ?? [],
       );
-    const bridge = release.read('node_modules/llama.rn/android/src/main/RNLlamaJSI.cpp');
+    const bridge = release.read(BRIDGE);
     const silenced = bridge.match(/(?<=^int )__android_log_\w+(?=\(.*\) \{ return 0; \}$)/gm);
     expect(silenced?.sort()).toEqual([...new Set(called)].sort());
+  });
+
+  it('replaces an outdated log patch, and in the copy alone', () => {
+    expect(release.read(BRIDGE).match(/@generated begin/g)).toHaveLength(1);
+    expect(release.read(BRIDGE)).not.toContain('outdated');
+    expect(fs.readFileSync(join(root, BRIDGE), 'utf8')).toBe(installedBridge);
   });
 
   it('has no push or iCloud entitlement on iOS', () => {
