@@ -6,11 +6,11 @@ import { fail } from './shell.mjs';
 
 const HOST = '127.0.0.1';
 
-/** Serves dist/ on loopback. Port 0 takes any free one. */
-export async function serve(port) {
+/** Serves a web build on loopback. Port 0 takes any free one. */
+export async function serve(port, folder = dist) {
   // Loaded late: on a fresh clone this file is read before anything is installed.
   const { default: sirv } = await import('sirv');
-  const files = sirv(dist, {
+  const files = sirv(folder, {
     single: true,
     etag: true,
     // Looks files up on each request, so that a rebuild needs no restart.
