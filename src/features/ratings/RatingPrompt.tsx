@@ -1,0 +1,98 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+// React Native's own would lose its drags to the sheet.
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { useTextScale } from '@/components/platform/textSize';
+import { Span, Text } from '@/components/Text';
+import { space, typeScale } from '@/components/theme';
+import type { Rating } from '@/features/domain/ratings';
+import type { Board } from '@/features/domain/schema';
+import { kindWords } from '@/features/vocabulary/kindWords';
+import { RATING_LABELS } from '@/features/vocabulary/labels';
+
+import { LARGEST_LABEL_SCALE } from './sheetRoom';
+
+export interface RatingPromptProps {
+  kind: Board['kind'];
+  hypothesis: ReactNode;
+  evidence: ReactNode;
+  rating: Rating | undefined;
+  /** Under the evidence: where and when it was seen. */
+  source?: ReactNode;
+  /** Under the hypothesis. */
+  falsifier?: ReactNode;
+  /** For a sheet that visits many cells: one height for all, and a way back to each part's top. */
+  paging?: { height: number; evidence: Ref<ScrollView>; hypothesis: Ref<ScrollView> };
+}
+
+/** What a cell asks. Its two parts scroll apart, so that neither can push the other out of view. */
+export function RatingPrompt({
+  kind,
+  hypothesis,
+  evidence,
+  rating,
+  source,
+  falsifier,
+  paging,
+}: RatingPromptProps): ReactNode {
+  return (
+    <View style={[styles.prompt, { height: paging?.height }]}>
+      <Part ref={paging?.evidence} label="How well does this fit?">
+        <Text testID="rating-evidence" variant="heading">
+          {evidence}
+        </Text>
+        {source ? (
+          <Text testID="rating-source" variant="small" tone="muted">
+            {source}
+          </Text>
+        ) : null}
+      </Part>
+      <Part ref={paging?.hypothesis} label={kindWords(kind).suppose}>
+        <Text testID="rating-hypothesis" variant="heading">
+          {hypothesis}
+        </Text>
+        {falsifier}
+      </Part>
+      {rating?.suggested && (
+        <Text variant="small" maxFontSizeMultiplier={LARGEST_LABEL_SCALE} style={styles.suggestion}>
+          <Span strong tone="accent">{`Suggested: ${RATING_LABELS[rating.value]}.`}</Span>
+          {' Tap it to agree, or choose another.'}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface PartProps {
+  label: string;
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
+function Part({ label, children, ref }: PartProps): ReactNode {
+  const scale = useTextScale();
+  const labelHeight = typeScale.small.line * Math.min(scale, LARGEST_LABEL_SCALE);
+  return (
+    <View style={[styles.part, { minHeight: labelHeight + typeScale.heading.line * scale }]}>
+      <Text
+        variant="small"
+        tone="muted"
+        maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      <ScrollView ref={ref} tabIndex={0} nestedScrollEnabled alwaysBounceVertical={false}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexShrink: 1, gap: space.md },
+  part: { flexShrink: 1 },
+  label: { flexShrink: 0 },
+  suggestion: { flexShrink: 0, marginTop: 'auto' },
+});

@@ -1,0 +1,86 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ActionRow } from '@/components/ActionRow';
+import { Button } from '@/components/Button';
+import { tapFeedback } from '@/components/platform/tapFeedback';
+import { Sheet } from '@/components/Sheet';
+import { space } from '@/components/theme';
+import { useCramped } from '@/components/useCramped';
+import type { RatingValue } from '@/features/domain/ratings';
+import { describeRating } from '@/features/vocabulary/describeRating';
+import { RATING_LABELS } from '@/features/vocabulary/labels';
+import { useWords } from '@/features/vocabulary/useWords';
+import { useLatest } from '@/utils/useLatest';
+
+import { RatingPrompt, type RatingPromptProps } from './RatingPrompt';
+import { RatingScale } from './RatingScale';
+import { useSheetRoom } from './sheetRoom';
+
+export interface RatingSheetProps extends RatingPromptProps {
+  /** Takes the title's place. */
+  header?: ReactNode;
+  /** Just above the choices. */
+  children?: ReactNode;
+  /** Buttons after Not applicable. */
+  actions?: ReactNode;
+  /** It holds unsaved text. */
+  dirty?: boolean;
+  onRate: (value: RatingValue) => void;
+  /** Offers Clear while there is a rating. */
+  onClear?: () => void;
+  onClose: () => void;
+}
+
+/** Rates one cell. It never outgrows the screen, so the choices are always in view. */
+export function RatingSheet({
+  header,
+  children,
+  actions,
+  dirty,
+  onRate,
+  onClear,
+  onClose,
+  ...prompt
+}: RatingSheetProps): ReactNode {
+  const words = useWords();
+  const maxHeight = useSheetRoom();
+  const cramped = useCramped();
+  const { rating } = prompt;
+  // It returns no promise, so the choices take the next tap without waiting for a write.
+  const rate = useLatest((value: RatingValue): void => {
+    tapFeedback();
+    onRate(value);
+  });
+  const notApplicable = rating?.value === 'na' ? rating : undefined;
+  const chosen = notApplicable && !notApplicable.suggested;
+
+  return (
+    <Sheet
+      testID="rating-sheet"
+      title={`Rate this ${words.evidence}`}
+      {...{ header, dirty, onClose }}
+    >
+      <View style={{ maxHeight, gap: space.md }}>
+        <RatingPrompt {...prompt} />
+        {children}
+        <RatingScale rating={rating} onRate={rate} />
+        <ActionRow>
+          <Button
+            testID="rate-na"
+            label={cramped ? 'N/A' : RATING_LABELS.na}
+            accessibilityLabel={
+              describeRating(notApplicable ?? { value: 'na', suggested: false }) +
+              (chosen ? ', chosen' : '')
+            }
+            icon={chosen ? Check : undefined}
+            onPress={() => rate('na')}
+          />
+          {actions}
+          {rating && onClear && <Button testID="rate-clear" label="Clear" onPress={onClear} />}
+        </ActionRow>
+      </View>
+    </Sheet>
+  );
+}
