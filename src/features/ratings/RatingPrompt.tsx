@@ -38,7 +38,7 @@ export function RatingPrompt({
 }: RatingPromptProps): ReactNode {
   return (
     <View style={[styles.prompt, { height: paging?.height }]}>
-      <Part ref={paging?.evidence} label="How well does this fit?">
+      <Part ref={paging?.evidence} label={kindWords(kind).howWell}>
         <Text testID="rating-evidence" variant="heading">
           {evidence}
         </Text>
