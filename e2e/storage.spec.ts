@@ -78,10 +78,10 @@ test.describe('a render error', () => {
   test.use({ allowedError: /Broken on purpose/ });
 
   test('shows a way home and a way to try again, and keeps the data', async ({ page }) => {
-    const board = { ...boardOf({ H1: '++', H2: '.' }), bayesMode: true };
+    const board = boardOf({ H1: '++', H2: '.' });
     const card = page.getByTestId(`board-${board.id}`);
     const problem = page.getByRole('heading', { name: 'This screen ran into a problem' });
-    await openBoard(page, board, { aiAvailable: true });
+    await openBoard(page, board, { aiAvailable: true, strictBayes: true });
     await cellAt(page, board, 1, 0).click();
     // Only a posterior has one decimal, so this breaks the board's screen and no other.
     const mend = await page.evaluateHandle(() => {

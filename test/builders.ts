@@ -5,6 +5,7 @@ import { boardFromSeed, type BoardSeed } from '@/features/domain/seed';
 import { summarise } from '@/features/domain/summary';
 import type { Template } from '@/features/domain/template';
 import { encode } from '@/features/store/repository/format';
+import { encodeIndex } from '@/features/store/repository/indexFormat';
 import { BOARD, INDEX_KEY, SETTINGS_KEY, TEMPLATES_KEY } from '@/features/store/repository/keys';
 import type { Settings } from '@/features/store/repository/settingsSchema';
 import { addDays, dayOf } from '@/utils/days';
@@ -89,7 +90,7 @@ export function storedRecords({
 }: JournalContents): [string, string][] {
   return [
     ...boards.map((board): [string, string] => [BOARD + board.id, encode(board)]),
-    [INDEX_KEY, encode(boards.map(summarise))],
+    [INDEX_KEY, encodeIndex(boards.map(summarise))],
     [TEMPLATES_KEY, encode(templates)],
     [SETTINGS_KEY, encode(settings)],
   ];

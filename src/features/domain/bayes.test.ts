@@ -1,9 +1,9 @@
 import { anyBoard } from '@test/arbitraries';
-import { ARGUMENT, boardOf, NOW, testId } from '@test/builders';
+import { ARGUMENT, boardOf, concluded, NOW, testId } from '@test/builders';
 import fc from 'fast-check';
 
 import { addHypotheses, deleteHypothesis, ruleOut } from './hypotheses';
-import { formatPosterior, posteriorsOf } from './posteriors';
+import { bayesModeOf, formatPosterior, posteriorsOf } from './posteriors';
 import { parsePrior, priorsOf, setPriors } from './priors';
 import { rankRows } from './rank';
 import { ratingAt } from './ratings';
@@ -94,4 +94,15 @@ describe('priors', () => {
     expect(all.reduce((a, b) => a + b)).toBeCloseTo(1, 10);
     expect(Math.min(...all)).toBe(0.01);
   });
+});
+
+test('exact halves round up', () => {
+  const board = setPriors(boardOf({ A: '.', B: '++', C: '.' }), [0.5, 0.2, 0.3]);
+  expect(shown(board)).toEqual(['31.3%', '50.0%', '18.8%']);
+});
+
+test.each([true, false])('with the switch at %s, only a concluded board keeps its mode', (on) => {
+  const open = boardOf({ A: '+', B: '-' });
+  expect(bayesModeOf({ ...open, bayesMode: !on }, on)).toBe(on);
+  expect(bayesModeOf({ ...concluded(open), bayesMode: !on }, on)).toBe(!on);
 });

@@ -8,6 +8,11 @@ type Posteriors = ReadonlyMap<string, number>;
 // Every row of the grid asks for them after a tap.
 const known = new WeakMap<Board, Posteriors>();
 
+/** An open board follows the Settings switch. Its own `bayesMode` counts once it is concluded. */
+export function bayesModeOf(board: Board, strictBayes: boolean): boolean {
+  return board.conclusion ? board.bayesMode : strictBayes;
+}
+
 /** The posterior of each active hypothesis, by id. */
 export function posteriorsOf(board: Board): Posteriors {
   let posteriors = known.get(board);
@@ -30,9 +35,12 @@ function weigh(board: Board): Posteriors {
   return new Map(rows.map(({ id, log }) => [id, 2 ** (log - largest) / total]));
 }
 
-/** One decimal, and never certain while there is a rival. */
+// Logarithms leave an exact half, such as 31.25%, a hair to either side.
+const ROUNDING = 1e-9;
+
+/** One decimal with halves rounded up, and never certain while there is a rival. */
 export function formatPosterior(posterior: number, activeCount: number): string {
-  const percent = (posterior * 100).toFixed(1);
+  const percent = (Math.round(posterior * 1000 + ROUNDING) / 10).toFixed(1);
   if (activeCount > 1 && percent === '100.0') return '>99.9%';
   return percent === '0.0' ? '<0.1%' : `${percent}%`;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { UiProvider } from '@/components/UiProvider';
 
-import { LaunchProblem } from './LaunchProblem';
+import { LaunchScreen } from './LaunchScreen';
 import { useJournalUpkeep } from './useJournalUpkeep';
 import { useLaunch } from './useLaunch';
 
@@ -23,7 +23,7 @@ export function AppRoot({ children }: Props): ReactNode {
       {launch.stage === 'open' ? (
         <OpenJournal>{children}</OpenJournal>
       ) : (
-        <LaunchProblem launch={launch} />
+        <LaunchScreen launch={launch} />
       )}
     </UiProvider>
   );

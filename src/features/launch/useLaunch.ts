@@ -6,6 +6,7 @@ import { UnsupportedHost } from '@/features/store/storage/keyValue';
 
 export type Launch =
   | { stage: 'opening' }
+  | { stage: 'indexing'; fraction: number }
   | { stage: 'open' }
   | { stage: 'inUse'; takeOver: () => void }
   | { stage: 'unsupported'; reason: string }
@@ -13,7 +14,11 @@ export type Launch =
 
 async function launch(report: (launch: Launch) => void): Promise<void> {
   try {
-    await openJournal(await openDeviceStorage((takeOver) => report({ stage: 'inUse', takeOver })));
+    const storage = await openDeviceStorage((takeOver) => report({ stage: 'inUse', takeOver }));
+    await openJournal(storage, (fraction) => {
+      // A few boards are done in one step, and need no screen.
+      if (fraction < 1) report({ stage: 'indexing', fraction });
+    });
     report({ stage: 'open' });
   } catch (error) {
     if (error instanceof UnsupportedHost) report({ stage: 'unsupported', reason: error.message });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Section } from '@/components/Section';
 import { Toggle } from '@/components/Toggle';
-import { setStrictBayes, updateSettings, useSetting } from '@/features/store/settings';
+import { updateSettings, useSetting } from '@/features/store/settings';
 import { useWords } from '@/features/vocabulary/useWords';
 
 const NO_AI = "Needs a device that can run the on-device AI, and this one can't.";
@@ -27,7 +27,7 @@ export function Preferences(): ReactNode {
         detail={`Give each ${words.hypothesis} a prior and see its probability move. The rank stays the same.`}
         disabledReason={aiAvailable ? undefined : NO_AI}
         value={strictBayes && aiAvailable}
-        onChange={setStrictBayes}
+        onChange={(on) => updateSettings({ strictBayes: on })}
       />
     </Section>
   );

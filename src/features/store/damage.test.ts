@@ -40,7 +40,7 @@ describe('an unreadable record', () => {
     ['cut off', (text) => text.slice(0, 90)],
     ['short of a cell', (text) => text.replace('"ratings":"d"', '"ratings":""')],
     ["under another board's key", (text) => text.replace(first.id, third.id)],
-  ])('%s is set aside untouched, and the other boards open', async (_, damage) => {
+  ])('%s is quarantined untouched, and the other boards open', async (_, damage) => {
     const damaged = damage(disk.main.get(firstKey));
     disk.main.set(firstKey, damaged);
     await disk.launch();

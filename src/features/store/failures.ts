@@ -18,21 +18,21 @@ export function onFailure(listener: (message: string) => void): () => void {
 /** Many writes may be under way when the disk fills, and actions that overlap say so once. */
 export function reportFailure(error: unknown): void {
   const message = error instanceof Refusal ? error.message : STORAGE_FAILED;
-  if ([...underWay].some((told) => told.has(message))) return;
-  for (const told of underWay) told.add(message);
+  if ([...underWay].some((reported) => reported.has(message))) return;
+  for (const reported of underWay) reported.add(message);
   for (const listener of listeners) listener(message);
 }
 
 /** Runs an action. A failure is reported to the user and gives `otherwise`. */
 export async function attempt<T>(action: () => Promise<T>, otherwise: T): Promise<T> {
-  const told = new Set<string>();
-  underWay.add(told);
+  const reported = new Set<string>();
+  underWay.add(reported);
   try {
     return await action();
   } catch (error) {
     reportFailure(error);
     return otherwise;
   } finally {
-    underWay.delete(told);
+    underWay.delete(reported);
   }
 }

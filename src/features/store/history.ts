@@ -1,4 +1,5 @@
 import type { Board } from '@/features/domain/schema';
+import { isSameData } from '@/utils/sameData';
 
 // Edits share most of a board with the one before, so a step costs little.
 const UNDO_STEPS = 100;
@@ -13,27 +14,34 @@ export function startHistory(board: Board): History {
   return { board, past: [], future: [] };
 }
 
+/** `next` as the change that follows `board`. Undo and Redo are changes like any other. */
+function following(board: Board, next: Board, now: Date): Board {
+  return { ...next, revision: (board.revision ?? 0) + 1, updatedAt: now.toISOString() };
+}
+
 /** Undo covers an open board only: it ends at Conclude and starts afresh at Reopen. */
-export function advance({ board, past }: History, next: Board): History {
+export function advance(history: History, edited: Board, now: Date): History {
+  const { board, past } = history;
+  if (isSameData(edited, board)) return history;
+  const next = following(board, edited, now);
   if (board.conclusion || next.conclusion) return startHistory(next);
   return { board: next, past: [...past.slice(1 - UNDO_STEPS), board], future: [] };
 }
 
-export function rewrite(history: History, revise: (board: Board) => Board): History {
-  const board = revise(history.board);
-  if (board === history.board) return history;
-  return { board, past: history.past.map(revise), future: history.future.map(revise) };
-}
-
-export function stepBack(history: History): History {
+export function stepBack(history: History, now: Date): History {
   const { board, past, future } = history;
   const previous = past[past.length - 1];
   if (!previous) return history;
-  return { board: previous, past: past.slice(0, -1), future: [board, ...future] };
+  return {
+    board: following(board, previous, now),
+    past: past.slice(0, -1),
+    future: [board, ...future],
+  };
 }
 
-export function stepForward(history: History): History {
+export function stepForward(history: History, now: Date): History {
+  const { board, past } = history;
   const [next, ...future] = history.future;
   if (!next) return history;
-  return { board: next, past: [...history.past, history.board], future };
+  return { board: following(board, next, now), past: [...past, board], future };
 }

@@ -1,4 +1,5 @@
 import { templatesSchema, type Template } from '@/features/domain/template';
+import type { OnProgress } from '@/utils/batches';
 
 import { attempt } from './failures';
 import type { History } from './history';
@@ -30,13 +31,14 @@ export function journal(): OpenJournal {
   return current;
 }
 
-export async function openJournal(storage: DeviceStorage): Promise<void> {
+/** `onProgress` hears of any boards that must be read to bring the index up to date. */
+export async function openJournal(storage: DeviceStorage, onProgress?: OnProgress): Promise<void> {
   const { setState } = useJournalState;
   const store = lease(storage.store);
   const [keys, index] = await Promise.all([store.keys(), store.get(INDEX_KEY)]);
   const records = new Records(store, keys, (troubles) => setState({ troubles }));
   const [boards, drafts, settings, templates] = await Promise.all([
-    Boards.open(records, keys, index),
+    Boards.open(records, keys, index, onProgress),
     Drafts.open(store, keys),
     records.read(SETTINGS_KEY, settingsSchema),
     records.read(TEMPLATES_KEY, templatesSchema),
@@ -73,7 +75,7 @@ export async function checkpoint(): Promise<void> {
   await storage.checkpoint?.().catch(() => undefined);
 }
 
-/** Clears every record, draft and undo step, the safety copy and whatever was set aside. */
+/** Clears every record, draft and undo step, the safety copy and whatever was quarantined. */
 export function deleteEverything(): Promise<boolean> {
   return attempt(async () => {
     const { storage, store, settings, loaded } = journal();

@@ -44,9 +44,9 @@ export function keepBoard(board: Board): SavedValue<History> {
 export async function loadBoard(id: string): Promise<SavedValue<History> | undefined> {
   const { boards, loaded } = journal();
   if (loaded.has(id)) return loaded.get(id);
-  const revision = boards.revisionOf(id);
+  const writeCount = boards.writeCountOf(id);
   const board = await boards.read(id);
   // It may have been loaded, replaced or deleted meanwhile.
-  if (loaded.has(id) || boards.revisionOf(id) !== revision) return loadBoard(id);
+  if (loaded.has(id) || boards.writeCountOf(id) !== writeCount) return loadBoard(id);
   return board && keepBoard(board);
 }

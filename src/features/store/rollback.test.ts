@@ -106,7 +106,7 @@ test('a board whose deletion failed is still protected', async () => {
   expect(titles()).toEqual(['Other', 'Secret']);
 });
 
-test('deleting a restored board takes the damaged form that was set aside', async () => {
+test('deleting a restored board takes the damaged form that was quarantined', async () => {
   disk.main.set(secretKey, disk.main.get(secretKey).slice(0, -1));
   await readBoards([secret.id]);
   await checkpoint();

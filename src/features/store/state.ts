@@ -14,12 +14,14 @@ export interface JournalState {
   summaries: BoardSummary[];
   /** The boards in use, by id. */
   loaded: Record<string, History | undefined>;
-  /** Records that were set aside, or that a newer version wrote. */
+  /** Records that were quarantined, or that a newer version wrote. */
   troubles: Trouble[];
   /** How many records the safety copy restored at this launch. */
   restored: number;
   /** The browser has refused to keep the journal safe from eviction. */
   evictable: boolean;
+  /** The browser has cleared the journal's storage. `summaries` lists what is still in memory. */
+  erased: boolean;
 }
 
 /** What the screens show. Read it anywhere; only the store's actions set it. */
@@ -31,4 +33,5 @@ export const useJournalState = create<JournalState>(() => ({
   troubles: [],
   restored: 0,
   evictable: false,
+  erased: false,
 }));

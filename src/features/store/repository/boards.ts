@@ -1,15 +1,11 @@
-import { z } from 'zod';
-
 import { boardSchema, type Board } from '@/features/domain/schema';
 import { boardSummarySchema, summarise, type BoardSummary } from '@/features/domain/summary';
-import { inBatches } from '@/utils/batches';
+import { inBatches, type OnProgress } from '@/utils/batches';
 
 import type { Change } from '../storage/keyValue';
-import { decode, encode } from './format';
+import { decodeIndex, encodeIndex } from './indexFormat';
 import { BOARD, DIRTY, INDEX_KEY, namesUnder } from './keys';
 import type { Records } from './records';
-
-const indexSchema = z.array(boardSummarySchema);
 
 /**
  * Boards and their index. The index is too large to rewrite on a tap, so a write marks its board
@@ -22,24 +18,29 @@ export class Boards {
   private readonly unindexed = new Set<string>();
   /** Boards whose dirty mark is known to be stored, so that a tap need not write it again. */
   private readonly marked = new Set<string>();
-  private readonly revisions = new Map<string, number>();
+  private readonly writeCounts = new Map<string, number>();
   private readonly deleting = new Set<string>();
   private readonly writes = new Set<Promise<unknown>>();
 
   private constructor(private readonly records: Records) {}
 
-  static async open(records: Records, keys: string[], index: string = ''): Promise<Boards> {
+  static async open(
+    records: Records,
+    keys: string[],
+    index: string | undefined,
+    onProgress?: OnProgress,
+  ): Promise<Boards> {
     const boards = new Boards(records);
     const stored = new Set(namesUnder(BOARD, keys));
     const dirty = new Set(namesUnder(DIRTY, keys));
-    // The index holds nothing of its own, so a damaged one is rebuilt, not set aside.
-    const summaries = decode(index, indexSchema).value ?? [];
-    for (const summary of summaries) {
+    const summaries = decodeIndex(index, boardSummarySchema);
+    for (const summary of summaries ?? []) {
       if (stored.has(summary.id) && !dirty.has(summary.id)) boards.index.set(summary.id, summary);
       else dirty.add(summary.id);
     }
     for (const id of stored) if (!boards.index.has(id)) dirty.add(id);
-    await inBatches([...dirty], async (id) => boards.list(id, await boards.read(id)));
+    await inBatches([...dirty], async (id) => boards.list(id, await boards.read(id)), onProgress);
+    if (!summaries) await boards.saveIndex();
     return boards;
   }
 
@@ -83,8 +84,8 @@ export class Boards {
   }
 
   /** Rises as each write to the board starts, to tell when one has overtaken a read. */
-  revisionOf(id: string): number {
-    return this.revisions.get(id) ?? 0;
+  writeCountOf(id: string): number {
+    return this.writeCounts.get(id) ?? 0;
   }
 
   /** Runs `task` at a moment when no write is under way. */
@@ -102,7 +103,7 @@ export class Boards {
       this.marked.clear();
       const unmark = ids.map((id): Change => [DIRTY + id, null]);
       await this.records.store
-        .write([[INDEX_KEY, encode(this.summaries())], ...unmark])
+        .write([[INDEX_KEY, encodeIndex(this.summaries())], ...unmark])
         .catch(() => ids.forEach((id) => this.unindexed.add(id)));
     });
   }
@@ -115,7 +116,7 @@ export class Boards {
   }
 
   private track(id: string, write: Promise<void>): Promise<void> {
-    this.revisions.set(id, this.revisionOf(id) + 1);
+    this.writeCounts.set(id, this.writeCountOf(id) + 1);
     const settled: Promise<unknown> = write
       .catch(() => undefined)
       .then(() => this.writes.delete(settled));

@@ -11,7 +11,7 @@ import {
   DRAFT,
   INDEX_KEY,
   namesUnder,
-  SET_ASIDE,
+  QUARANTINE,
   SETTINGS_KEY,
   TEMPLATES_KEY,
 } from './keys';
@@ -21,7 +21,7 @@ const COPIED: [prefix: string, schema: z.ZodType][] = [
   [BOARD, boardSchema],
   [TEMPLATES_KEY, templatesSchema],
   [SETTINGS_KEY, settingsSchema],
-  [SET_ASIDE, z.unknown()],
+  [QUARANTINE, z.unknown()],
 ];
 
 function schemaOf(key: string): z.ZodType | undefined {

@@ -9,7 +9,7 @@ export const DIRTY = 'dirty:';
 /** Followed by a scope and a name: text typed but not saved. */
 export const DRAFT = 'draft:';
 /** Followed by a time and the original key: a record that could not be read. */
-export const SET_ASIDE = 'setAside:';
+export const QUARANTINE = 'setAside:';
 
 /** What follows `prefix` in each key that has it. */
 export function namesUnder(prefix: string, keys: string[]): string[] {

@@ -4,7 +4,7 @@ import { Refusal } from '@/features/domain/refusal';
 
 import type { Change, KeyValueStore } from '../storage/keyValue';
 import { decode, encode, type Fault } from './format';
-import { SET_ASIDE } from './keys';
+import { QUARANTINE } from './keys';
 
 export interface Trouble {
   /** Where the record's untouched text is now. */
@@ -12,10 +12,10 @@ export interface Trouble {
   fault: Fault;
 }
 
-/** The key that a set-aside record had, and when it was moved. Nothing for one still in place. */
+/** The key that a quarantined record had, and when it was moved. Nothing for one still in place. */
 export function originOf({ key }: Trouble): { key: string; movedAt: number } | undefined {
-  if (!key.startsWith(SET_ASIDE)) return undefined;
-  const [time, ...rest] = key.slice(SET_ASIDE.length).split(':');
+  if (!key.startsWith(QUARANTINE)) return undefined;
+  const [time, ...rest] = key.slice(QUARANTINE.length).split(':');
   return { key: rest.join(':'), movedAt: Number(time) };
 }
 
@@ -29,7 +29,7 @@ export class Records {
     private readonly onTroubles: (troubles: Trouble[]) => void,
   ) {
     this.found = keys
-      .filter((key) => key.startsWith(SET_ASIDE))
+      .filter((key) => key.startsWith(QUARANTINE))
       .map((key) => ({ key, fault: 'unreadable' }));
     onTroubles(this.found);
   }
@@ -44,7 +44,7 @@ export class Records {
     if (text === undefined || this.isTroubled(key)) return undefined;
     const { value, fault } = decode(text, schema, belongs);
     if (fault) this.report([...this.found, { key, fault }]);
-    if (fault === 'unreadable') await this.setAside(key, text);
+    if (fault === 'unreadable') await this.quarantine(key, text);
     return value;
   }
 
@@ -58,15 +58,15 @@ export class Records {
     await this.store.write([...first, [key, encode(value)]]);
   }
 
-  /** Takes with it any damaged form of the record that was set aside. */
+  /** Takes with it any damaged form of the record that was quarantined. */
   async delete(key: string): Promise<void> {
     const forms = this.found.filter((each) => originOf(each)?.key === key).map((each) => each.key);
     await this.store.write([...forms, key].map((each): Change => [each, null]));
     if (forms.length > 0) this.report(this.found.filter((each) => !forms.includes(each.key)));
   }
 
-  private async setAside(key: string, text: string): Promise<void> {
-    const place = `${SET_ASIDE}${Date.now()}:${key}`;
+  private async quarantine(key: string, text: string): Promise<void> {
+    const place = `${QUARANTINE}${Date.now()}:${key}`;
     try {
       await this.store.write([
         [place, text],

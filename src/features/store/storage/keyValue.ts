@@ -17,7 +17,7 @@ export interface DeviceStorage {
   restored: number;
   /** Brings the safety copy up to date, where there is one. */
   checkpoint?: () => Promise<void>;
-  /** Brings back from the safety copy what has been set aside since opening. Resolves to how many. */
+  /** Brings back from the safety copy what has been quarantined since opening. Resolves to how many. */
   mend?: () => Promise<number>;
   /** Whether a browser agrees not to evict the data. The user may be asked, so it can be slow. */
   persistent?: Promise<boolean>;

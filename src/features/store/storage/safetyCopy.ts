@@ -73,7 +73,7 @@ export async function withSafetyCopy(
     if (tallies.length > 0) await passOnDeletions().catch(() => undefined);
   }
 
-  /** A record that is being set aside is not deleted, so that a different copy can replace it. */
+  /** A record that is being quarantined is not deleted, so that a different copy can replace it. */
   async function canMend(key: string, changes: Change[]): Promise<boolean> {
     const text = await main.get(key);
     return changes.some(([, value]) => value === text) && text !== (await copy.get(key));

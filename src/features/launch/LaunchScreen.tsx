@@ -1,15 +1,27 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
+import ListRestart from 'lucide-react-native/icons/list-restart';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 
 import type { Launch } from './useLaunch';
 
 function Explanation({ launch }: { launch: Launch }): ReactNode {
   switch (launch.stage) {
+    case 'indexing':
+      return (
+        <EmptyState
+          icon={ListRestart}
+          title="Updating your list of boards"
+          message="This can take a moment in a large journal. No board is changed."
+        >
+          <ProgressBar label="Boards listed" value={launch.fraction} />
+        </EmptyState>
+      );
     case 'inUse':
       return (
         <EmptyState
@@ -39,7 +51,7 @@ function Explanation({ launch }: { launch: Launch }): ReactNode {
   }
 }
 
-export function LaunchProblem({ launch }: { launch: Launch }): ReactNode {
+export function LaunchScreen({ launch }: { launch: Launch }): ReactNode {
   return (
     <Screen title="Decision Log" tab>
       <Explanation launch={launch} />
