@@ -1,6 +1,7 @@
 import { conclude, resolve } from '@/features/domain/conclusion';
 import type { RatingValue } from '@/features/domain/ratings';
 import type { Board, Outcome } from '@/features/domain/schema';
+import { textsOf, type BoardTexts } from '@/features/domain/search';
 import { boardFromSeed, type BoardSeed } from '@/features/domain/seed';
 import { summarise } from '@/features/domain/summary';
 import type { Template } from '@/features/domain/template';
@@ -8,6 +9,7 @@ import { encode } from '@/features/store/repository/format';
 import { encodeIndex } from '@/features/store/repository/indexFormat';
 import { BOARD, INDEX_KEY, SETTINGS_KEY, TEMPLATES_KEY } from '@/features/store/repository/keys';
 import type { Settings } from '@/features/store/repository/settingsSchema';
+import { pageKeyOf } from '@/features/store/repository/textPages';
 import { addDays, dayOf } from '@/utils/days';
 
 export const NOW = new Date('2026-06-01T12:00:00.000Z');
@@ -88,7 +90,13 @@ export function storedRecords({
   templates = [],
   settings = {},
 }: JournalContents): [string, string][] {
+  const pages = new Map<string, BoardTexts[]>();
+  for (const board of boards) {
+    const key = pageKeyOf(board.id);
+    pages.set(key, [...(pages.get(key) ?? []), textsOf(board)]);
+  }
   return [
+    ...[...pages].map(([key, texts]): [string, string] => [key, encodeIndex(texts)]),
     ...boards.map((board): [string, string] => [BOARD + board.id, encode(board)]),
     [INDEX_KEY, encodeIndex(boards.map(summarise))],
     [TEMPLATES_KEY, encode(templates)],

@@ -1,6 +1,7 @@
 import { openJournal } from '@/features/store/journal';
 import { SAFETY_COPY_POLICY } from '@/features/store/repository/copyPolicy';
 import { withSafetyCopy } from '@/features/store/storage/safetyCopy';
+import type { OnProgress } from '@/utils/batches';
 
 import { storedRecords, type JournalContents } from './builders';
 import { memoryStore } from './memoryStore';
@@ -11,6 +12,8 @@ export class PhoneDisk {
   copy = new Map<string, string>();
   /** Sees each change to either store before it is made, and may throw to fail it. */
   beforeChange: (key: string, value: string | null) => void = () => undefined;
+  /** The keys that the journal has read since the last launch. */
+  reads: string[] = [];
   private launches = 0;
 
   constructor(contents?: JournalContents) {
@@ -18,14 +21,20 @@ export class PhoneDisk {
   }
 
   /** Kills the running app, if any, and starts it again. */
-  async launch(): Promise<void> {
+  async launch(onProgress?: OnProgress): Promise<void> {
     const launch = ++this.launches;
     const guard = (key: string, value: string | null): void => {
       if (launch !== this.launches) throw new Error('Killed');
       this.beforeChange(key, value);
     };
     const [main, copy] = [memoryStore(this.main, guard), memoryStore(this.copy, guard)];
-    await openJournal(await withSafetyCopy(main, copy, SAFETY_COPY_POLICY));
+    const storage = await withSafetyCopy(main, copy, SAFETY_COPY_POLICY);
+    const get = (key: string): Promise<string | undefined> => {
+      this.reads.push(key);
+      return storage.store.get(key);
+    };
+    this.reads = [];
+    await openJournal({ ...storage, store: { ...storage.store, get } }, onProgress);
   }
 
   fill(): void {

@@ -1,9 +1,42 @@
+import { z } from 'zod';
+
 import { foldText } from '@/utils/text';
 
+import type { Board } from './schema';
 import type { BoardSummary } from './summary';
 
+export const boardTextsSchema = z.object({
+  id: z.string(),
+  /** The evidence, every pre-mortem and the outcome note, folded for search. */
+  searchText: z.string(),
+  preMortem: z.string().optional(),
+  outcomeNote: z.string().optional(),
+});
+
+/** What is too long for a summary, and is wanted without reading the board. */
+export type BoardTexts = z.infer<typeof boardTextsSchema>;
+export type TextsById = ReadonlyMap<string, BoardTexts>;
+
+export function textsOf(board: Board): BoardTexts {
+  const { id, evidence, conclusion, earlierCalls = [], lastPreMortem } = board;
+  const { preMortem, outcomeNote } = conclusion ?? {};
+  const searched = [
+    ...evidence.flatMap(({ title, source }) => [title, source]),
+    ...earlierCalls.map((call) => call.preMortem),
+    lastPreMortem,
+    preMortem,
+    outcomeNote,
+  ];
+  return { id, searchText: foldText(searched.filter(Boolean).join('\n')), preMortem, outcomeNote };
+}
+
 /** Finds the boards that hold every word of a query. Typing on looks only among the last matches. */
-export function createSearch(summaries: BoardSummary[]): (query: string) => BoardSummary[] {
+export function createSearch(
+  summaries: BoardSummary[],
+  texts?: TextsById,
+): (query: string) => BoardSummary[] {
+  const holds = ({ id, searchText }: BoardSummary, word: string): boolean | undefined =>
+    searchText.includes(word) || texts?.get(id)?.searchText.includes(word);
   let last = { words: [] as string[], found: summaries };
   return (query) => {
     const words: string[] = foldText(query).match(/\S+/g) ?? [];
@@ -11,10 +44,7 @@ export function createSearch(summaries: BoardSummary[]): (query: string) => Boar
     const from = narrows ? last : { words: [], found: summaries };
     const found = words
       .filter((word, index) => word !== from.words[index])
-      .reduce(
-        (boards, word) => boards.filter(({ searchText }) => searchText.includes(word)),
-        from.found,
-      );
+      .reduce((boards, word) => boards.filter((board) => holds(board, word)), from.found);
     last = { words, found };
     return found;
   };

@@ -4,6 +4,7 @@ import { generateBoard, pick, seededRandom } from '@test/generate';
 import { PhoneDisk } from '@test/phoneDisk';
 
 import { reopen, resolve } from '@/features/domain/conclusion';
+import { textsOf } from '@/features/domain/search';
 import { summarise } from '@/features/domain/summary';
 
 import { createBoard, deleteBoard, duplicateBoard, putBoards, readBoards } from './boards';
@@ -84,6 +85,7 @@ async function play(seed, samples, faultAt, fault) {
     ...context,
     boards: byId(found),
     index: summaries,
+    texts: [...(await journal().boards.texts(summaries.map(({ id }) => id))).values()],
     troubles: [...troubles, ...state().troubles],
     templates: templates.length,
     plainEnglish: settings.plainEnglish,
@@ -92,6 +94,7 @@ async function play(seed, samples, faultAt, fault) {
     ...context,
     boards: Object.fromEntries(told.boards),
     index: found.map(summarise),
+    texts: found.map(textsOf),
     troubles: [],
     templates: told.templates,
     plainEnglish: told.plainEnglish,

@@ -1,11 +1,13 @@
 import { boardSchema, type Board } from '@/features/domain/schema';
+import type { TextsById } from '@/features/domain/search';
 import { boardSummarySchema, summarise, type BoardSummary } from '@/features/domain/summary';
 import { inBatches, type OnProgress } from '@/utils/batches';
 
 import type { Change } from '../storage/keyValue';
 import { decodeIndex, encodeIndex } from './indexFormat';
-import { BOARD, DIRTY, INDEX_KEY, namesUnder } from './keys';
+import { BOARD, DIRTY, INDEX_KEY, namesUnder, TEXTS } from './keys';
 import type { Records } from './records';
+import { TextPages } from './textPages';
 
 /**
  * Boards and their index. The index is too large to rewrite on a tap, so a write marks its board
@@ -21,8 +23,11 @@ export class Boards {
   private readonly writeCounts = new Map<string, number>();
   private readonly deleting = new Set<string>();
   private readonly writes = new Set<Promise<unknown>>();
+  private readonly pages: TextPages;
 
-  private constructor(private readonly records: Records) {}
+  private constructor(private readonly records: Records) {
+    this.pages = new TextPages(records.store);
+  }
 
   static async open(
     records: Records,
@@ -39,7 +44,12 @@ export class Boards {
       else dirty.add(summary.id);
     }
     for (const id of stored) if (!boards.index.has(id)) dirty.add(id);
-    await inBatches([...dirty], async (id) => boards.list(id, await boards.read(id)), onProgress);
+    if (!summaries) {
+      // They may hold the text of a board that has since been deleted.
+      const pages = keys.filter((key) => key.startsWith(TEXTS));
+      await records.store.write(pages.map((key) => [key, null])).catch(() => undefined);
+    }
+    await inBatches([...dirty], (id) => boards.relist(id), onProgress);
     if (!summaries) await boards.saveIndex();
     return boards;
   }
@@ -57,6 +67,14 @@ export class Boards {
     const board = await this.records.read(BOARD + id, boardSchema, (found) => found.id === id);
     if (!board && this.index.has(id)) this.list(id, undefined);
     return board;
+  }
+
+  /** The long texts of these boards. A board is read only if its page has been lost or damaged. */
+  async texts(ids: string[]): Promise<TextsById> {
+    await this.pages.load(ids);
+    const lost = ids.filter((id) => this.has(id) && !this.pages.get(id));
+    await inBatches(lost, (id) => this.relist(id));
+    return new Map(ids.flatMap((id) => this.pages.get(id) ?? []).map((each) => [each.id, each]));
   }
 
   save(board: Board): Promise<void> {
@@ -95,22 +113,37 @@ export class Boards {
   }
 
   /** A failure is harmless: the marks stay, and the next launch repairs from them. */
-  saveIndex(): Promise<void> {
-    return this.whenSettled(async () => {
-      const ids = [...this.unindexed];
+  async saveIndex(): Promise<void> {
+    let ids: string[] = [];
+    try {
+      while (this.writes.size > 0 || !this.pages.isCurrent) {
+        await this.whenSettled(() => this.pages.load());
+      }
+      ids = [...this.unindexed];
       if (ids.length === 0) return;
       this.unindexed.clear();
       this.marked.clear();
-      const unmark = ids.map((id): Change => [DIRTY + id, null]);
-      await this.records.store
-        .write([[INDEX_KEY, encodeIndex(this.summaries())], ...unmark])
-        .catch(() => ids.forEach((id) => this.unindexed.add(id)));
-    });
+      await this.records.store.write([
+        ...this.pages.changesFor(ids),
+        [INDEX_KEY, encodeIndex(this.summaries())],
+        ...ids.map((id): Change => [DIRTY + id, null]),
+      ]);
+    } catch {
+      for (const id of ids) this.unindexed.add(id);
+    }
+  }
+
+  private async relist(id: string): Promise<void> {
+    const writeCount = this.writeCountOf(id);
+    const board = await this.read(id);
+    if (this.writeCountOf(id) === writeCount) this.list(id, board);
+    await this.pages.load();
   }
 
   private list(id: string, board: Board | undefined): void {
     if (board) this.index.set(id, summarise(board));
     else this.index.delete(id);
+    this.pages.set(id, board);
     this.unindexed.add(id);
     this.sorted = undefined;
   }

@@ -4,6 +4,8 @@ export const SETTINGS_KEY = 'settings';
 
 /** Followed by a board's id: the whole board. */
 export const BOARD = 'hypotheses:';
+/** Followed by a number: one page of the index's long texts. */
+export const TEXTS = 'texts:';
 /** Followed by a board's id: the index may be behind that board. */
 export const DIRTY = 'dirty:';
 /** Followed by a scope and a name: text typed but not saved. */
