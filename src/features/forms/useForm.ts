@@ -70,7 +70,7 @@ interface FormState {
 const UNTOUCHED = { stage: 'editing', tried: false, restored: false, atRisk: false } as const;
 
 function openForm<Values extends object>(options: FormOptions<Values>): StoreApi<FormState> {
-  const stored = without(journal().drafts.read(options), options.notKept);
+  const stored = without(journal().unsaved.read(options), options.notKept);
   const fields = restore(stored, options.schema, options.saved);
   const restored = Object.keys(fields).length > 0;
   return createStore<FormState>(() => ({ ...UNTOUCHED, key: keyOf(options), fields, restored }));
@@ -96,7 +96,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
 
   const latest = (): Values => valuesOf(store.getState().fields, saved);
   const keep = async (next: UnsavedFields): Promise<void> => {
-    const failed = !(await journal().drafts.keep(options, without(next, notKept)));
+    const failed = !(await journal().unsaved.keep(options, without(next, notKept)));
     if (failed === store.getState().atRisk) return;
     store.setState({ atRisk: failed });
     if (failed) showToast('What you type here is not being kept.', 'error');

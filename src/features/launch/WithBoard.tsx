@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { goHome } from '@/components/goBack';
 import { Screen } from '@/components/Screen';
 import type { Board } from '@/features/domain/schema';
+import { useJournalState } from '@/features/store/state';
 import { useBoard } from '@/features/store/useBoard';
 
 const ABSENCES = {
@@ -23,19 +24,29 @@ const ABSENCES = {
   },
 };
 
+type Render = (board: Board) => ReactNode;
+
 interface WithBoardProps {
   id: string;
-  children: (board: Board) => ReactNode;
+  /** A function is called again on every edit. Anything else follows the board by itself. */
+  children: Render | ReactNode;
+}
+
+function FollowBoard({ id, render }: { id: string; render: Render }): ReactNode {
+  const board = useJournalState((state) => state.loaded[id]?.board);
+  return board && render(board);
 }
 
 /** Renders a board's screen, or a way home when there is no such board. */
 export function WithBoard({ id, children }: WithBoardProps): ReactNode {
-  const board = useBoard(id);
-  if (board === 'loading') return null;
-  if (typeof board === 'object') return children(board);
+  const presence = useBoard(id);
+  if (presence === 'loading') return null;
+  if (presence === 'present') {
+    return typeof children === 'function' ? <FollowBoard id={id} render={children} /> : children;
+  }
   return (
     <Screen title="Board">
-      <EmptyState icon={SearchX} {...ABSENCES[board]}>
+      <EmptyState icon={SearchX} {...ABSENCES[presence]}>
         <Button label="Go to your boards" variant="primary" onPress={goHome} />
       </EmptyState>
     </Screen>

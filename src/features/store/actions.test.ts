@@ -7,6 +7,7 @@ import fc from 'fast-check';
 import { renameBoard } from '@/features/domain/board';
 import { rateCell } from '@/features/domain/cells';
 import { reopen } from '@/features/domain/conclusion';
+import { deleteHypothesis } from '@/features/domain/hypotheses';
 
 import { createBoard, deleteBoard, putBoards, readBoards } from './boards';
 import { editOnceSaved, editAtOnce, redo, undo } from './edits';
@@ -166,6 +167,26 @@ describe('undo', () => {
     expect(state().loaded[id].future).toEqual([]);
   });
 
+  test('still works after looking at any number of other boards', async () => {
+    const others = Array.from({ length: 30 }, () => boardOf({}));
+    await putBoards(others);
+    await editAtOnce(id, (each) => deleteHypothesis(each, board.hypotheses[0].id));
+    for (const other of others) await loadBoard(other.id);
+    await undo(id);
+    expect((await stored()).hypotheses).toEqual(board.hypotheses);
+  });
+
+  test('is kept for the ten boards last used, beside the one in use', async () => {
+    const others = Array.from({ length: 15 }, () => boardOf({}));
+    await putBoards(others);
+    await editAtOnce(id, rating(0));
+    for (const other of others) {
+      await loadBoard(id);
+      await editAtOnce(other.id, (each) => renameBoard(each, 'Touched'));
+    }
+    expect(Object.keys(state().loaded)).toEqual([id, ...others.slice(5).map((each) => each.id)]);
+  });
+
   test('crosses neither Conclude nor Reopen', async () => {
     await editAtOnce(id, rating(0));
     await editOnceSaved(id, (each) => concluded(each));
@@ -225,21 +246,27 @@ describe('deleting', () => {
   const everything = () => JSON.stringify([[...disk.main], [...disk.copy], state()]);
 
   beforeEach(async () => {
-    journal().drafts.set(`conclude:${id}`, 'Secret fear');
+    journal().unsaved.keep(
+      { name: 'conclude', owner: { board: id } },
+      { text: { typed: 'Secret fear' } },
+    );
     await editAtOnce(id, rating(0));
     await checkpoint();
     expect(JSON.stringify([...disk.copy])).toMatch('Secret');
   });
 
-  test('a board takes its drafts, its summary and its safety copy', async () => {
+  test('a board takes its unsaved text, its summary and its safety copy', async () => {
     expect(await deleteBoard(id)).toBe(true);
     expect(everything()).not.toMatch(/secret/i);
   });
 
-  test('a template takes its drafts', async () => {
+  test('a template takes its unsaved text', async () => {
     await saveAsTemplate(boardOf({ A: '' }), 'Hidden');
     const [template] = state().templates;
-    journal().drafts.set(`name:${template.id}`, 'Hidden too');
+    journal().unsaved.keep(
+      { name: 'name', owner: { template: template.id } },
+      { text: { typed: 'Hidden too' } },
+    );
     await deleteTemplate(template.id);
     expect(everything()).not.toMatch(/hidden/i);
   });

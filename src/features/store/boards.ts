@@ -18,7 +18,10 @@ async function addBoard(make: (context: NewBoardContext) => Board): Promise<stri
   if (boards.count >= MAX_BOARDS) {
     throw new Refusal(`A journal holds at most ${formatCount(MAX_BOARDS)} boards.`);
   }
-  const board = make({ now: new Date(), newId, bayesMode: settings.latest.strictBayes });
+  const board = {
+    ...make({ now: new Date(), newId, bayesMode: settings.latest.strictBayes }),
+    revision: 0,
+  };
   await boards.save(board);
   keepBoard(board);
   await publishSummaries();
@@ -40,9 +43,9 @@ export function duplicateBoard(id: string): Promise<string | undefined> {
 
 export function deleteBoard(id: string): Promise<boolean> {
   return attempt(async () => {
-    const { boards, drafts } = journal();
-    // Drafts go first: after an interruption, nothing would lead to them.
-    drafts.discardAbout(id);
+    const { boards, unsaved } = journal();
+    // Unsaved text goes first: after an interruption, nothing would lead to it.
+    unsaved.discardAbout(id);
     await boards.delete(id);
     forgetBoard(id);
     await publishSummaries();
@@ -62,12 +65,12 @@ export async function readBoards(ids: string[], onProgress?: OnProgress): Promis
 
 /** Stores boards as they are, over any with the same id. It can be repeated after a failure. */
 export async function putBoards(incoming: Board[], onProgress?: OnProgress): Promise<boolean> {
-  const { boards, drafts, loaded } = journal();
+  const { boards, unsaved, loaded } = journal();
   const put = async (board: Board): Promise<boolean> => {
     const saved = await (loaded.get(board.id)?.set(startHistory(board), 'onceSaved') ??
       boards.save(board).then(() => true));
-    // They were typed over the board that this one replaces.
-    if (saved) drafts.discardAbout(board.id);
+    // It was typed over the board that this one replaces.
+    if (saved) unsaved.discardAbout(board.id);
     return saved;
   };
   const saved = await attempt(

@@ -4,7 +4,7 @@ import type { OnProgress } from '@/utils/batches';
 import { attempt } from './failures';
 import type { History } from './history';
 import { Boards } from './repository/boards';
-import { Drafts } from './repository/drafts';
+import { UnsavedForms } from './repository/unsavedForms';
 import { INDEX_KEY, SETTINGS_KEY, TEMPLATES_KEY } from './repository/keys';
 import { lease, type Lease } from './repository/lease';
 import { Records, type Trouble } from './repository/records';
@@ -17,7 +17,7 @@ interface OpenJournal {
   storage: DeviceStorage;
   store: Lease;
   boards: Boards;
-  drafts: Drafts;
+  unsaved: UnsavedForms;
   settings: SavedValue<Settings>;
   templates: SavedValue<Template[]>;
   loaded: Map<string, SavedValue<History>>;
@@ -37,9 +37,9 @@ export async function openJournal(storage: DeviceStorage, onProgress?: OnProgres
   const store = lease(storage.store);
   const [keys, index] = await Promise.all([store.keys(), store.get(INDEX_KEY)]);
   const records = new Records(store, keys, (troubles) => setState({ troubles }));
-  const [boards, drafts, settings, templates] = await Promise.all([
+  const [boards, unsaved, settings, templates] = await Promise.all([
     Boards.open(records, keys, index, onProgress),
-    Drafts.open(store, keys),
+    UnsavedForms.open(store, keys),
     records.read(SETTINGS_KEY, settingsSchema),
     records.read(TEMPLATES_KEY, templatesSchema),
   ]);
@@ -50,7 +50,7 @@ export async function openJournal(storage: DeviceStorage, onProgress?: OnProgres
     storage,
     store,
     boards,
-    drafts,
+    unsaved,
     settings: new SavedValue(
       settings ?? DEFAULT_SETTINGS,
       (value) => records.write(SETTINGS_KEY, value),
@@ -75,7 +75,7 @@ export async function checkpoint(): Promise<void> {
   await storage.checkpoint?.().catch(() => undefined);
 }
 
-/** Clears every record, draft and undo step, the safety copy and whatever was quarantined. */
+/** Clears every record, unsaved form and undo step, the safety copy and whatever was quarantined. */
 export function deleteEverything(): Promise<boolean> {
   return attempt(async () => {
     const { storage, store, settings, loaded } = journal();

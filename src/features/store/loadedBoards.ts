@@ -5,6 +5,9 @@ import { journal } from './journal';
 import { SavedValue } from './savedValue';
 import { useJournalState } from './state';
 
+/** How many boards keep their undo steps once no screen shows them. */
+const UNDOABLE_BOARDS = 10;
+
 const holders = new Map<string, number>();
 
 function show(id: string, history: History | undefined): void {
@@ -26,12 +29,21 @@ export function forgetBoard(id: string): void {
   useJournalState.setState(({ loaded: { [id]: _forgotten, ...loaded } }) => ({ loaded }));
 }
 
-/** Boards that nothing holds make way, so a board's undo steps last until another is opened. */
+/** Forgets the boards that nothing holds, except the latest few that have undo steps. */
+function makeWay(): void {
+  let kept = 0;
+  for (const [id, { isSaved, latest }] of [...journal().loaded].reverse()) {
+    if (holders.has(id) || !isSaved) continue;
+    const hasSteps = latest.past.length + latest.future.length > 0;
+    if (!hasSteps || ++kept > UNDOABLE_BOARDS) forgetBoard(id);
+  }
+}
+
 export function keepBoard(board: Board): SavedValue<History> {
-  const { boards, drafts, loaded } = journal();
+  const { boards, unsaved, loaded } = journal();
   // Only now, when no undo step can bring their subjects back.
-  drafts.discardOrphans(board);
-  for (const [id, other] of loaded) if (!holders.has(id) && other.isSaved) forgetBoard(id);
+  unsaved.discardOrphans(board);
+  makeWay();
   const kept = new SavedValue(
     startHistory(board),
     (history) => boards.save(history.board),
@@ -43,7 +55,13 @@ export function keepBoard(board: Board): SavedValue<History> {
 
 export async function loadBoard(id: string): Promise<SavedValue<History> | undefined> {
   const { boards, loaded } = journal();
-  if (loaded.has(id)) return loaded.get(id);
+  const kept = loaded.get(id);
+  if (kept) {
+    // It goes to the end, as the latest used.
+    loaded.delete(id);
+    loaded.set(id, kept);
+    return kept;
+  }
   const writeCount = boards.writeCountOf(id);
   const board = await boards.read(id);
   // It may have been loaded, replaced or deleted meanwhile.

@@ -74,7 +74,11 @@ test.each([...WRITERS, ['a duplicate', () => duplicateBoard(id)]])(
 test.each<[string, Action]>([
   ['an import', () => putBoards([board])],
   ['a template', () => saveAsTemplate(board, 'Secret')],
-  ['a draft', () => journal().drafts.set('description', 'Secret')],
+  [
+    'unsaved text',
+    () =>
+      journal().unsaved.keep({ name: 'description', owner: 'none' }, { text: { typed: 'Secret' } }),
+  ],
 ])('%s under way leaves nothing behind Delete all', (_, writer) =>
   interleave(writer, deleteEverything, expectNoTrace),
 );

@@ -25,7 +25,10 @@ const stored = () => JSON.stringify([[...disk.main], [...disk.copy]]);
 beforeEach(async () => {
   disk = new PhoneDisk({ boards: [secret, other] });
   await disk.launch();
-  journal().drafts.set(`conclude:${secret.id}`, 'Secret fear');
+  journal().unsaved.keep(
+    { name: 'conclude', owner: { board: secret.id } },
+    { text: { typed: 'Secret fear' } },
+  );
   await checkpoint();
 });
 

@@ -33,6 +33,6 @@ export function renameTemplate(id: string, name: string): Promise<boolean> {
 }
 
 export function deleteTemplate(id: string): Promise<boolean> {
-  journal().drafts.discardAbout(id);
+  journal().unsaved.discardAbout(id);
   return changeTemplates((all) => all.filter((each) => each.id !== id));
 }

@@ -10,10 +10,10 @@ const keptSchema = z.object({ saved: z.string(), text: z.string() });
 export function textKeeper(name: string, saved: string): TextKeeper {
   return {
     read: () => {
-      const kept = keptSchema.safeParse(journal().drafts.get(name)).data;
+      const kept = keptSchema.safeParse(journal().unsaved.get(name)).data;
       return kept?.saved === saved ? kept.text : undefined;
     },
-    keep: (text) => journal().drafts.set(name, { saved, text }),
-    discard: () => journal().drafts.discard(name),
+    keep: (text) => journal().unsaved.set(name, { saved, text }),
+    discard: () => journal().unsaved.discard(name),
   };
 }

@@ -1,16 +1,14 @@
 import { useEffect, useState } from 'react';
 
-import type { Board } from '@/features/domain/schema';
-
 import { holdBoard, loadBoard } from './loadedBoards';
 import { BOARD } from './repository/keys';
 import { useJournalState } from './state';
 
-export type BoardLookup = 'loading' | 'missing' | 'unreadable' | 'failed' | Board;
+export type Presence = 'loading' | 'missing' | 'unreadable' | 'failed' | 'present';
 
-/** Loads a board and follows its edits. */
-export function useBoard(id: string): BoardLookup {
-  const board = useJournalState((state) => state.loaded[id]?.board);
+/** Loads a board and holds it in memory. An edit to it renders nothing here. */
+export function useBoard(id: string): Presence {
+  const present = useJournalState((state) => Boolean(state.loaded[id]));
   const [read, setRead] = useState<{ id: string; absence: 'missing' | 'failed' }>();
   useEffect(() => {
     const release = holdBoard(id);
@@ -23,7 +21,7 @@ export function useBoard(id: string): BoardLookup {
   const unreadable = useJournalState((state) =>
     state.troubles.some(({ key }) => key.endsWith(BOARD + id)),
   );
-  if (board) return board;
+  if (present) return 'present';
   if (read?.id !== id) return 'loading';
   return unreadable ? 'unreadable' : read.absence;
 }

@@ -38,14 +38,14 @@ function completed(part: unknown, initial: unknown): unknown {
  */
 export function useDraft<T>(name: string, schema: z.ZodType<T>, initial: T): Draft<T> {
   const [value, setValue] = useState(() => {
-    const kept = schema.safeParse(completed(journal().drafts.get(name), initial));
+    const kept = schema.safeParse(completed(journal().unsaved.get(name), initial));
     return kept.success ? kept.data : initial;
   });
-  const discard = (): void => journal().drafts.discard(name);
+  const discard = (): void => journal().unsaved.discard(name);
   const set = (next: T): void => {
     setValue(next);
     if (isSame(next, initial)) discard();
-    else journal().drafts.set(name, changedPart(next, initial));
+    else journal().unsaved.set(name, changedPart(next, initial));
   };
   return { value, set, discard };
 }

@@ -8,7 +8,7 @@ import type { CopyPolicy } from '../storage/safetyCopy';
 import { decode } from './format';
 import {
   BOARD,
-  DRAFT,
+  UNSAVED,
   INDEX_KEY,
   namesUnder,
   QUARANTINE,
@@ -32,7 +32,9 @@ function schemaOf(key: string): z.ZodType | undefined {
 function staleAfter(repairs: Change[], keys: string[]): string[] {
   const removed = repairs.filter(([, value]) => value === null).map(([key]) => key);
   const ids = namesUnder(BOARD, removed);
-  const drafts = keys.filter((key) => key.startsWith(DRAFT) && ids.some((id) => key.includes(id)));
+  const drafts = keys.filter(
+    (key) => key.startsWith(UNSAVED) && ids.some((id) => key.includes(id)),
+  );
   return [INDEX_KEY, ...drafts];
 }
 

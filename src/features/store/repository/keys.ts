@@ -8,8 +8,8 @@ export const BOARD = 'hypotheses:';
 export const TEXTS = 'texts:';
 /** Followed by a board's id: the index may be behind that board. */
 export const DIRTY = 'dirty:';
-/** Followed by a scope and a name: text typed but not saved. */
-export const DRAFT = 'draft:';
+/** Followed by a form's name and owner: text typed but not saved. */
+export const UNSAVED = 'draft:';
 /** Followed by a time and the original key: a record that could not be read. */
 export const QUARANTINE = 'setAside:';
 

@@ -5,7 +5,7 @@ import { inBatches } from '@/utils/batches';
 
 import type { Change, KeyValueStore } from '../storage/keyValue';
 import { decode, encode } from './format';
-import { DRAFT, namesUnder } from './keys';
+import { UNSAVED, namesUnder } from './keys';
 import {
   keyOf,
   unsavedFormSchema,
@@ -24,8 +24,8 @@ export class UnsavedForms {
   static async open(store: KeyValueStore, keys: string[]): Promise<UnsavedForms> {
     const unsaved = new UnsavedForms(store);
     const outdated = new Map<string, unknown>();
-    await inBatches(namesUnder(DRAFT, keys), async (key) => {
-      const { value } = decode((await store.get(DRAFT + key)) ?? '', z.unknown());
+    await inBatches(namesUnder(UNSAVED, keys), async (key) => {
+      const { value } = decode((await store.get(UNSAVED + key)) ?? '', z.unknown());
       const form = unsavedFormSchema.safeParse(value).data;
       if (form) unsaved.forms.set(key, form);
       else outdated.set(key, value);
@@ -45,11 +45,11 @@ export class UnsavedForms {
     if (Object.keys(fields).length === 0) {
       if (!this.forms.delete(key)) return true;
       this.discardAbout(key);
-      await this.write([[DRAFT + key, null]]);
+      await this.write([[UNSAVED + key, null]]);
       return true;
     }
     this.forms.set(key, form);
-    return this.write([[DRAFT + key, encode(form)]]);
+    return this.write([[UNSAVED + key, encode(form)]]);
   }
 
   /** `id` is a board's, a template's or another form's. */
@@ -78,7 +78,7 @@ export class UnsavedForms {
       const written = await Promise.all(
         forms.map((form) => this.keep(form, { ...form.fields, ...this.read(form) })),
       );
-      if (written.every(Boolean) && !this.forms.has(key)) await this.write([[DRAFT + key, null]]);
+      if (written.every(Boolean) && !this.forms.has(key)) await this.write([[UNSAVED + key, null]]);
     }
   }
 
@@ -102,6 +102,6 @@ export class UnsavedForms {
   }
 
   discard(key: string): void {
-    if (this.forms.delete(key)) void this.write([[DRAFT + key, null]]);
+    if (this.forms.delete(key)) void this.write([[UNSAVED + key, null]]);
   }
 }

@@ -1,1 +1,0 @@
-export { UnsavedForms as Drafts } from './unsavedForms';
