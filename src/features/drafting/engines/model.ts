@@ -1,3 +1,10 @@
+/** Room for the worked examples, the longest description and a reply. */
+export const CONTEXT_TOKENS = 3072;
+/** llama.cpp hears a stop only between batches of the prompt. */
+export const BATCH_TOKENS = 32;
+/** How many of the likeliest tokens are read. */
+export const ODDS_TOKENS = 20;
+
 export interface Loading {
   signal: AbortSignal;
   /** From 0 to 1. */
@@ -6,8 +13,6 @@ export interface Loading {
 
 export interface Writing {
   prompt: string;
-  /** In GBNF, llama.cpp's notation for the replies that are allowed. */
-  grammar: string;
   maxTokens: number;
   temperature: number;
   seed: number;
@@ -19,7 +24,8 @@ export type Odds = { token: string; probability: number }[];
 /** llama.cpp: continues plain text. A call costs only what its prompt adds to the last one's. */
 export interface TextModel {
   kind: 'text';
-  write: (writing: Writing, signal: AbortSignal, onToken: (token: string) => void) => Promise<void>;
+  /** Writes up to the end of the line. */
+  write: (writing: Writing, signal: AbortSignal) => Promise<string>;
   odds: (prompt: string, signal: AbortSignal) => Promise<Odds>;
   release: () => Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { TEXT_RULES } from '@/features/journal/limits';
+import { TEXT_RULES } from '@/features/domain/limits';
 import { cleanText, textLength } from '@/utils/text';
 
 import { EVIDENCE } from './limits';

@@ -7,7 +7,7 @@ const SAME_SHARE = 0.7;
 function keyWords(text: string): Set<string> {
   const words = foldText(text).match(/[\u3040-\u9fff]|[^\s\p{P}\u3040-\u9fff]+/gu) ?? [];
   return new Set(
-    words.filter((word) => !/^(?:the|an?|is|are|was|were|too|of|to|why|what|my|our)$/.test(word)),
+    words.filter((word) => !/^(?:the|an?|is|are|was|were|has|have|too|of|to|why|what|my|our)$/.test(word)),
   );
 }
 
@@ -40,3 +40,11 @@ export function afterLead(lines: string[], lead: string): string[] {
     .map((line) => line.slice(lead.length).trim())
     .filter((line) => /\p{L}/u.test(line));
 }
+
+/** Scripts without spaces take about two characters a word. */
+export function wordCount(text: string): number {
+  return text.match(/[\u3040-\u9fff]{1,2}|[^\s\u3040-\u9fff]+/g)?.length ?? 0;
+}
+
+/** Breaks up anything that the tokenizer could read as one of the model's own markers. */
+export const asData = (text: string): string => text.replace(/([<[])(?=\S)/g, '$1 ');

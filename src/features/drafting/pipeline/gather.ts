@@ -1,0 +1,72 @@
+import { echoesAnExample } from './examples';
+import { saysTheSame, tidy } from './wording';
+import type { Attempt } from './writer';
+
+/** How much bolder the model gets after a try that added nothing. */
+const BOLDER = 0.4;
+const MAX_TEMPERATURE = 1.2;
+const MAX_MISSES = 4;
+
+/** One draft under way. */
+export interface Run {
+  description: string;
+  temperature: number;
+  /** Aborts when time is short, and whatever can be done without should be. */
+  hurry: AbortSignal;
+  signal: AbortSignal;
+}
+
+interface Gathering {
+  next: (attempt: Attempt) => Promise<string[]>;
+  min: number;
+  wanted: number;
+  maxLength: number;
+  /** What a line must not merely repeat. */
+  known?: string[];
+  onKept?: (kept: string[]) => void;
+}
+
+/** The answer, unless time runs short first. */
+export async function ifTimeAllows<T>(
+  { hurry, signal }: Run,
+  ask: (signal: AbortSignal) => Promise<T>,
+): Promise<T | undefined> {
+  try {
+    return await ask(hurry);
+  } catch (error) {
+    if (hurry.aborted && !signal.aborted) return undefined;
+    throw error;
+  }
+}
+
+/** Asks for lines until there are enough that are new. It may end with fewer than `min`. */
+export async function gather(run: Run, gathering: Gathering): Promise<string[]> {
+  const { next, min, wanted, maxLength, known = [], onKept } = gathering;
+  const kept: string[] = [];
+  const isNew = (line: string): boolean =>
+    /^["“¿¡]?[\p{L}\p{N}]/u.test(line) &&
+    /\p{L}/u.test(line) &&
+    !echoesAnExample(line, run.description) &&
+    ![...known, ...kept].some((other) => saysTheSame(other, line));
+
+  let misses = 0;
+  let temperature = run.temperature;
+  // One short will do, sooner than pay for try after try.
+  while (
+    kept.length < wanted &&
+    misses < (kept.length < Math.max(min, wanted - 1) ? MAX_MISSES : 2)
+  ) {
+    const ask = (signal: AbortSignal) => next({ signal, kept: [...kept], temperature });
+    const lines = await (kept.length < min ? ask(run.signal) : ifTimeAllows(run, ask));
+    if (!lines) break;
+    const before = kept.length;
+    for (const line of lines.map((each) => tidy(each, maxLength))) {
+      if (kept.length < wanted && isNew(line)) kept.push(line);
+    }
+    const missed = kept.length === before;
+    misses += Number(missed);
+    temperature = missed ? Math.min(MAX_TEMPERATURE, temperature + BOLDER) : run.temperature;
+    onKept?.([...kept]);
+  }
+  return kept;
+}

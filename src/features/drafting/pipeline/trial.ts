@@ -1,0 +1,43 @@
+import type { LanguageModel, Loading } from '../engines/model';
+import { queueFor } from '../engines/queue';
+import type { BoardToRate, Suggestions } from './contract';
+import { suggest } from './suggest';
+
+const BOARD: BoardToRate = {
+  question: 'Why will the lamp not light?',
+  kind: 'question',
+  hypotheses: ['The bulb has blown', 'The power is off', 'The cable is damaged'],
+  facts: [
+    'The bulb is black inside and rattles',
+    'There has been no power cut, and the other lights work',
+    'The dog has chewed through the cable',
+    'The cable has no damage at all',
+  ],
+};
+/** For each fact, what it says of each hypothesis. */
+const ANSWERS: Suggestions[] = [
+  ['for', null, null],
+  [null, 'against', null],
+  [null, null, 'for'],
+  [null, null, 'against'],
+];
+const MIN_FOUND = 3;
+
+/** Whether a model's suggestions are worth showing. Rejects if its engine fails. */
+export async function passesTrial(
+  model: LanguageModel,
+  { signal, onProgress }: Loading,
+): Promise<boolean> {
+  let [found, wrong] = [0, 0];
+  await suggest(queueFor(model).model, BOARD, signal, (fact, suggestions) => {
+    const answers = ANSWERS[fact] ?? [];
+    suggestions.forEach((given, row) => {
+      if (!given) return;
+      if (given === answers[row]) found += 1;
+      // Evidence for one rival may fairly be counted against the others, and the reverse.
+      else if (answers[row] || answers.includes(given)) wrong += 1;
+    });
+    onProgress((fact + 1) / ANSWERS.length);
+  });
+  return found >= MIN_FOUND && wrong === 0;
+}
