@@ -1,6 +1,8 @@
 const android = require('jest-expo/android/jest-preset');
 const ios = require('jest-expo/ios/jest-preset');
 
+const ESM_ONLY = 'hyllama';
+
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/plugins', '<rootDir>/eval'],
   cacheDirectory: '<rootDir>/.cache/jest',
@@ -16,6 +18,7 @@ const node = {
   transform: {
     '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY})`],
   // Looking a global up through the sandbox is slow, and the simulations do it millions of times.
   sandboxInjectedGlobals: ['Math', 'JSON', 'Object', 'Array', 'Promise', 'Map', 'Set'],
   testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
@@ -37,6 +40,9 @@ function phone(displayName, { watchPlugins, ...preset }) {
       ],
       ...preset.transform,
     },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ESM_ONLY}|`),
+    ),
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       ...preset.moduleNameMapper,
