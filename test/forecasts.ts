@@ -1,11 +1,20 @@
 import type { Call } from '@/features/domain/calibration';
+import { conclude, reopen, resolve, type OutcomeInput } from '@/features/domain/conclusion';
 import type { Board } from '@/features/domain/schema';
+import { addDays, dayOf } from '@/utils/days';
 
-import { boardOf, concluded, daysAfter, NOW } from './builders';
+import { ARGUMENT, boardOf, concluded, daysAfter, NOW } from './builders';
 
 /** `count` calls at one confidence, of which the first `hits` came true. */
 export function callsAt(confidence: number, count: number, hits: number): Call[] {
   return Array.from({ length: count }, (_, index) => ({ confidence, hit: index < hits }));
+}
+
+/** `recordOf('40: 0 of 6; 60: 2 of 9')`: at each confidence, how many of how many came true. */
+export function recordOf(text: string): Call[] {
+  return [...text.matchAll(/(\d+): (\d+) of (\d+)/g)].flatMap(([, confidence, hits, count]) =>
+    callsAt(Number(confidence), Number(count), Number(hits)),
+  );
 }
 
 /**
@@ -42,4 +51,29 @@ export function resolvedBoards(calls: Call[]): Board[] {
       at: daysAfter(NOW, index - calls.length - 29),
     }),
   );
+}
+
+export function idOf(board: Board, title: string): string {
+  return board.hypotheses.find((each) => each.title === title)?.id ?? title;
+}
+
+/** Makes each call in turn, as `[title, confidence]`, reopening between them. */
+export function called(board: Board, calls: [string, number][], at = NOW): Board {
+  return calls.reduce((before, [title, confidence]) => {
+    const input = {
+      hypothesisId: idOf(board, title),
+      preMortem: ARGUMENT,
+      confidence,
+      checkInDate: addDays(dayOf(at), 30),
+      despiteFalsifier: true,
+    };
+    return conclude(before.conclusion ? reopen(before, at) : before, input, at);
+  }, board);
+}
+
+/** `truth` is a hypothesis's title, or `none`. */
+export function checkedIn(board: Board, outcome: OutcomeInput['outcome'], truth?: string): Board {
+  const trueHypothesis = truth && idOf(board, truth);
+  const at = daysAfter(new Date(board.conclusion?.concludedAt ?? NOW), 30);
+  return resolve(board, { outcome, trueHypothesis }, at);
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,7 +12,8 @@ import { makeStyles } from '@/components/theme';
 import { bucketLabel, type Bucket, type Decision } from '@/features/domain/calibration';
 import { percent } from '@/utils/text';
 
-import { BucketSheet } from './BucketSheet';
+import { DecisionsSheet } from './DecisionsSheet';
+import { describeBucket } from './sentences';
 
 /** The chart as rows, the surest first. Each opens to its decisions. */
 export function BucketList({ buckets }: { buckets: Bucket<Decision>[] }): ReactNode {
@@ -37,7 +39,15 @@ export function BucketList({ buckets }: { buckets: Bucket<Decision>[] }): ReactN
           <Icon icon={ChevronRight} tone="muted" size={18} />
         </Tappable>
       ))}
-      {open && <BucketSheet bucket={open} onClose={() => setOpenIndex(undefined)} />}
+      {open && (
+        <DecisionsSheet
+          title={`When you said ${bucketLabel(open.index)}`}
+          summary={describeBucket(open)}
+          decisions={open.calls}
+          onOpen={(id) => router.navigate(`/board/${id}`)}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -25,15 +25,21 @@ function dotRadius(count: number, mostInABucket: number): number {
   return Math.sqrt(DOT.smallest ** 2 + share * (DOT.largest ** 2 - DOT.smallest ** 2));
 }
 
-function describe(buckets: Bucket[]): string {
+function describe(buckets: Bucket[], cameTrue: string): string {
   const points = buckets.map(
     ({ index, hits, count, hitRate }) =>
-      `At ${bucketLabel(index)}, right ${hits} of ${count}, ${percent(hitRate)}.`,
+      `At ${bucketLabel(index)}, ${hits} of ${count} ${cameTrue}, ${percent(hitRate)}.`,
   );
-  return `Chart of how often you were right against how sure you were. ${points.join(' ')}`;
+  return `Chart of how often your calls ${cameTrue} against how sure you were. ${points.join(' ')}`;
 }
 
-export function CalibrationChart({ buckets }: { buckets: Bucket[] }): ReactNode {
+interface CalibrationChartProps {
+  buckets: Bucket[];
+  /** What a call does when it is Right. */
+  cameTrue: string;
+}
+
+export function CalibrationChart({ buckets, cameTrue }: CalibrationChartProps): ReactNode {
   const { colors } = useTheme();
   const strokes = useStrokes();
   const width = useChartWidth();
@@ -71,12 +77,12 @@ export function CalibrationChart({ buckets }: { buckets: Bucket[] }): ReactNode 
   return (
     <Card>
       <Text variant="small" strong level={2}>
-        How often you were right
+        {`How often it ${cameTrue}`}
       </Text>
       <Canvas
         width={width}
         height={tickBaseline + centring(fontSize)}
-        description={describe(buckets)}
+        description={describe(buckets, cameTrue)}
         testID="calibration-chart"
       >
         {TICKS.map((tick) => (

@@ -6,7 +6,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { isDue } from '@/features/domain/checkInDates';
 import { awaitingCheckIn, type BoardSummary } from '@/features/domain/summary';
-import { formatDay, type Day } from '@/utils/days';
+import { describeNextCheckIn } from '@/features/vocabulary/describeCheckIn';
+import type { Day } from '@/utils/days';
 
 import { leftOut } from './sentences';
 
@@ -19,7 +20,7 @@ export function NoCurveYet({ summaries, today }: NoCurveYetProps): ReactNode {
   const [next] = awaitingCheckIn(summaries);
   const due = isDue(next?.forecast, today);
   const advice = next
-    ? `Your next check-in ${due ? 'came due' : 'is'} on ${formatDay(next.forecast.checkInDate, today)}.`
+    ? `${describeNextCheckIn(next.forecast, today)}.`
     : 'Conclude a board with a confidence, then check in to say how it turned out.';
   return (
     <EmptyState

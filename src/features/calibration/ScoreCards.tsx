@@ -6,18 +6,36 @@ import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatBrier } from '@/features/domain/brier';
-import { totalsOf, type Call } from '@/features/domain/calibration';
+import { totalsOf, type Call, type Decision } from '@/features/domain/calibration';
+import { firstCalls } from '@/features/domain/lessons';
 import { percent, plural } from '@/utils/text';
 
-export function BrierCard({ calls, leftOut }: { calls: Call[]; leftOut?: string }): ReactNode {
+import { describeFirstCalls } from './sentences';
+
+interface BrierCardProps {
+  decisions: Decision[];
+  withFirstCalls: boolean;
+  leftOut?: string;
+}
+
+export function BrierCard({ decisions, withFirstCalls, leftOut }: BrierCardProps): ReactNode {
+  const first = withFirstCalls ? firstCalls(decisions) : [];
   return (
     <Card>
       <Figure
-        value={formatBrier(calls)}
+        value={formatBrier(decisions)}
         label="Brier score"
         detail="0 is perfect; always 50% gives 0.25"
         testID="brier"
       />
+      {withFirstCalls && (
+        <Figure
+          value={first.length > 0 ? formatBrier(first) : 'None'}
+          label="With your first calls"
+          detail={describeFirstCalls(decisions)}
+          testID="brier-first"
+        />
+      )}
       {leftOut ? (
         <Text variant="small" tone="muted" testID="left-out">
           {leftOut}

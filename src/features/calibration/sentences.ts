@@ -1,52 +1,68 @@
-import { totalsOf, type Call } from '@/features/domain/calibration';
-import { isDue } from '@/features/domain/checkInDates';
+import {
+  hitRateInterval,
+  totalsOf,
+  type Bucket,
+  type Call,
+  type Decision,
+} from '@/features/domain/calibration';
+import { isDue, isOverdue } from '@/features/domain/checkInDates';
+import { firstCalls } from '@/features/domain/lessons';
 import type { BoardSummary } from '@/features/domain/summary';
-import { FEWEST_FOR_VERDICT, verdictOf } from '@/features/domain/verdict';
+import { kindWords } from '@/features/vocabulary/kindWords';
 import type { Day } from '@/utils/days';
 import { formatCount, percent, plural } from '@/utils/text';
 
-export function headline(calls: Call[]): string {
-  const { count, hits, meanConfidence, hitRate } = totalsOf(calls);
-  const sure = `You were ${percent(meanConfidence)} sure`;
-  if (count === 1) return `${sure}, and it turned out ${hits ? 'true' : 'false'}.`;
-  return `${sure} on average and right ${percent(hitRate)} of the time.`;
+/** What these decisions did when they were Right. */
+export function cameTrueIn(decisions: Decision[]): string {
+  const choices = decisions.filter(({ board }) => board.kind === 'choice').length;
+  const [found, chose] = [kindWords(undefined).cameTrue, kindWords('choice').cameTrue];
+  if (choices === 0) return found;
+  return choices === decisions.length ? chose : `${found} or ${chose}`;
 }
 
-/**
- * How much to read into the headline. Only the whole record is judged: a window that slides would
- * give chance a fresh try at every check-in.
- */
-export function verdictSentence(calls: Call[], wholeRecord: boolean): string {
-  const decisions = plural(calls.length, 'decision');
-  if (!wholeRecord) {
-    return `Over ${decisions}. Only All time gets a verdict.`;
-  }
-  const verdict = verdictOf(calls);
-  if (verdict === 'tooEarly') {
-    return `It is too early to tell: a pattern takes ${FEWEST_FOR_VERDICT} decisions.`;
-  }
-  const folded = calls.some(({ confidence }) => confidence < 50)
-    ? ' Under 50% counts as being sure of the opposite.'
-    : '';
-  if (verdict === 'couldBeChance') {
-    const { meanConfidence, hitRate } = totalsOf(calls);
-    return percent(meanConfidence) === percent(hitRate)
-      ? `Over ${decisions}, no gap stands out from chance so far.`
-      : `Over ${decisions}, chance could still explain that gap.${folded}`;
-  }
-  return `Over ${decisions}, you have been ${verdict}, by more than chance would explain.${folded}`;
+export function describeBucket(bucket: Bucket<Decision>): string {
+  const { low, high } = hitRateInterval(bucket);
+  return (
+    `${formatCount(bucket.hits)} of ${formatCount(bucket.count)} ${cameTrueIn(bucket.calls)}, at ` +
+    `${percent(bucket.meanConfidence)} sure on average. The true rate here is likely ` +
+    `${Math.round(low)}–${percent(high)}.`
+  );
 }
 
-/** The forecasts that the score does not hold, since leaving out awkward ones flatters it. */
+/** What the score of first calls is made of. */
+export function describeFirstCalls(decisions: Decision[]): string {
+  const revised = decisions.filter(({ board }) => board.forecast?.firstCall);
+  const unsettled = revised.length - firstCalls(revised).length;
+  const reopened = `You reopened ${formatCount(revised.length)} of ${plural(decisions.length, 'scored decision')}.`;
+  if (unsettled === 0) return reopened;
+  return `${reopened} ${plural(unsettled, 'first call was', 'first calls were')} never settled, and left out.`;
+}
+
+/** The calls that the score does not hold, since leaving out awkward ones flatters it. */
 export function leftOut(summaries: BoardSummary[], today: Day): string | undefined {
-  const counts = { unclear: 0, overdue: 0, postponed: 0 };
-  for (const { forecast } of summaries) {
+  const counts = { unclear: 0, 'due today': 0, overdue: 0, postponed: 0, withdrawn: 0 };
+  for (const { forecast, reopened } of summaries) {
     if (forecast?.outcome === 'unclear') counts.unclear++;
-    else if (isDue(forecast, today)) counts.overdue++;
+    else if (isDue(forecast, today)) counts[isOverdue(forecast, today) ? 'overdue' : 'due today']++;
     else if (forecast?.postponed && !forecast.outcome) counts.postponed++;
+    else if (reopened && !forecast) counts.withdrawn++;
   }
   const parts = Object.entries(counts).flatMap(([kind, count]) =>
     count > 0 ? `${formatCount(count)} ${kind}` : [],
   );
   return parts.length > 0 ? `Not scored: ${parts.join(', ')}.` : undefined;
+}
+
+const FEWEST_TO_COMPARE = 5;
+
+/** One way is called the better only when their 95% intervals don't meet. */
+export function followingMoral(followed: Call[], overrode: Call[]): string {
+  if (Math.min(followed.length, overrode.length) < FEWEST_TO_COMPARE) {
+    return `Too few to compare: that takes at least ${FEWEST_TO_COMPARE} of each.`;
+  }
+  const following = hitRateInterval(totalsOf(followed));
+  const overriding = hitRateInterval(totalsOf(overrode));
+  if (following.low > overriding.high) return 'You have done better when you followed it.';
+  if (overriding.low > following.high) return 'You have done better when you overrode it.';
+  return 'Neither way is clearly ahead yet.';
 }

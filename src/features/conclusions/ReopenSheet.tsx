@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { reopen } from '@/features/domain/conclusion';
 import { editOnceSaved } from '@/features/store/edits';
-import { useSetting } from '@/features/store/settings';
 
 const EFFECT =
   'Reopening deletes the conclusion, its confidence and its reminder. Your pre-mortem is kept for next time.';
@@ -17,9 +16,8 @@ interface ReopenSheetProps {
 }
 
 export function ReopenSheet({ boardId, due, onCheckIn, onClose }: ReopenSheetProps): ReactNode {
-  const strictBayes = useSetting('strictBayes');
   const confirm = async (): Promise<void> => {
-    if (await editOnceSaved(boardId, (board) => reopen(board, strictBayes))) onClose();
+    if (await editOnceSaved(boardId, reopen)) onClose();
   };
   return (
     <ConfirmSheet

@@ -5,7 +5,8 @@ function squaredError({ confidence, hit }: Call): number {
   return (confidence - (hit ? 100 : 0)) ** 2;
 }
 
-function totalError(calls: Call[]): number {
+/** In ten-thousandths. */
+export function totalError(calls: Call[]): number {
   return calls.reduce((total, call) => total + squaredError(call), 0);
 }
 
@@ -16,10 +17,4 @@ function totalError(calls: Call[]): number {
 export function formatBrier(calls: Call[]): string {
   const hundredths = Math.floor((totalError(calls) + 50 * calls.length) / (100 * calls.length));
   return (hundredths / 100).toFixed(2);
-}
-
-/** The unrounded score after each call in turn. */
-export function runningBrier(calls: Call[]): number[] {
-  let total = 0;
-  return calls.map((call, index) => (total += squaredError(call)) / (10_000 * (index + 1)));
 }

@@ -45,6 +45,23 @@ export function totalsOf(calls: Call[]): Totals {
   return { count, hits, meanConfidence: confidence / count, hitRate: (100 * hits) / count };
 }
 
+/** The calls that share one stated confidence. */
+export interface Level extends Pick<Totals, 'count' | 'hits'> {
+  confidence: number;
+}
+
+/** The confidences that were used, from the lowest up. */
+export function byConfidence(calls: Call[]): Level[] {
+  const levels = new Map<number, Level>();
+  for (const { confidence, hit } of calls) {
+    const level = levels.get(confidence) ?? { confidence, count: 0, hits: 0 };
+    level.count++;
+    if (hit) level.hits++;
+    levels.set(confidence, level);
+  }
+  return [...levels.values()].sort((a, b) => a.confidence - b.confidence);
+}
+
 const LAST_BUCKET = 9;
 
 export function bucketOf(confidence: number): number {

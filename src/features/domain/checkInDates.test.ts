@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { addDays, dateOf, dayOf } from '@/utils/days';
 
-import { checkInDateProblem, isDue } from './checkInDates';
+import { checkInDateProblem, isDue, isOverdue } from './checkInDates';
 
 declare const setTimeZone: (zone: string) => void;
 
@@ -56,4 +56,13 @@ test('a board is due from its check-in day until it has an outcome', () => {
   expect(isDue({ checkInDate }, '2026-08-31')).toBe(false);
   expect(isDue({ checkInDate }, '2026-09-01')).toBe(true);
   expect(isDue({ checkInDate, outcome: 'unclear' }, '2026-09-02')).toBe(false);
+});
+
+test('it is overdue only from the day after', () => {
+  const days = ['2026-08-31', '2026-09-01', '2026-09-02'];
+  expect(days.map((day) => isOverdue({ checkInDate: '2026-09-01' }, day))).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });

@@ -5,6 +5,7 @@ import { foldText } from '@/utils/text';
 
 import { BOARD_STATUSES, hypothesisOf, statusOf } from './board';
 import { isDue } from './checkInDates';
+import { firstCallOf, followsMatrix, truthOutOfRunning } from './hindsight';
 import { outcomeSchema, type Board } from './schema';
 import { standingOf } from './standing';
 
@@ -14,6 +15,9 @@ export const boardSummarySchema = z.object({
   title: z.string(),
   status: z.enum(BOARD_STATUSES),
   updatedAt: z.string(),
+  kind: z.literal('choice').optional(),
+  /** A call was withdrawn by Reopen, whether or not another has replaced it. */
+  reopened: z.literal(true).optional(),
   /** The title of the concluded hypothesis, or of an open board's sole leader. */
   leader: z.string().optional(),
   tied: z.boolean(),
@@ -29,6 +33,12 @@ export const boardSummarySchema = z.object({
       concludedAt: z.string(),
       outcome: outcomeSchema.optional(),
       resolvedAt: z.string().optional(),
+      /** Whether it names the leader. Absent where the matrix had none. */
+      followed: z.boolean().optional(),
+      /** Where the truth lay, after a miss that left it out of the running. */
+      truth: z.enum(['offBoard', 'ruledOut']).optional(),
+      /** Where there are earlier calls. It has no `hit` until the outcome settles it. */
+      firstCall: z.object({ confidence: z.number(), hit: z.boolean().optional() }).optional(),
     })
     .optional(),
 });
@@ -47,6 +57,8 @@ export function summarise(board: Board): BoardSummary {
     title,
     status: statusOf(board),
     updatedAt,
+    kind: board.kind,
+    reopened: board.earlierCalls?.length || board.lastPreMortem ? true : undefined,
     leader: standing.state === 'leader' ? standing.leader.title : undefined,
     tied: standing.state === 'tied',
     toReview: standing.state === 'toReview' ? standing.suggestions : undefined,
@@ -58,6 +70,9 @@ export function summarise(board: Board): BoardSummary {
       concludedAt: conclusion.concludedAt,
       outcome: conclusion.outcome,
       resolvedAt: conclusion.resolvedAt,
+      followed: followsMatrix(board),
+      truth: truthOutOfRunning(board),
+      firstCall: firstCallOf(board),
     },
   };
 }

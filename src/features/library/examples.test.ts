@@ -1,6 +1,7 @@
 import { NOW, testId } from '@test/builders';
 
 import { falsifierState } from '@/features/domain/board';
+import { rateCell } from '@/features/domain/cells';
 import { firstPlaced } from '@/features/domain/rank';
 import { boardSchema } from '@/features/domain/schema';
 import { tallyOf } from '@/features/domain/scores';
@@ -21,7 +22,7 @@ test('each of the six examples has the single leader that its lesson speaks of',
     ['founder', 'People give up before their data is imported'],
     ['researcher', 'The new lot of serum binds the compound'],
     ['investigator', 'A supplier is shipping short'],
-    ['life-decision', 'The job is wrong for me'],
+    ['life-decision', 'Move to another team at work'],
     ['doctor', 'A side effect of the blood pressure tablet'],
   ]);
 });
@@ -71,4 +72,12 @@ test('the first guess wins once, and two boards show a bias flag', () => {
   expect(
     boards.filter((board) => board.hypotheses.some((row) => tallyOf(board, row).oneSided)),
   ).toHaveLength(2);
+});
+
+test('the life decision is a choice, whose lead its last piece of evidence can overturn', () => {
+  const choices = examples.filter(({ seed }) => seed.kind === 'choice');
+  expect(choices.map(({ id }) => id)).toEqual(['life-decision']);
+  const board = previewBoard(choices[0]!);
+  const cell = { hypothesisId: board.hypotheses[0]!.id, evidenceId: board.evidence.at(-1)!.id };
+  expect(firstPlaced(rateCell(board, cell, 'against'))[0]?.title).toMatch(/^Resign/);
 });

@@ -144,7 +144,7 @@ test('a moved date moves its reminder, and an unchanged one is left alone', asyn
 });
 
 test.each<[string, (id: string) => Promise<boolean>]>([
-  ['Reopen', (id) => editOnceSaved(id, (board) => reopen(board, false))],
+  ['Reopen', (id) => editOnceSaved(id, reopen)],
   [
     'Check-in',
     (id) => editOnceSaved(id, (board, now) => resolve(board, { outcome: 'right' }, now)),

@@ -192,7 +192,7 @@ describe('undo', () => {
     await editOnceSaved(id, (each) => concluded(each));
     await undo(id);
     expect(shown().conclusion).toBeDefined();
-    await editOnceSaved(id, (each) => reopen(each, false));
+    await editOnceSaved(id, reopen);
     await undo(id);
     expect(shown().conclusion).toBeUndefined();
   });

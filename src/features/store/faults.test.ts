@@ -51,7 +51,7 @@ async function act(random, told, disk, samples) {
     () => shown(undo(board.id), board.id),
     () => commit((each) => concluded(each)),
     () => commit((each, now) => resolve(each, { outcome: 'right' }, now)),
-    () => commit((each) => reopen(each, false)),
+    () => commit(reopen),
     () => added(duplicateBoard(board.id)),
     async () => (await deleteBoard(board.id)) && told.boards.delete(board.id),
   ];

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { formatBrier } from '@/features/domain/brier';
+import type { Decision } from '@/features/domain/calibration';
+import { firstCalls, lessonsOf } from '@/features/domain/lessons';
+import { useWords } from '@/features/vocabulary/useWords';
+import { formatCount, plural } from '@/utils/text';
+
+import { LessonRow } from './LessonRow';
+import { Misses } from './Misses';
+import { describeFirstCalls, followingMoral } from './sentences';
+
+function openRecord(id: string): void {
+  router.navigate(`/board/${id}/record`);
+}
+
+function scoreOf(decisions: Decision[]): { figure: string; share: number } {
+  const hits = decisions.filter(({ hit }) => hit).length;
+  if (decisions.length === 0) return { figure: 'None yet', share: 0 };
+  const figure = `${formatCount(hits)} of ${formatCount(decisions.length)} right`;
+  return { figure, share: hits / decisions.length };
+}
+
+/** Counts over the whole record, each of which opens its decisions. */
+export function Lessons({ record }: { record: Decision[] }): ReactNode {
+  const words = useWords();
+  const { followed, overrode, misses, offBoard, ruledOut, revised } = lessonsOf(record);
+  const leaderless = record.length - followed.length - overrode.length;
+  const ofMisses = ({ length }: Decision[]): string =>
+    `${formatCount(length)} of ${plural(misses.length, 'miss', 'misses')}`;
+  const first = firstCalls(record);
+
+  return (
+    <>
+      <Section title={`Following the ${words.matrix}`}>
+        <LessonRow
+          label="You chose its leader"
+          {...scoreOf(followed)}
+          meaning={`Your call named the ${words.hypothesis} that led the ${words.matrix}.`}
+          decisions={followed}
+          onOpen={openRecord}
+          testID="lesson-followed"
+        />
+        <LessonRow
+          label="You overrode it"
+          {...scoreOf(overrode)}
+          meaning={`The ${words.matrix} had a leader, and your call named another ${words.hypothesis}.`}
+          decisions={overrode}
+          onOpen={openRecord}
+          testID="lesson-overrode"
+        />
+      </Section>
+      <Text variant="small" tone="muted" testID="following-moral">
+        {followingMoral(followed, overrode)}
+        {leaderless > 0 ? ` ${plural(leaderless, 'decision')} had no leader.` : ''}
+      </Text>
+      {misses.length > 0 && (
+        <Section title="Where the truth was">
+          <LessonRow
+            label="The truth was not on your board"
+            figure={ofMisses(offBoard)}
+            meaning={`At check-in you said that none of your ${words.hypotheses} was the answer.`}
+            decisions={offBoard}
+            onOpen={openRecord}
+            testID="lesson-off-board"
+          />
+          <LessonRow
+            label="You had ruled it out"
+            figure={ofMisses(ruledOut)}
+            meaning={`At check-in you said that the answer was a ${words.hypothesis} that you had ruled out.`}
+            decisions={ruledOut}
+            onOpen={openRecord}
+            testID="lesson-ruled-out"
+          />
+        </Section>
+      )}
+      {revised.length > 0 && (
+        <Section title="Changing your mind">
+          <LessonRow
+            label="Brier score of your first calls"
+            figure={`${first.length > 0 ? formatBrier(first) : 'None settled'}, final ${formatBrier(record)}`}
+            meaning={`${describeFirstCalls(record)} Lower is better.`}
+            decisions={revised}
+            onOpen={openRecord}
+            testID="lesson-first-calls"
+          />
+        </Section>
+      )}
+      <Misses misses={misses} onOpen={openRecord} />
+    </>
+  );
+}

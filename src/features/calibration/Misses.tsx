@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { ShowMore } from '@/components/ShowMore';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { Decision } from '@/features/domain/calibration';
+import { useBoardTexts } from '@/features/store/useBoardTexts';
+import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
+
+const EXCERPT_LINES = 4;
+
+interface MissesProps {
+  misses: Decision[];
+  onOpen: (boardId: string) => void;
+}
+
+function Excerpt({ label, text }: { label: string; text: string | undefined }): ReactNode {
+  if (!text) return null;
+  return (
+    <Column gap="xxs">
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <Text numberOfLines={EXCERPT_LINES}>{text}</Text>
+    </Column>
+  );
+}
+
+function MissCards({ misses, onOpen }: MissesProps): ReactNode {
+  const texts = useBoardTexts(misses.map(({ board }) => board.id));
+  return misses.map(({ board: { id, title, leader }, confidence }) => (
+    <Card key={id} onPress={() => onOpen(id)} testID={`miss-${id}`}>
+      <Row wrap style={styles.heading}>
+        <Text strong style={styles.title}>
+          {title}
+        </Text>
+        <Badge label={`${confidence}% · ${OUTCOME_LABELS.wrong}`} tone="danger" />
+      </Row>
+      <Excerpt label="Your call" text={leader} />
+      <Excerpt label="You feared" text={texts?.get(id)?.preMortem} />
+      <Excerpt label="What happened" text={texts?.get(id)?.outcomeNote} />
+    </Card>
+  ));
+}
+
+/** Each miss's pre-mortem beside what happened. */
+export function Misses({ misses, onOpen }: MissesProps): ReactNode {
+  return (
+    <Column gap="sm">
+      <Text variant="small" tone="muted" strong level={2}>
+        Your misses, surest first
+      </Text>
+      {misses.length === 0 && (
+        <Text tone="muted">
+          None yet. Each will show here, its pre-mortem beside what happened.
+        </Text>
+      )}
+      <ShowMore items={misses}>{(shown) => <MissCards misses={shown} onOpen={onOpen} />}</ShowMore>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'flex-start', rowGap: 2 },
+  title: { flexGrow: 1, flexBasis: 160 },
+});
