@@ -19,10 +19,12 @@ export function BucketRecord({ buckets, confidence }: BucketRecordProps): ReactN
   if (!bucket || bucket.count < FEWEST_TO_QUOTE) return null;
   const { index, hits, count, hitRate } = bucket;
   const record = `${formatCount(hits)} of ${formatCount(count)} times (${percent(hitRate)})`;
+  // Under 50%, a call that did not happen was the one that went as expected.
+  const result = confidence < 50 ? 'it happened' : 'you were right';
   return (
     <Notice
       icon={ChartLine}
-      message={`When you said ${bucketLabel(index)}, you were right ${record}.`}
+      message={`When you said ${bucketLabel(index)}, ${result} ${record}.`}
       testID="own-record"
     />
   );

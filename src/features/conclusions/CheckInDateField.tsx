@@ -4,33 +4,47 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
 import { DateField } from '@/components/DateField';
 import { Column, Row } from '@/components/Stack';
-import { checkInDateProblem, checkInRange } from '@/features/domain/checkInDates';
-import { dateOf, dayOf, formatDay, type Day } from '@/utils/days';
-import { useToday } from '@/utils/useToday';
+import type { DayRange } from '@/features/domain/checkInDates';
+import { addDays, dateOf, dayOf, formatDay, type Day } from '@/utils/days';
 
 interface CheckInDateFieldProps {
   value: Day | undefined;
   onChange: (day: Day | undefined) => void;
+  /** The day that the shortcuts count from. */
+  from: Day;
+  range: DayRange;
+  error: string | undefined;
 }
 
-export function CheckInDateField({ value, onChange }: CheckInDateFieldProps): ReactNode {
-  const today = useToday();
-  const { earliest, latest } = checkInRange(today);
-  const inMonths = (count: number): Day => dayOf(addMonths(dateOf(today), count));
+export function CheckInDateField({
+  value,
+  onChange,
+  from,
+  range: { earliest, latest },
+  error,
+}: CheckInDateFieldProps): ReactNode {
+  const inMonths = (count: number): Day => dayOf(addMonths(dateOf(from), count));
   const shortcuts = [
-    { label: '1 week', day: earliest },
+    { label: '1 week', day: addDays(from, 7) },
     { label: '1 month', day: inMonths(1) },
     { label: '3 months', day: inMonths(3) },
     // Not twelve months, which is a day too far across a leap day.
-    { label: '1 year', day: latest },
-  ];
+    { label: '1 year', day: addDays(from, 365) },
+  ].filter(({ day }) => day <= latest);
   return (
     <Column>
-      <Row wrap>
-        {shortcuts.map(({ label, day }) => (
-          <Chip key={label} label={label} selected={day === value} onPress={() => onChange(day)} />
-        ))}
-      </Row>
+      {shortcuts.length > 0 && (
+        <Row wrap>
+          {shortcuts.map(({ label, day }) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={day === value}
+              onPress={() => onChange(day)}
+            />
+          ))}
+        </Row>
+      )}
       <DateField
         label="Check-in date"
         labelHidden
@@ -39,7 +53,7 @@ export function CheckInDateField({ value, onChange }: CheckInDateFieldProps): Re
         min={earliest}
         max={latest}
         hint={`Any day from ${formatDay(earliest)} to ${formatDay(latest)}.`}
-        error={value && checkInDateProblem(value, today)}
+        error={error}
         testID="check-in-date"
       />
     </Column>

@@ -1,78 +1,107 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { goBack } from '@/components/goBack';
+import { Notice } from '@/components/Notice';
 import { announce } from '@/components/platform/announce';
 import { Screen } from '@/components/Screen';
+import { laterRange, NO_LATER_DATE } from '@/features/domain/checkInDates';
 import { resolve } from '@/features/domain/conclusion';
-import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import { TEXT_RULES } from '@/features/domain/limits';
+import { FormNotice } from '@/features/forms/FormNotice';
+import { useForm } from '@/features/forms/useForm';
 import { editOnceSaved } from '@/features/store/edits';
-import { useDraft } from '@/features/store/useDraft';
+import { formatDay } from '@/utils/days';
+import { useToday } from '@/utils/useToday';
 
-import { ForecastRecord, type ConcludedProps } from './ConclusionRecord';
+import { BoardLink } from './BoardLink';
+import { BoardQuestion, CallRecord, type ConcludedProps } from './CallRecord';
 import { answersOn, outcomeAnswersSchema, outcomeInput } from './outcomeAnswers';
 import { OutcomeQuestions } from './OutcomeQuestions';
 import { PostponeSheet } from './PostponeSheet';
 
 interface CheckInFormProps extends ConcludedProps {
-  /** Called once the outcome is saved, or its correction is cancelled. */
-  onFinish: () => void;
+  onSaved: () => void;
+  /** Where Back and Cancel lead, if not to the screen before. */
+  onLeave?: () => void;
 }
 
-/** Logs the outcome of a concluded board, or corrects that of a resolved one. */
-export function CheckInForm({ board, conclusion, onFinish }: CheckInFormProps): ReactNode {
+/** Logs the outcome of a concluded board, or edits that of a resolved one. */
+export function CheckInForm({
+  board,
+  conclusion,
+  onSaved,
+  onLeave = goBack,
+}: CheckInFormProps): ReactNode {
+  const today = useToday();
   const [postponing, setPostponing] = useState(false);
-  // Named by the conclusion, so that a reopened board's next one starts blank.
-  const draft = useDraft(
-    `check-in:${board.id}:${conclusion.concludedAt}`,
-    outcomeAnswersSchema,
-    answersOn(conclusion),
-  );
-  const answers = draft.value;
-  const noteProblem = textProblem(TEXT_RULES.note, answers.note) && 'Shorten the note to save.';
-
-  const finish = (): void => {
-    draft.discard();
-    onFinish();
-  };
-  const save = async (): Promise<void> => {
-    if (!answers.outcome) return;
-    const input = outcomeInput(answers.outcome, answers);
-    if (!(await editOnceSaved(board.id, (latest, now) => resolve(latest, input, now)))) return;
-    finish();
-    announce('Outcome saved');
+  const form = useForm({
+    name: 'check-in',
+    owner: { board: board.id, conclusion: conclusion.concludedAt },
+    schema: outcomeAnswersSchema,
+    saved: answersOn(conclusion),
+    rules: { note: TEXT_RULES.note },
+    // A pick that was left unsaved must not be saved later, unseen, along with a note.
+    notKept: ['outcome', 'truth', 'falsifier'],
+    save: ({ outcome, ...answers }) =>
+      outcome !== undefined &&
+      editOnceSaved(board.id, (latest, now) =>
+        resolve(latest, outcomeInput(outcome, answers), now),
+      ),
+    onSaved: () => {
+      onSaved();
+      announce('Outcome saved');
+    },
+  });
+  const { outcome, checkInDate } = conclusion;
+  const range = laterRange(today, checkInDate);
+  const noteProblem = form.valid ? undefined : 'Shorten the note to save.';
+  const cancel = (): void => {
+    form.discard();
+    onLeave();
   };
 
   return (
     <Screen
-      title={conclusion.outcome ? 'Correct outcome' : 'Check-in'}
+      title={outcome ? 'Edit outcome' : 'Check-in'}
+      onBack={onLeave}
+      actions={<BoardLink boardId={board.id} />}
       footer={
         <>
-          {conclusion.outcome ? (
-            <Button label="Cancel" onPress={finish} />
+          {outcome ? (
+            <Button label="Cancel" onPress={cancel} />
           ) : (
-            <Button label="Ask me later" onPress={() => setPostponing(true)} />
+            <Button
+              label="Ask me later"
+              disabledReason={range ? undefined : NO_LATER_DATE}
+              onPress={() => setPostponing(true)}
+            />
           )}
           <Button
             label="Save"
             variant="primary"
-            disabledReason={answers.outcome ? noteProblem : 'Choose an outcome to save.'}
-            onPress={save}
+            disabledReason={form.values.outcome ? noteProblem : 'Choose an outcome to save.'}
+            onPress={form.submit}
           />
         </>
       }
     >
-      <ForecastRecord board={board} conclusion={conclusion} />
-      <OutcomeQuestions
-        board={board}
-        conclusion={conclusion}
-        answers={answers}
-        onChange={(changes) => draft.set({ ...answers, ...changes })}
-      />
-      {postponing && (
+      <FormNotice form={form} />
+      <BoardQuestion board={board} />
+      <CallRecord board={board} conclusion={conclusion} />
+      {!outcome && checkInDate > today && (
+        <Notice
+          icon={CalendarClock}
+          title="You are checking in early"
+          message={`It is set for ${formatDay(checkInDate, today)}. Save only if you know by now: a resolved board can't be reopened.`}
+          testID="early-check-in"
+        />
+      )}
+      <OutcomeQuestions board={board} conclusion={conclusion} form={form} />
+      {postponing && range && (
         <PostponeSheet
-          board={board}
-          conclusion={conclusion}
+          {...{ board, conclusion, range }}
           onClose={() => setPostponing(false)}
           onPostponed={goBack}
         />

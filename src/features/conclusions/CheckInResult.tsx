@@ -13,39 +13,45 @@ import { scoredDecisions } from '@/features/domain/calibration';
 import type { Outcome } from '@/features/domain/schema';
 import { awaitingCheckIn } from '@/features/domain/summary';
 import { useSummaries } from '@/features/store/useSummaries';
+import { kindWords } from '@/features/vocabulary/kindWords';
 
-import { ForecastRecord, OutcomeRecord, type ConcludedProps } from './ConclusionRecord';
+import { BoardLink } from './BoardLink';
+import { CallHistory } from './CallHistory';
+import { BoardQuestion, CallRecord, type ConcludedProps } from './CallRecord';
 import { NextCheckIn } from './NextCheckIn';
+import { OutcomeRecord } from './OutcomeRecord';
 import { Question } from './Question';
 import { perspective, scoreEffect } from './scoreEffect';
 
-const HEADLINES: Record<Outcome, string> = {
-  right: 'It turned out true',
-  wrong: 'It turned out false',
-  unclear: 'There was no way to tell',
-};
-
 interface CheckInResultProps extends ConcludedProps {
   outcome: Outcome;
-  onCorrect: () => void;
+  /** The outcome that it took the place of, if any. */
+  before: Outcome | undefined;
+  onEdit: () => void;
 }
 
 export function CheckInResult({
   board,
   conclusion,
   outcome,
-  onCorrect,
+  before,
+  onEdit,
 }: CheckInResultProps): ReactNode {
   // This board's own summary lags a moment behind its save.
   const others = useSummaries().filter(({ id }) => id !== board.id);
   const { confidence } = conclusion;
-  const call = outcome === 'unclear' ? undefined : { confidence, hit: outcome === 'right' };
-  const { score, effect } = scoreEffect(scoredDecisions(others), call);
+  const { score, effect } = scoreEffect(scoredDecisions(others), confidence, before, outcome);
   const [next] = awaitingCheckIn(others);
+  const { itDid, itDidNot } = kindWords(board.kind);
+  const headlines = { right: itDid, wrong: itDidNot, unclear: 'There was no way to tell' };
 
   return (
-    <Screen title="Check-in" footer={<Button label="Done" variant="primary" onPress={goBack} />}>
-      <Question main title={HEADLINES[outcome]} help={call && perspective(call)} />
+    <Screen
+      title="Check-in"
+      actions={<BoardLink boardId={board.id} />}
+      footer={<Button label="Done" variant="primary" onPress={goBack} />}
+    >
+      <Question main title={headlines[outcome]} help={perspective(confidence, outcome)} />
       <Card testID="score-effect">
         {score ? (
           <Figure value={score} label="Your Brier score" detail={effect} />
@@ -60,9 +66,11 @@ export function CheckInResult({
       </Card>
       {next && <NextCheckIn summary={next} />}
       <Question title="On the record" />
-      <ForecastRecord board={board} conclusion={conclusion} />
+      <BoardQuestion board={board} />
+      <CallRecord board={board} conclusion={conclusion} />
       <OutcomeRecord board={board} conclusion={conclusion} />
-      <Button label="Correct outcome" icon={Pencil} onPress={onCorrect} />
+      <CallHistory board={board} />
+      <Button label="Edit outcome" icon={Pencil} onPress={onEdit} />
     </Screen>
   );
 }

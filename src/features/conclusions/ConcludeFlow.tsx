@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -11,17 +11,21 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { conclude } from '@/features/domain/conclusion';
 import type { Board } from '@/features/domain/schema';
+import { FormNotice } from '@/features/forms/FormNotice';
+import { useForm } from '@/features/forms/useForm';
 import { editOnceSaved } from '@/features/store/edits';
-import { useDraft } from '@/features/store/useDraft';
+import { useSetting } from '@/features/store/settings';
 import { useWords } from '@/features/vocabulary/useWords';
 import { say } from '@/features/vocabulary/words';
 import { formatDay } from '@/utils/days';
 import { useToday } from '@/utils/useToday';
 
 import {
+  ANSWER_RULES,
   answersSchema,
   chosenIn,
   inputFrom,
+  NO_ANSWERS,
   stepProblems,
   STEPS,
   stepToShow,
@@ -47,40 +51,50 @@ function stepLabel(step: number): string {
 export function ConcludeFlow({ board, onConcluded }: ConcludeProps): ReactNode {
   const words = useWords();
   const today = useToday();
-  const draft = useDraft(`conclude:${board.id}`, answersSchema, {
-    step: 0,
-    preMortem: board.lastPreMortem ?? '',
+  const bayesMode = useSetting('strictBayes');
+  const [moves, setMoves] = useState(0);
+  const leave = (): void => showBoard(board.id);
+  const save = async (answers: Answers): Promise<boolean> => {
+    const input = { ...inputFrom(answers), bayesMode };
+    const saved = await editOnceSaved(board.id, (latest, now) => conclude(latest, input, now));
+    if (saved) showToast(`Concluded. Your check-in is on ${formatDay(input.checkInDate, today)}.`);
+    return saved;
+  };
+  const form = useForm({
+    name: 'conclude',
+    owner: { board: board.id },
+    schema: answersSchema,
+    saved: NO_ANSWERS,
+    rules: ANSWER_RULES,
+    save,
+    onSaved: () => {
+      leave();
+      onConcluded();
+    },
   });
-  const answers = draft.value;
-  const problems = stepProblems(board, answers, today);
-  const step = stepToShow(problems, answers);
+  const problems = stepProblems(board, form.values, today);
+  // Mending an earlier step's answer must not jump ahead to where the flow was left.
+  const [furthest, setFurthest] = useState<number>(STEPS.length);
+  const step = Math.min(stepToShow(problems, form.values), furthest);
+  if (step < form.values.step && step < furthest) setFurthest(step);
   const problem = problems[step];
   const last = step === STEPS.length - 1;
-  const chosen = chosenIn(board, answers);
+  const chosen = chosenIn(board, form.values);
 
-  const onChange = (changes: Partial<Answers>): void => draft.set({ ...answers, step, ...changes });
   const goTo = (next: number): void => {
-    onChange({ step: next });
+    form.change({ step: next });
+    setFurthest(STEPS.length);
+    setMoves(moves + 1);
     announce(stepLabel(next));
   };
   const stepBack = step > 0 ? () => goTo(step - 1) : undefined;
   useAndroidBack(stepBack);
-  const leave = (): void => showBoard(board.id);
 
-  const save = async (): Promise<void> => {
-    const input = inputFrom(answers);
-    if (!(await editOnceSaved(board.id, (latest, now) => conclude(latest, input, now)))) return;
-    draft.discard();
-    leave();
-    showToast(`Concluded. Your check-in is on ${formatDay(input.checkInDate, today)}.`);
-    onConcluded();
-  };
-
-  const props = { board, answers, onChange };
+  const props = { board, form };
   return (
     // Keyed so that each step starts scrolled to its top.
     <Screen
-      key={step}
+      key={moves}
       title="Conclude"
       onBack={stepBack ?? leave}
       actions={step > 0 && <IconButton icon={X} label="Finish later" onPress={leave} />}
@@ -89,7 +103,7 @@ export function ConcludeFlow({ board, onConcluded }: ConcludeProps): ReactNode {
           variant="primary"
           label={last ? 'Save' : 'Next'}
           disabledReason={problem && say(words, problem)}
-          onPress={last ? save : () => goTo(step + 1)}
+          onPress={last ? form.submit : () => goTo(step + 1)}
         />
       }
     >
@@ -99,6 +113,7 @@ export function ConcludeFlow({ board, onConcluded }: ConcludeProps): ReactNode {
           {stepLabel(step)}
         </Text>
       </Column>
+      {(moves === 0 || form.atRisk) && <FormNotice form={form} />}
       {step === 0 && <ChooseStep {...props} />}
       {step === 1 && chosen && <ReviewStep chosen={chosen} {...props} />}
       {step === 2 && chosen && <PreMortemStep chosen={chosen} {...props} />}

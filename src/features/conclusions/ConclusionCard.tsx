@@ -1,34 +1,29 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactNode } from 'react';
+import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionRow } from '@/components/ActionRow';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { Sheet } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Span, Text } from '@/components/Text';
-import { space } from '@/components/theme';
+import { size, space } from '@/components/theme';
 import { hypothesisOf } from '@/features/domain/board';
 import { isDue } from '@/features/domain/checkInDates';
-import type { Board, Conclusion } from '@/features/domain/schema';
-import { formatDay, formatDayOf, type Day } from '@/utils/days';
+import type { Board } from '@/features/domain/schema';
+import { describeCheckIn } from '@/features/vocabulary/describeCheckIn';
+import { kindWords } from '@/features/vocabulary/kindWords';
+import { plural } from '@/utils/text';
 import { useToday } from '@/utils/useToday';
 
-import { ConclusionBadges, ForecastRecord, OutcomeRecord } from './ConclusionRecord';
-import { ReopenSheet } from './ReopenSheet';
+import { CallActions } from './CallActions';
+import { CallBadges, type ConcludedProps } from './CallRecord';
+import { showRecord } from './navigation';
 
-function timing(conclusion: Conclusion, today: Day): string {
-  if (conclusion.resolvedAt) return `Checked in ${formatDayOf(conclusion.resolvedAt, today)}`;
-  if (conclusion.checkInDate === today) return 'Check-in due today';
-  const day = formatDay(conclusion.checkInDate, today);
-  return isDue(conclusion, today) ? `Check-in due since ${day}` : `Check-in on ${day}`;
-}
-
-function Excerpt({ label, text }: { label: string; text: string }): ReactNode {
+function Excerpt({ label, text }: { label: string; text: string | undefined }): ReactNode {
+  if (!text) return null;
   return (
     <Text variant="small" numberOfLines={1}>
       <Span tone="muted">{`${label}: `}</Span>
@@ -37,66 +32,59 @@ function Excerpt({ label, text }: { label: string; text: string }): ReactNode {
   );
 }
 
-/** A board's conclusion in brief, to sit above its read-only matrix. A tap shows all of it. */
-export function ConclusionCard({ board }: { board: Board }): ReactNode {
+function StandingCall({ board, conclusion }: ConcludedProps): ReactNode {
   const today = useToday();
-  const [sheet, setSheet] = useState<'record' | 'reopen'>();
-  const { id, conclusion } = board;
-  if (!conclusion) return null;
-
   const due = isDue(conclusion, today);
-  const close = (): void => setSheet(undefined);
-  const openCheckIn = (): void => {
-    close();
-    const params = conclusion.outcome ? { id, correct: '1' } : { id };
-    router.navigate({ pathname: '/board/[id]/check-in', params });
-  };
-
+  const earlier = board.earlierCalls?.length;
   return (
     <Card testID="conclusion" style={styles.card}>
-      <Tappable accessibilityHint="Shows the whole record" onPress={() => setSheet('record')}>
+      <Tappable accessibilityHint="Shows the whole record" onPress={() => showRecord(board.id)}>
         <Row>
           <Column gap="xs" fill>
             <Text strong numberOfLines={2}>
-              <Span tone="muted">Concluded: </Span>
+              <Span tone="muted">{`${kindWords(board.kind).concluded}: `}</Span>
               {hypothesisOf(board, conclusion.hypothesisId).title}
             </Text>
-            <Row wrap>
-              <ConclusionBadges {...conclusion} />
+            <Row wrap gap="xs">
+              <CallBadges board={board} conclusion={conclusion} />
               <Text variant="small" tone={due ? 'accent' : 'muted'} strong={due}>
-                {timing(conclusion, today)}
+                {describeCheckIn(conclusion, today)}
+                {earlier ? ` · ${plural(earlier, 'earlier call')}` : ''}
               </Text>
             </Row>
             <Excerpt label="Pre-mortem" text={conclusion.preMortem} />
-            {conclusion.outcomeNote ? (
-              <Excerpt label="What happened" text={conclusion.outcomeNote} />
-            ) : null}
+            <Excerpt label="What happened" text={conclusion.outcomeNote} />
           </Column>
           <Icon icon={ChevronRight} tone="muted" size={18} />
         </Row>
       </Tappable>
       <ActionRow>
-        {!conclusion.outcome && (
-          <Button compact label="Reopen" onPress={() => setSheet('reopen')} />
-        )}
-        <Button
-          compact
-          label={conclusion.outcome ? 'Correct outcome' : 'Check in'}
-          variant={due ? 'primary' : 'secondary'}
-          onPress={openCheckIn}
-        />
+        <CallActions board={board} conclusion={conclusion} onBoard />
       </ActionRow>
-      {sheet === 'record' && (
-        <Sheet title="On the record" onClose={close}>
-          <ForecastRecord board={board} conclusion={conclusion} />
-          <OutcomeRecord board={board} conclusion={conclusion} />
-        </Sheet>
-      )}
-      {sheet === 'reopen' && (
-        <ReopenSheet boardId={id} due={due} onCheckIn={openCheckIn} onClose={close} />
-      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.sm, paddingVertical: space.md } });
+function HistoryLink({ boardId, calls }: { boardId: string; calls: number }): ReactNode {
+  return (
+    <Tappable onPress={() => showRecord(boardId)} testID="earlier-calls" style={styles.link}>
+      <Icon icon={History} tone="muted" size={16} />
+      <Text variant="small" tone="muted">
+        {`Reopened · ${plural(calls, 'earlier call')}`}
+      </Text>
+      <Icon icon={ChevronRight} tone="muted" size={16} />
+    </Tappable>
+  );
+}
+
+/** A board's record in brief, to sit above its matrix. A tap shows all of it. */
+export function ConclusionCard({ board }: { board: Board }): ReactNode {
+  const { id, conclusion, earlierCalls = [] } = board;
+  if (conclusion) return <StandingCall board={board} conclusion={conclusion} />;
+  return earlierCalls.length > 0 && <HistoryLink boardId={id} calls={earlierCalls.length} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingVertical: space.md },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: size.target },
+});

@@ -7,9 +7,10 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
 import { Span, Text } from '@/components/Text';
-import { falsifierState, falsifyingEvidence, isActive } from '@/features/domain/board';
+import { falsifyingEvidence, isActive } from '@/features/domain/board';
+import { falsifierState, wasObserved } from '@/features/domain/falsifiers';
 import type { Board, Hypothesis } from '@/features/domain/schema';
-import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
+import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
 import { useWords } from '@/features/vocabulary/useWords';
 
 interface FalsifierCardProps {
@@ -42,7 +43,7 @@ export function FalsifierCard({ board, hypothesis, chosen }: FalsifierCardProps)
       ))}
       <Row wrap gap="xs">
         {chosen && <Badge label="Your choice" tone="accent" />}
-        <Badge label={FALSIFIER_LABELS[state]} tone={state === 'observed' ? 'danger' : 'muted'} />
+        <Badge label={describeFalsifier(state)} tone={wasObserved(state) ? 'danger' : 'muted'} />
         {!isActive(hypothesis) && <Badge label="Ruled out" />}
       </Row>
     </Card>

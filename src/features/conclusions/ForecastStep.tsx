@@ -5,34 +5,34 @@ import { Card } from '@/components/Card';
 import { Slider } from '@/components/Slider';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { space } from '@/components/theme';
+import { TextField } from '@/components/TextField';
+import { size, space } from '@/components/theme';
 import { bucketsOf, scoredDecisions } from '@/features/domain/calibration';
-import type { Hypothesis } from '@/features/domain/schema';
+import { checkInDateProblem, checkInRange } from '@/features/domain/checkInDates';
 import { useSummaries } from '@/features/store/useSummaries';
+import { kindWords, type KindWords } from '@/features/vocabulary/kindWords';
+import { useToday } from '@/utils/useToday';
 
-import type { StepProps } from './answers';
+import type { ChosenStepProps } from './answers';
 import { BucketRecord } from './BucketRecord';
 import { CheckInDateField } from './CheckInDateField';
 import { asFrequency } from './odds';
 import { Question } from './Question';
 
-const SCALE = ['Surely false', 'Toss-up', 'Surely true'];
-
-function reading(confidence: number | undefined): string {
+function reading(confidence: number | undefined, { holds, likelierNot }: KindWords): string {
   if (confidence === undefined) return 'Move the slider to say how sure you are';
-  return `True ${asFrequency(confidence)}${confidence < 50 ? ', so more likely false' : ''}`;
+  return `${holds} ${asFrequency(confidence)}${confidence < 50 ? `, so ${likelierNot}` : ''}`;
 }
 
-export function ForecastStep({
-  chosen,
-  answers: { confidence, checkInDate },
-  onChange,
-}: StepProps & { chosen: Hypothesis }): ReactNode {
+export function ForecastStep({ board, chosen, form }: ChosenStepProps): ReactNode {
+  const today = useToday();
+  const words = kindWords(board.kind);
+  const { confidence, checkInDate } = form.values;
   const buckets = bucketsOf(scoredDecisions(useSummaries()));
   const unset = confidence === undefined;
   return (
     <>
-      <Question main title="How likely is it that this turns out true?" />
+      <Question main title={words.howLikely} />
       <Card>
         <Text strong centered>
           {chosen.title}
@@ -42,13 +42,13 @@ export function ForecastStep({
             {unset ? 'Not set' : `${confidence}%`}
           </Text>
           <Text variant="small" tone="muted" centered>
-            {reading(confidence)}
+            {reading(confidence, words)}
           </Text>
         </Column>
         <Slider
           label="Confidence"
           value={confidence}
-          onChange={(value) => onChange({ confidence: value })}
+          onChange={(value) => form.change({ confidence: value })}
           min={0}
           max={100}
           step={5}
@@ -56,7 +56,7 @@ export function ForecastStep({
           testID="confidence"
         />
         <Row aria-hidden style={styles.scale}>
-          {SCALE.map((label) => (
+          {[words.surelyNot, 'Toss-up', words.surely].map((label) => (
             <Text key={label} variant="caption" tone="muted" centered>
               {label}
             </Text>
@@ -64,13 +64,27 @@ export function ForecastStep({
         </Row>
       </Card>
       {!unset && <BucketRecord buckets={buckets} confidence={confidence} />}
+      <TextField
+        label="It counts as right if… (optional)"
+        placeholder="What will you be able to point to?"
+        multiline
+        {...form.field('rightIf')}
+        style={styles.rightIf}
+      />
       <Question title="When will you know?" help="That is the day of your check-in." />
-      <CheckInDateField value={checkInDate} onChange={(day) => onChange({ checkInDate: day })} />
+      <CheckInDateField
+        value={checkInDate}
+        onChange={(day) => form.change({ checkInDate: day })}
+        from={today}
+        range={checkInRange(today)}
+        error={checkInDate && checkInDateProblem(checkInDate, today)}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  rightIf: { minHeight: size.control },
   reading: { marginTop: space.xs },
   scale: { justifyContent: 'space-between', marginTop: -space.sm },
 });

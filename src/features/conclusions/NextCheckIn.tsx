@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { space } from '@/components/theme';
 import { isDue } from '@/features/domain/checkInDates';
 import type { ForecastSummary } from '@/features/domain/summary';
-import { formatDay } from '@/utils/days';
+import { describeNextCheckIn } from '@/features/vocabulary/describeCheckIn';
 import { useToday } from '@/utils/useToday';
 
 /** Takes this screen's place, so that Back skips a run of finished check-ins. */
@@ -16,12 +16,11 @@ export function NextCheckIn({ summary }: { summary: ForecastSummary }): ReactNod
   const today = useToday();
   const { id, title, forecast } = summary;
   const due = isDue(forecast, today);
-  const when = due ? 'is due now' : `is on ${formatDay(forecast.checkInDate, today)}`;
   return (
     <Card tone={due ? 'accent' : 'plain'} style={styles.card}>
       <ListRow
         icon={Bell}
-        label={`Your next check-in ${when}`}
+        label={describeNextCheckIn(forecast, today)}
         detail={title}
         onPress={() => router.replace(`/board/${id}/check-in`)}
         testID="next-check-in"

@@ -3,48 +3,49 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
+import { Card } from '@/components/Card';
 import { ChoiceList, type Choice } from '@/components/ChoiceList';
 import { Segmented } from '@/components/Segmented';
 import { TextField } from '@/components/TextField';
-import { hypothesisOf } from '@/features/domain/board';
-import { TEXT_RULES } from '@/features/domain/limits';
+import { hypothesisOf, isActive } from '@/features/domain/board';
 import { rankRows } from '@/features/domain/rank';
 import type { Outcome } from '@/features/domain/schema';
+import type { Form } from '@/features/forms/useForm';
+import { kindWords, type KindWords } from '@/features/vocabulary/kindWords';
 import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
 import { useWords } from '@/features/vocabulary/useWords';
 import { embedded } from '@/utils/text';
 
-import { SteelManRecord, type ConcludedProps } from './ConclusionRecord';
+import type { ConcludedProps } from './CallRecord';
 import { UNSURE, type OutcomeAnswers } from './outcomeAnswers';
+import { SteelMan } from './OutcomeRecord';
 import { Question } from './Question';
 
-const OUTCOMES: Choice<Outcome>[] = (
-  [
-    { value: 'right', icon: Check, detail: 'It turned out true' },
-    { value: 'wrong', icon: X, detail: 'It turned out false' },
+function outcomesIn({ itDid, itDidNot }: KindWords): Choice<Outcome>[] {
+  const choices = [
+    { value: 'right', icon: Check, detail: itDid },
+    { value: 'wrong', icon: X, detail: itDidNot },
     {
       value: 'unclear',
       icon: CircleQuestionMark,
       detail: 'No way to tell; left out of your curve',
     },
-  ] as const
-).map((choice) => ({ ...choice, label: OUTCOME_LABELS[choice.value] }));
+  ] as const;
+  return choices.map((choice) => ({ ...choice, label: OUTCOME_LABELS[choice.value] }));
+}
 
 const NOT_SURE = { value: UNSURE, label: 'Not sure' } as const;
 const APPEARED = [{ value: 'yes', label: 'Yes' }, { value: 'no', label: 'No' }, NOT_SURE] as const;
 
 interface OutcomeQuestionsProps extends ConcludedProps {
-  answers: OutcomeAnswers;
-  onChange: (changes: Partial<OutcomeAnswers>) => void;
+  form: Form<OutcomeAnswers>;
 }
 
-export function OutcomeQuestions({
-  board,
-  conclusion,
-  answers,
-  onChange,
-}: OutcomeQuestionsProps): ReactNode {
+export function OutcomeQuestions({ board, conclusion, form }: OutcomeQuestionsProps): ReactNode {
   const words = useWords();
+  const kind = kindWords(board.kind);
+  const { values: answers, change: onChange } = form;
+  const truth = board.hypotheses.find(({ id }) => id === answers.truth);
   const chosen = hypothesisOf(board, conclusion.hypothesisId);
   const rivals = rankRows(board)
     .filter(({ hypothesis }) => hypothesis !== chosen)
@@ -53,13 +54,13 @@ export function OutcomeQuestions({
       label: title,
       detail: rank ? undefined : 'Ruled out',
     }));
-  const whichWasTrue = `Which ${words.hypothesis} was true?`;
+  const whichWasTrue = `Which ${words.hypothesis} ${kind.wasTrue}`;
   return (
     <>
-      <Question title="Did it turn out true?" />
+      <Question title={kind.didIt} />
       <ChoiceList
-        label="Did it turn out true?"
-        options={OUTCOMES}
+        label={kind.didIt}
+        options={outcomesIn(kind)}
         value={answers.outcome}
         onChange={(outcome) => onChange({ outcome })}
       />
@@ -72,21 +73,19 @@ export function OutcomeQuestions({
             value={answers.truth}
             onChange={(truth) => onChange({ truth })}
           />
-          <SteelManRecord board={board} id={answers.truth} />
+          {truth && !isActive(truth) && (
+            <Card>
+              <SteelMan hypothesis={truth} />
+            </Card>
+          )}
         </>
       )}
-      <TextField
-        label="What happened? (optional)"
-        multiline
-        maxLength={TEXT_RULES.note.max}
-        value={answers.note}
-        onChangeText={(note) => onChange({ note })}
-      />
+      <TextField label="What happened? (optional)" multiline {...form.field('note')} />
       {chosen.falsifier ? (
         <>
           <Question
             title="Did your falsifier appear?"
-            help={`Optional. You said this would prove it wrong: ${embedded(chosen.falsifier)}`}
+            help={`Optional. ${kind.saidWrongIf}: ${embedded(chosen.falsifier)}`}
           />
           <Segmented
             label="Did your falsifier appear?"

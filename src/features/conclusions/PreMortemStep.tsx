@@ -1,38 +1,54 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { TextField } from '@/components/TextField';
-import { TEXT_RULES } from '@/features/domain/limits';
-import type { Hypothesis } from '@/features/domain/schema';
+import { kindWords } from '@/features/vocabulary/kindWords';
+import { quoted } from '@/utils/text';
 
-import type { StepProps } from './answers';
+import { earlierPreMortem, type ChosenStepProps } from './answers';
 import { Question } from './Question';
-import { Quote } from './Quote';
+import { Statement } from './Statement';
 
-export function PreMortemStep({
-  chosen,
-  answers,
-  onChange,
-}: StepProps & { chosen: Hypothesis }): ReactNode {
+export function PreMortemStep({ board, chosen, form }: ChosenStepProps): ReactNode {
+  const { imagineWrong, supposeWrong } = kindWords(board.kind);
+  const blank = form.values.preMortem === '';
+  const offer = blank ? earlierPreMortem(board, form.values) : undefined;
   return (
     <>
       <Question
         main
-        title="Imagine that in a year you turn out to be wrong"
+        title={imagineWrong}
         help="Tell the likeliest story of why. You will read it again when you check in."
       />
-      <Quote label="Suppose this proved false" text={chosen.title} />
+      <Card>
+        <Statement label={supposeWrong} text={chosen.title} />
+      </Card>
       <TextField
         label="Pre-mortem"
         placeholder="Looking back, what I missed was…"
         multiline
-        autoFocus={answers.preMortem === ''}
-        minLength={TEXT_RULES.argument.min}
-        maxLength={TEXT_RULES.argument.max}
-        value={answers.preMortem}
-        onChangeText={(preMortem) => onChange({ preMortem })}
+        // The keyboard would hide the offer.
+        autoFocus={blank && !offer}
+        {...form.field('preMortem')}
         style={styles.field}
       />
+      {offer && (
+        <Card testID="earlier-pre-mortem">
+          <Statement
+            label={
+              offer.about ? `You wrote this about ${quoted(offer.about)}` : 'You wrote this before'
+            }
+            text={offer.text}
+          />
+          <Button
+            compact
+            label="Start from this"
+            onPress={() => form.change({ preMortem: offer.text })}
+          />
+        </Card>
+      )}
     </>
   );
 }

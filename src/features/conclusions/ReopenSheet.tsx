@@ -1,33 +1,79 @@
 import type { ReactNode } from 'react';
+import { z } from 'zod';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { reopen } from '@/features/domain/conclusion';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { reopen, reopenProblem } from '@/features/domain/conclusion';
+import { TEXT_RULES } from '@/features/domain/limits';
+import { FormSheet } from '@/features/forms/FormSheet';
+import { useForm } from '@/features/forms/useForm';
 import { editOnceSaved } from '@/features/store/edits';
 
-const EFFECT =
-  'Reopening deletes the conclusion, its confidence and its reminder. Your pre-mortem is kept for next time.';
-const DUE = 'This check-in is due, and dropping a forecast now would flatter your calibration.';
+import type { ConcludedProps } from './CallRecord';
 
-interface ReopenSheetProps {
-  boardId: string;
+const schema = z.object({ note: z.string() });
+
+const DUE = 'This check-in is due, and withdrawing a call now would flatter your calibration.';
+
+interface ReopenSheetProps extends ConcludedProps {
   due: boolean;
   onCheckIn: () => void;
+  onReopened: () => void;
   onClose: () => void;
 }
 
-export function ReopenSheet({ boardId, due, onCheckIn, onClose }: ReopenSheetProps): ReactNode {
-  const confirm = async (): Promise<void> => {
-    if (await editOnceSaved(boardId, reopen)) onClose();
-  };
+export function ReopenSheet({
+  board,
+  conclusion,
+  due,
+  onCheckIn,
+  onReopened,
+  onClose,
+}: ReopenSheetProps): ReactNode {
+  const form = useForm({
+    name: 'reopen',
+    owner: { board: board.id, conclusion: conclusion.concludedAt },
+    schema,
+    saved: { note: '' },
+    rules: { note: TEXT_RULES.note },
+    save: ({ note }) => editOnceSaved(board.id, (latest, now) => reopen(latest, now, note)),
+    onSaved: onReopened,
+  });
+  const full = reopenProblem(board);
+  const effect = `Reopening deletes the conclusion and its reminder. Your call at ${conclusion.confidence}% stays in the board's history.`;
+
   return (
-    <ConfirmSheet
+    <FormSheet
       title={due ? 'Check in first?' : 'Reopen this board?'}
-      message={due ? `${DUE} ${EFFECT}` : EFFECT}
-      alternative={due ? { label: 'Check in', onPress: onCheckIn } : undefined}
-      confirmLabel={due ? 'Reopen anyway' : 'Reopen'}
-      danger
-      onConfirm={confirm}
+      form={form}
       onClose={onClose}
-    />
+      footer={
+        <>
+          {due ? (
+            <Button label="Check in" variant="primary" onPress={onCheckIn} />
+          ) : (
+            <Button label="Cancel" onPress={onClose} />
+          )}
+          <Button
+            label={due ? 'Reopen anyway' : 'Reopen'}
+            variant="danger"
+            disabled={Boolean(full)}
+            onPress={form.submit}
+            testID="reopen-confirm"
+          />
+        </>
+      }
+    >
+      {full ? (
+        <Notice tone="warning" message={full} />
+      ) : (
+        <>
+          <Text tone="muted">{due ? `${DUE} ${effect}` : effect}</Text>
+          <TextField label="What changed? (optional)" multiline {...form.field('note')} />
+        </>
+      )}
+    </FormSheet>
   );
 }

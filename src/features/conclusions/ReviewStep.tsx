@@ -7,21 +7,17 @@ import { Section } from '@/components/Section';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { rankRows } from '@/features/domain/rank';
-import type { Hypothesis } from '@/features/domain/schema';
+import { kindWords } from '@/features/vocabulary/kindWords';
 import { useWords } from '@/features/vocabulary/useWords';
 
-import { warningKey, type StepProps } from './answers';
+import { warningKey, type ChosenStepProps } from './answers';
 import { cautionsAbout } from './cautions';
 import { FalsifierCard } from './FalsifierCard';
 import { Question } from './Question';
 
-export function ReviewStep({
-  board,
-  chosen,
-  answers,
-  onChange,
-}: StepProps & { chosen: Hypothesis }): ReactNode {
+export function ReviewStep({ board, chosen, form }: ChosenStepProps): ReactNode {
   const words = useWords();
+  const { anyFalsified, falsified } = kindWords(board.kind);
   const warning = warningKey(board, chosen);
   const cautions = cautionsAbout(board, chosen, words);
   const rivals = rankRows(board).filter(({ hypothesis }) => hypothesis !== chosen);
@@ -29,21 +25,21 @@ export function ReviewStep({
     <>
       <Question
         main
-        title="Has anything proved it wrong?"
+        title={anyFalsified}
         help={`A falsifier is what you said would sink a ${words.hypothesis}.`}
       />
       <FalsifierCard board={board} hypothesis={chosen} chosen />
       {warning && (
         <Notice
           tone="warning"
-          title="You have seen what would prove this wrong"
+          title={falsified}
           message="Go back and choose another, or confirm that you stand by it."
           testID="falsifier-warning"
         >
           <Checkbox
             label="Conclude on it anyway"
-            value={answers.confirmed === warning}
-            onChange={(ticked) => onChange({ confirmed: ticked ? warning : undefined })}
+            value={form.values.confirmed === warning}
+            onChange={(ticked) => form.change({ confirmed: ticked ? warning : undefined })}
           />
         </Notice>
       )}

@@ -1,14 +1,25 @@
 import { ARGUMENT, boardOf, NOW } from '@test/builders';
+import { called } from '@test/forecasts';
 
+import { conclude, reopen } from '@/features/domain/conclusion';
 import { editEvidence } from '@/features/domain/evidence';
 import { deleteHypothesis, ruleOut } from '@/features/domain/hypotheses';
 import type { Board } from '@/features/domain/schema';
 
-import { stepProblems, stepToShow, warningKey, type Answers } from './answers';
+import {
+  choosing,
+  earlierPreMortem,
+  NO_ANSWERS,
+  stepProblems,
+  stepToShow,
+  warningKey,
+  type Answers,
+} from './answers';
 
 const board = boardOf({ A: '+ +', B: '- 0', C: '0 0' });
 const [a, b] = [board.hypotheses[0]!, board.hypotheses[1]!];
 const finished: Answers = {
+  ...NO_ANSWERS,
   step: 3,
   hypothesisId: a.id,
   preMortem: ARGUMENT,
@@ -43,4 +54,34 @@ test('confirming a falsifier covers neither another choice nor later evidence', 
   expect(resumesAt(once, confirmed)).toBe(3);
   expect(resumesAt(once, { ...confirmed, hypothesisId: b.id })).toBe(1);
   expect(resumesAt(falsified(once, 1), confirmed)).toBe(1);
+});
+
+test('choosing another unsets the confidence, and offers the pre-mortem without filling it in', () => {
+  const onA = { ...finished, confidence: 85, rightIf: 'It rains.', reason: 'It is grey.' };
+  expect(choosing(board, onA, a.id)).toBe(onA);
+  const onB = choosing(board, onA, b.id);
+  expect(onB).toMatchObject({ confidence: undefined, preMortem: '', rightIf: '', reason: '' });
+  expect(earlierPreMortem(board, onB)).toEqual({ text: ARGUMENT, about: 'A' });
+  expect(choosing(board, onB, a.id)).toEqual({ ...onA, confidence: undefined });
+});
+
+test('after Reopen, only the same hypothesis starts from what was written', () => {
+  const written = { preMortem: `${ARGUMENT} Again.`, rightIf: 'It rains.', reason: 'It is grey.' };
+  const again = { ...written, hypothesisId: a.id, confidence: 60, checkInDate: '2026-07-01' };
+  const reopened = reopen(conclude(reopen(called(board, [['A', 85]]), NOW), again, NOW), NOW);
+  expect(choosing(reopened, NO_ANSWERS, a.id)).toEqual({
+    ...NO_ANSWERS,
+    ...written,
+    hypothesisId: a.id,
+  });
+
+  const onB = choosing(reopened, NO_ANSWERS, b.id);
+  expect(onB).toEqual({ ...NO_ANSWERS, hypothesisId: b.id });
+  expect(earlierPreMortem(reopened, onB)).toEqual({ text: written.preMortem, about: 'A' });
+});
+
+test('a pre-mortem that format 1 kept without its hypothesis is offered', () => {
+  const old = { ...board, lastPreMortem: ARGUMENT };
+  const answers = choosing(old, NO_ANSWERS, a.id);
+  expect([answers.preMortem, earlierPreMortem(old, answers)]).toEqual(['', { text: ARGUMENT }]);
 });

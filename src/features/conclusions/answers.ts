@@ -3,33 +3,105 @@ import { z } from 'zod';
 import { falsifyingEvidence, isActive } from '@/features/domain/board';
 import { checkInDateProblem } from '@/features/domain/checkInDates';
 import type { ConclusionInput } from '@/features/domain/conclusion';
+import { hypothesisCalled } from '@/features/domain/hindsight';
 import { TEXT_RULES, textProblem } from '@/features/domain/limits';
 import type { Board, Hypothesis } from '@/features/domain/schema';
+import type { Form } from '@/features/forms/useForm';
 import type { Day } from '@/utils/days';
 
 export const STEPS = ['Choose', 'Falsifier review', 'Pre-mortem', 'Confidence'] as const;
 
-/** The Conclude flow's draft. The board can change beneath it, so nothing here is trusted. */
-export const answersSchema = z.object({
+/** What is written about one hypothesis, and is true of no other. */
+const writingSchema = z.object({ preMortem: z.string(), rightIf: z.string(), reason: z.string() });
+type Writing = z.infer<typeof writingSchema>;
+
+/** The Conclude flow's unsaved form. The board can change beneath it, so nothing here is trusted. */
+export const answersSchema = writingSchema.extend({
   step: z.int().min(0).max(3),
   hypothesisId: z.string().optional(),
   /** The `warningKey` that the user confirmed. */
   confirmed: z.string().optional(),
-  preMortem: z.string(),
   confidence: z.number().optional(),
   checkInDate: z.string().optional(),
+  /** What was written for the hypotheses chosen before this one, the latest last. */
+  passedOver: z.array(writingSchema.extend({ hypothesisId: z.string() })),
 });
 
 export type Answers = z.infer<typeof answersSchema>;
 
+export const NO_ANSWERS: Answers = {
+  step: 0,
+  preMortem: '',
+  rightIf: '',
+  reason: '',
+  passedOver: [],
+};
+
+export const ANSWER_RULES = {
+  reason: TEXT_RULES.note,
+  preMortem: TEXT_RULES.argument,
+  rightIf: TEXT_RULES.note,
+};
+
 export interface StepProps {
   board: Board;
-  answers: Answers;
-  onChange: (changes: Partial<Answers>) => void;
+  form: Form<Answers>;
+}
+
+export interface ChosenStepProps extends StepProps {
+  chosen: Hypothesis;
 }
 
 export function chosenIn(board: Board, { hypothesisId }: Answers): Hypothesis | undefined {
   return board.hypotheses.find((each) => each.id === hypothesisId && isActive(each));
+}
+
+function writingOf({ preMortem = '', rightIf = '', reason = '' }: Partial<Writing> = {}): Writing {
+  return { preMortem, rightIf, reason };
+}
+
+/** A confidence belongs to one hypothesis, and so does the text: each gets back only its own. */
+export function choosing(board: Board, answers: Answers, hypothesisId: string): Answers {
+  const { hypothesisId: left, passedOver } = answers;
+  if (left === hypothesisId) return answers;
+  const written = writingOf(answers);
+  const leaving =
+    left && Object.values(written).some(Boolean) ? [{ ...written, hypothesisId: left }] : [];
+  const before =
+    passedOver.find((each) => each.hypothesisId === hypothesisId) ??
+    board.earlierCalls?.filter((call) => hypothesisCalled(board, call)?.id === hypothesisId).pop();
+  return {
+    ...answers,
+    ...writingOf(before),
+    hypothesisId,
+    confidence: undefined,
+    passedOver: [...passedOver.filter((each) => each.hypothesisId !== hypothesisId), ...leaving],
+  };
+}
+
+export interface EarlierPreMortem {
+  text: string;
+  /** The title of the hypothesis that it was about, where that is known. */
+  about?: string;
+}
+
+/** The latest pre-mortem written before the present one, to offer and never to fill in. */
+export function earlierPreMortem(board: Board, answers: Answers): EarlierPreMortem | undefined {
+  const titleOf = (id: string): string | undefined =>
+    board.hypotheses.find((each) => each.id === id)?.title;
+  return [
+    { text: board.lastPreMortem ?? '' },
+    ...(board.earlierCalls ?? []).map((call) => ({
+      text: call.preMortem,
+      about: call.hypothesisTitle,
+    })),
+    ...answers.passedOver.map((each) => ({
+      text: each.preMortem,
+      about: titleOf(each.hypothesisId),
+    })),
+  ]
+    .filter(({ text }) => text.trim())
+    .pop();
 }
 
 /**
@@ -46,15 +118,21 @@ export function stepProblems(board: Board, answers: Answers, today: Day): (strin
   const chosen = chosenIn(board, answers);
   const warning = chosen && warningKey(board, chosen);
   return [
-    chosen ? undefined : 'Choose a {hypothesis} to go on.',
+    chosen
+      ? textProblem(ANSWER_RULES.reason, answers.reason) && 'Shorten your reason to go on.'
+      : 'Choose a {hypothesis} to go on.',
     warning && warning !== answers.confirmed ? 'Confirm the warning to go on.' : undefined,
-    textProblem(TEXT_RULES.argument, answers.preMortem),
+    textProblem(ANSWER_RULES.preMortem, answers.preMortem),
     forecastProblem(answers, today),
   ];
 }
 
-function forecastProblem({ confidence, checkInDate }: Answers, today: Day): string | undefined {
+function forecastProblem(
+  { confidence, rightIf, checkInDate }: Answers,
+  today: Day,
+): string | undefined {
   if (confidence === undefined) return 'Set your confidence to save.';
+  if (textProblem(ANSWER_RULES.rightIf, rightIf)) return 'Shorten what counts as right to save.';
   if (!checkInDate) return 'Choose a check-in date to save.';
   return checkInDateProblem(checkInDate, today) && 'Change the check-in date to save.';
 }
@@ -65,8 +143,9 @@ export function stepToShow(problems: (string | undefined)[], { step }: Answers):
   return unfinished < 0 ? step : Math.min(step, unfinished);
 }
 
-/** A missing answer becomes one that the journal refuses. */
+/** A missing answer becomes one that the domain refuses. */
 export function inputFrom(answers: Answers): ConclusionInput {
-  const { hypothesisId = '', preMortem, confidence = NaN, checkInDate = '', confirmed } = answers;
-  return { hypothesisId, preMortem, confidence, checkInDate, despiteFalsifier: Boolean(confirmed) };
+  const { hypothesisId = '', confidence = NaN, checkInDate = '', confirmed } = answers;
+  const despiteFalsifier = Boolean(confirmed);
+  return { ...writingOf(answers), hypothesisId, confidence, checkInDate, despiteFalsifier };
 }

@@ -6,7 +6,6 @@ import { outcomeSchema, type Conclusion, type Outcome } from '@/features/domain/
 /** The answer that takes back another, on a question that may be left blank. */
 export const UNSURE = 'unsure';
 
-/** The check-in form's draft. */
 export const outcomeAnswersSchema = z.object({
   outcome: outcomeSchema.optional(),
   note: z.string(),
@@ -30,7 +29,7 @@ export function answersOn(conclusion: Conclusion): OutcomeAnswers {
 
 export function outcomeInput(
   outcome: Outcome,
-  { note, falsifier = UNSURE, truth }: OutcomeAnswers,
+  { note, falsifier = UNSURE, truth }: Omit<OutcomeAnswers, 'outcome'>,
 ): OutcomeInput {
   return {
     outcome,

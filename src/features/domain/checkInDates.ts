@@ -25,10 +25,12 @@ export function laterRange(today: Day, current: Day): DayRange | undefined {
   return { earliest: current < earliest ? earliest : addDays(current, 1), latest };
 }
 
+export const NO_LATER_DATE = 'It is already a year away, the furthest it can be.';
+
 export function laterDateProblem(date: string, today: Day, current: Day): string | undefined {
   if (current < checkInRange(today).earliest) return checkInDateProblem(date, today);
   const range = laterRange(today, current);
-  if (!range) return 'It is already a year or more away.';
+  if (!range) return NO_LATER_DATE;
   if (isDay(date) && date >= range.earliest && date <= range.latest) return undefined;
   return `Choose a date after ${formatDay(current)}, up to ${formatDay(range.latest)}.`;
 }
