@@ -8,21 +8,20 @@ export async function chooseModel(page: Page, file: Files, button = 'Choose mode
   await (await chooser).setFiles(file);
 }
 
-/** Rewords the first hypothesis, confirms one rating, and deletes the last piece of evidence. */
+/** Drops the first sentence in use, rewords the first hypothesis and rates its first cell. */
 export async function editDraft(page: Page, hypothesis: string) {
   await page
-    .getByRole('button', { name: /^Edit star:/ })
+    .getByRole('checkbox', { checked: true })
     .first()
-    .click();
+    .click({ position: { x: 8, y: 8 } });
+  const row = page.getByTestId('proposed-hypothesis').first();
+  await row.getByRole('button', { name: /^Options for/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('dialog').getByLabel('Title').fill(hypothesis);
   await page.getByRole('button', { name: 'Save' }).click();
-  await page
+  await row
     .getByRole('button', { name: new RegExp(`^${hypothesis}\\.`) })
     .first()
     .click();
   await page.getByTestId('rate-strongFor').click();
-  await page
-    .getByRole('button', { name: /^Delete observation/ })
-    .last()
-    .click();
 }

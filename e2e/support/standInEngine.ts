@@ -1,23 +1,34 @@
 import type { Page } from '@playwright/test';
 
-import { fixedReply } from '@test/drafting/fixedReply';
+import { fixedOdds, fixedText } from '@test/drafting/fixedReply';
 
-export type Behaviour = 'fixed' | 'garbage' | 'refusal' | 'busy' | 'silent' | 'held';
+/** `held` stops midway through a draft, and `slowToRate` before its suggestions, until `letGo`. */
+export type Behaviour =
+  'fixed' | 'garbage' | 'refusal' | 'busy' | 'silent' | 'held' | 'slowToRate' | 'unloadable';
 
 const STAND_IN = `class {
   setCompat() {}
-  async loadModel() { window.engines = (window.engines ?? 0) + 1; this.loaded = true; }
+  async loadModel() {
+    if (window.behaviour === 'unloadable') throw new Error('Failed to load model');
+    window.engines = (window.engines ?? 0) + 1;
+    this.loaded = true;
+  }
   async exit() { if (this.loaded) window.engines -= 1; this.loaded = false; }
-  async createChatCompletion({ grammar, onData }) {
-    const say = (content) => onData({ choices: [{ delta: { content } }] });
-    // The first questions only have the model read its examples.
-    const behaviour = grammar.includes('"causes"') ? 'fixed' : window.behaviour;
+  async createCompletion({ prompt, stream, onData }) {
+    const { behaviour } = window;
+    const hold = () => new Promise((go) => (window.letGo = () => { window.behaviour = 'fixed'; go(); }));
+    if (!stream) {
+      if (behaviour === 'slowToRate' && /sourdough[^]*, so$/.test(prompt)) await hold();
+      const top_logprobs = (${fixedOdds})(prompt).map(({ token, probability }) => ({ token, logprob: Math.log(probability) }));
+      return { choices: [{ logprobs: { content: [{ top_logprobs }] } }] };
+    }
+    const say = (text) => onData({ choices: [{ text }] });
     if (behaviour === 'busy') throw new Error('Context is busy');
     if (behaviour === 'silent') await new Promise(() => {});
     if (behaviour === 'garbage') return say('}{ 404');
     if (behaviour === 'refusal') return say("I'm sorry, but I can't help with that.");
-    say((${fixedReply})(grammar));
-    if (behaviour === 'held' && grammar.includes('Maybe')) await new Promise((go) => (window.letGo = go));
+    if (behaviour === 'held' && prompt.endsWith('2.')) await hold();
+    say((${fixedText})(prompt));
   }
 }`;
 
@@ -35,8 +46,8 @@ export async function serveStandIn(page: Page) {
   return {
     served,
     behave: (behaviour: Behaviour) => page.evaluate(`window.behaviour = '${behaviour}'`),
-    /** Lets a held reply finish. */
+    /** Lets a held reply finish, and the model behave from then on. */
     letGo: () => page.evaluate('window.letGo()'),
-    inMemory: () => page.evaluate('window.engines'),
+    inMemory: () => page.evaluate('window.engines ?? 0'),
   };
 }

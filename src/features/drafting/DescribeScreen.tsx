@@ -6,15 +6,17 @@ import { Screen } from '@/components/Screen';
 import { Describe } from './describe/Describe';
 import { device } from './device/device';
 import { SCREEN_TITLE } from './messages';
-import { ModelSetup } from './model/ModelSetup';
-import { useModelFile } from './model/useModelFile';
+import { useModelFile } from './model/modelFile';
+import { useLookForModel } from './model/useLookForModel';
 
 export function DescribeScreen({ onStartBlank }: { onStartBlank: () => void }): ReactNode {
-  const model = useModelFile();
+  const file = useModelFile((state) => state.file);
+  useLookForModel();
   // The device and not the stored setting, which on a first launch has yet to be written.
   if (!device.canRunModel()) return <Redirect href="/" />;
-  const needsFile = device.needsFile();
-  if (needsFile && model.file === undefined) return <Screen title={SCREEN_TITLE}>{null}</Screen>;
-  if (needsFile && model.file === null) return <ModelSetup model={model} />;
-  return <Describe onStartBlank={onStartBlank} onLoadFailed={model.refresh} />;
+  if (!device.needsFile()) return <Describe hasModel rates onStartBlank={onStartBlank} />;
+  if (file === undefined) return <Screen title={SCREEN_TITLE}>{null}</Screen>;
+  return (
+    <Describe hasModel={file !== null} rates={file?.rates !== false} onStartBlank={onStartBlank} />
+  );
 }

@@ -4,6 +4,7 @@ import { updateSettings } from '@/features/store/settings';
 import { onForeground } from '@/utils/lifecycle';
 
 import { device } from './device/device';
+import { followAppState } from './device/inFront';
 
 function probe(): void {
   void updateSettings({ aiAvailable: device.canRunModel() });
@@ -13,4 +14,5 @@ function probe(): void {
 export function useAiAvailability(): void {
   useEffect(probe, []);
   useEffect(() => onForeground(probe), []);
+  useEffect(followAppState, []);
 }

@@ -1,90 +1,124 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { useStore } from 'zustand';
 
+import { Button } from '@/components/Button';
 import { startFromHome } from '@/components/goBack';
-import { Text } from '@/components/Text';
+import { useForm } from '@/features/forms/useForm';
 import { createBoard } from '@/features/store/boards';
-import { useDraft } from '@/features/store/useDraft';
 
-import { device } from '../device/device';
-import { DRAFT_FAILED, LOADING } from '../messages';
-import { Problem } from '../Problem';
+import { LOADING } from '../messages';
+import { FileStatus } from '../model/FileStatus';
+import { useModelFile } from '../model/modelFile';
+import { ModelSetup } from '../model/ModelSetup';
+import { DESCRIPTION_RULE } from '../pipeline/limits';
 import { Progress } from '../Progress';
-import { proposalOf, proposalSchema, seedOf, type Proposal } from '../review/proposal';
+import { proposalOf, proposalWithoutModel, seedOf } from '../review/proposal';
 import { Review } from '../review/Review';
+import { SuggestionStatus } from '../review/SuggestionStatus';
+import { useReview } from '../review/useReview';
 import { DescriptionForm } from './DescriptionForm';
-import { createDraftingStore } from './draftingStore';
+import { DraftFailure } from './DraftFailure';
 import { DraftingView } from './DraftingView';
+import { useDrafting } from './useDrafting';
+import { useSuggestions } from './useSuggestions';
+
+const descriptionSchema = z.object({ text: z.string() });
 
 interface DescribeProps {
+  hasModel: boolean;
+  /** False once the model has failed its trial. */
+  rates: boolean;
   onStartBlank: () => void;
-  /** The model's file may have gone. */
-  onLoadFailed: () => void;
 }
 
-/** From a paragraph to a board, on a device that has a model. */
-export function Describe({ onStartBlank, onLoadFailed }: DescribeProps): ReactNode {
-  const [store] = useState(() => createDraftingStore(device.loadEngine));
-  const { loaded, progress, failure, load, unload, draft, cancel } = useStore(store);
-  const text = useDraft('description', z.string(), '');
-  const proposal = useDraft<Proposal | null>('proposal', proposalSchema.nullable(), null);
+/** From a paragraph to a board: the first-time step, the form, drafting and the review. */
+export function Describe({ hasModel, rates, onStartBlank }: DescribeProps): ReactNode {
+  const description = useForm({
+    name: 'description',
+    owner: 'none',
+    schema: descriptionSchema,
+    saved: { text: '' },
+    rules: { text: DESCRIPTION_RULE },
+  });
+  const { text } = description.values;
+  const review = useReview(text, async (reviewed) => {
+    const id = await createBoard(seedOf(reviewed), 'ai');
+    if (!id) return false;
+    description.discard();
+    startFromHome(`/board/${id}`);
+    return true;
+  });
+  const { proposal } = review.form.values;
+  const [pastSetup, setPastSetup] = useState(description.restored);
 
-  // The model loads while the user types, and goes when another screen covers this one.
-  useFocusEffect(
-    useCallback(() => {
-      load();
-      return unload;
-    }, [load, unload]),
+  // A new file needs the memory for its trial.
+  const addingModel = useModelFile(({ intake }) => intake !== undefined);
+  const drafting = useDrafting(hasModel && !addingModel, !proposal);
+  const { loaded, progress, failure, justEnded, cancel } = drafting;
+  const suggesting = useSuggestions(
+    review,
+    drafting.suggest,
+    drafting.mayRun && rates && !progress,
   );
 
-  async function submit(): Promise<void> {
-    const board = await draft(text.value);
-    if (board) proposal.set(proposalOf(board));
-    else if (store.getState().failure === 'loading') onLoadFailed();
+  function draft(words: string): void {
+    void drafting.draft(words, (board) => review.open(proposalOf(words, board)));
   }
 
-  async function create(reviewed: Proposal): Promise<void> {
-    const id = await createBoard(seedOf(reviewed), 'ai');
-    if (!id) return;
-    text.discard();
-    proposal.discard();
-    startFromHome(`/board/${id}`);
+  function startWithoutModel(): void {
+    if (!description.check()) return;
+    drafting.forgetFailure();
+    review.open(proposalWithoutModel(text));
   }
 
-  if (proposal.value) {
+  const notices = (
+    <>
+      <FileStatus />
+      {failure && hasModel && (
+        <DraftFailure
+          failure={failure}
+          keptReview={Boolean(proposal)}
+          onStartBlank={onStartBlank}
+        />
+      )}
+    </>
+  );
+
+  if (progress) return <DraftingView loaded={loaded} progress={progress} onCancel={cancel} />;
+  if (proposal) {
+    const canRedraft = hasModel && !addingModel && proposal.description !== '';
     return (
       <Review
-        proposal={proposal.value}
-        onChange={proposal.set}
-        onCreate={create}
-        onDiscard={() => proposal.set(null)}
+        proposal={proposal}
+        control={review}
+        justOpened={justEnded}
+        notices={notices}
+        status={<SuggestionStatus {...suggesting} {...{ proposal, loaded, rates }} />}
+        onDraftAgain={canRedraft ? () => draft(proposal.description) : undefined}
+        onDiscard={() => {
+          drafting.forgetFailure();
+          review.form.discard();
+        }}
       />
     );
   }
-  if (progress) return <DraftingView loaded={loaded} progress={progress} onCancel={cancel} />;
+  if (!hasModel && !pastSetup) return <ModelSetup onSkip={() => setPastSetup(true)} />;
   return (
     <DescriptionForm
-      text={text.value}
-      onChange={text.set}
-      onSubmit={() => void submit()}
-      notice={
-        failure && (
-          <Problem
-            message={DRAFT_FAILED}
-            action={{ label: 'Start blank', onPress: onStartBlank }}
-            testID="draft-error"
-          >
-            {failure === 'loading' && device.needsFile() && (
-              <Text variant="small">The model would not load. You can replace it in Settings.</Text>
-            )}
-          </Problem>
-        )
-      }
-      status={
-        loaded !== undefined && <Progress label={LOADING} fraction={loaded} onCancel={cancel} />
-      }
-    />
+      form={description}
+      model={hasModel ? (rates ? 'rates' : 'drafts') : 'none'}
+      held={justEnded}
+      heldReason={hasModel && addingModel ? 'Wait for the new model' : undefined}
+      notices={notices}
+      onSubmit={hasModel ? () => description.check() && draft(text) : startWithoutModel}
+    >
+      {loaded !== undefined && <Progress label={LOADING} fraction={loaded} onCancel={cancel} />}
+      {hasModel && (failure || addingModel) && (
+        <Button label="Start without a model" variant="quiet" onPress={startWithoutModel} />
+      )}
+      {!hasModel && !addingModel && (
+        <Button label="Add a model" variant="quiet" onPress={() => setPastSetup(false)} />
+      )}
+    </DescriptionForm>
   );
 }

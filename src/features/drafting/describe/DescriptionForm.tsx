@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -8,42 +8,53 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { space } from '@/components/theme';
-import { textProblem } from '@/features/domain/limits';
+import { FormNotice } from '@/features/forms/FormNotice';
+import type { Form } from '@/features/forms/useForm';
 import { useWords } from '@/features/vocabulary/useWords';
+import { say } from '@/features/vocabulary/words';
 
 import { EXAMPLE, SCREEN_TITLE } from '../messages';
-import { DESCRIPTION_RULE } from '../pipeline/limits';
+
+const WHAT_HAPPENS = {
+  rates: 'A model on this device suggests rival {hypotheses} and some ratings.',
+  drafts: 'A model on this device suggests rival {hypotheses}, and leaves the ratings to you.',
+  none: 'You then add the {hypotheses} yourself.',
+};
 
 interface DescriptionFormProps {
-  text: string;
-  onChange: (text: string) => void;
+  form: Form<{ text: string }>;
+  model: keyof typeof WHAT_HAPPENS;
+  /** Holds the button, with or without a reason. */
+  held: boolean;
+  heldReason?: string;
+  /** Shown above the field, so that no keyboard hides them. */
+  notices: ReactNode;
   onSubmit: () => void;
-  /** A failure, shown above the field so that no keyboard hides it. */
-  notice: ReactNode;
-  /** The model's loading, shown below the field so that its end moves nothing being typed. */
-  status: ReactNode;
+  /** Shown below the field, so that their coming and going moves nothing being typed. */
+  children: ReactNode;
 }
 
 export function DescriptionForm({
-  text,
-  onChange,
+  form,
+  model,
+  held,
+  heldReason,
+  notices,
   onSubmit,
-  notice,
-  status,
+  children,
 }: DescriptionFormProps): ReactNode {
   const words = useWords();
-  const [tried, setTried] = useState(false);
-  const problem = textProblem(DESCRIPTION_RULE, text);
-
   return (
     <Screen
       title={SCREEN_TITLE}
       footer={
         <Button
           label="Create from description"
-          icon={Sparkles}
+          icon={model === 'none' ? undefined : Sparkles}
           variant="primary"
-          onPress={() => (problem ? setTried(true) : onSubmit())}
+          disabled={held}
+          disabledReason={heldReason}
+          onPress={onSubmit}
         />
       }
     >
@@ -51,23 +62,20 @@ export function DescriptionForm({
         What are you trying to work out?
       </Text>
       <Text tone="muted">
-        Say what puzzles you or what you must decide, and what you have seen. A model on this device
-        suggests rival {words.hypotheses}, and takes the {words.allEvidence} from your own words.
+        Say what puzzles you or what you must decide, and what you have seen. Your sentences become
+        the {words.allEvidence}. {say(words, WHAT_HAPPENS[model])}
       </Text>
-      {notice}
+      {notices}
+      <FormNotice form={form} />
       <TextField
         label="Your situation"
         placeholder="One fact to a sentence works best"
         multiline
-        minLength={DESCRIPTION_RULE.min}
-        maxLength={DESCRIPTION_RULE.max}
         alwaysCount
-        value={text}
-        onChangeText={onChange}
-        error={tried ? problem : undefined}
+        {...form.field('text')}
         style={styles.field}
       />
-      {text === '' && (
+      {form.values.text === '' && (
         <Card>
           <Text variant="small" tone="muted" strong>
             For example
@@ -75,10 +83,10 @@ export function DescriptionForm({
           <Text variant="small" style={styles.example}>
             {EXAMPLE}
           </Text>
-          <Button label="Use this example" compact onPress={() => onChange(EXAMPLE)} />
+          <Button label="Use this example" compact onPress={() => form.change({ text: EXAMPLE })} />
         </Card>
       )}
-      {status}
+      {children}
     </Screen>
   );
 }

@@ -7,18 +7,10 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useWords } from '@/features/vocabulary/useWords';
-import { say } from '@/features/vocabulary/words';
 
 import { LOADING, SCREEN_TITLE } from '../messages';
-import type { DraftProgress } from '../pipeline/types';
+import type { DraftProgress } from '../pipeline/contract';
 import { Progress } from '../Progress';
-
-const STAGES: Record<DraftProgress['stage'], string> = {
-  reading: 'Reading your description',
-  hypotheses: 'Thinking of rival {hypotheses}',
-  evidence: 'Picking out the {allEvidence}',
-  ratings: 'Suggesting ratings',
-};
 
 interface DraftingViewProps {
   /** Set while the model is still loading. */
@@ -29,6 +21,10 @@ interface DraftingViewProps {
 
 export function DraftingView({ loaded, progress, onCancel }: DraftingViewProps): ReactNode {
   const words = useWords();
+  const step =
+    progress.hypotheses.length > 0
+      ? `Thinking of rival ${words.hypotheses}`
+      : 'Reading your description';
   return (
     <Screen
       title={SCREEN_TITLE}
@@ -39,7 +35,7 @@ export function DraftingView({ loaded, progress, onCancel }: DraftingViewProps):
         Drafting your board
       </Text>
       <Progress
-        label={loaded === undefined ? say(words, STAGES[progress.stage]) : LOADING}
+        label={loaded === undefined ? step : LOADING}
         fraction={loaded ?? progress.fraction}
       />
       {progress.hypotheses.length > 0 && (

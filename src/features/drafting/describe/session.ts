@@ -1,67 +1,35 @@
 import { unlessAborted } from '@/utils/abort';
 
-import type { Engine, Loading } from '../engines/engine';
-import { createDrafter } from '../pipeline/drafter';
-import type { BoardDrafter } from '../pipeline/types';
-import { warmUp } from '../pipeline/warmUp';
+import { device } from '../device/device';
+import type { Loading } from '../engines/model';
+import { holdModel, stretchOf } from '../model/holdModel';
+import { recordTrial, useModelFile } from '../model/modelFile';
+import { createBoardDrafter } from '../pipeline/boardDrafter';
+import type { BoardDrafter } from '../pipeline/contract';
+import { passesTrial } from '../pipeline/trial';
 
-/** Of the progress bar. Reading the worked examples takes the rest. */
-const FILE_SHARE = 0.25;
-/** How long a stopped reply may take to end before its engine counts as stuck. */
-const GRACE_MS = 5000;
+/** Where on the progress bar loading the file ends, and then a first trial. */
+const LOADED_AT = 0.25;
+const TRIED_AT = 0.7;
 
-/** A model in memory, or on its way there. */
+/** A model that is ready to draft. */
 export interface Session {
-  drafter: Promise<BoardDrafter>;
-  /** After a failed draft: false if the engine itself has broken or is stuck. */
-  isSound: () => Promise<boolean>;
-  close: () => void;
+  drafter: BoardDrafter;
+  /** Whether its ratings may be shown. */
+  rates: boolean;
 }
 
-/** Two models must never be in memory at once, so each session waits for the last to let go. */
-let released: Promise<unknown> = Promise.resolve();
-
-export function openSession(
-  loadEngine: (loading: Loading) => Promise<Engine>,
-  onProgress: (fraction: number) => void,
-): Session {
-  const closing = new AbortController();
-  const { signal } = closing;
-  const stage = (from: number, to: number): Loading => ({
-    signal,
-    onProgress: (fraction) => signal.aborted || onProgress(from + fraction * (to - from)),
-  });
-  const engine = released.then(() => {
-    if (signal.aborted) throw new Error('Aborted');
-    return loadEngine(stage(0, FILE_SHARE));
-  });
-  let lastWentWell = Promise.resolve(true);
-  const drafter = engine.then(async (loaded) => {
-    await warmUp(loaded, stage(FILE_SHARE, 1));
-    return createDrafter({
-      ...loaded,
-      ask(question, stopped, onItems) {
-        const answer = loaded.ask(question, stopped, onItems);
-        // Some engines report a stop as an error.
-        lastWentWell = answer.then(
-          () => true,
-          () => stopped.aborted,
-        );
-        return answer;
-      },
-    });
-  });
-  return {
-    drafter: unlessAborted(drafter, signal),
-    isSound: () =>
-      new Promise((resolve) => {
-        const timer = setTimeout(() => resolve(false), GRACE_MS);
-        void lastWentWell.then(resolve).finally(() => clearTimeout(timer));
-      }),
-    close() {
-      if (signal.aborted) return;
-      closing.abort();
-      released = engine.then((loaded) => loaded.release()).catch(() => undefined);
-    },
-  };
+/** The model stays in memory until the signal aborts. A file with no trial on record has one now. */
+export async function openSession(loading: Loading): Promise<Session> {
+  const model = await holdModel(device.loadModel, stretchOf(loading, 0, LOADED_AT));
+  const known = device.needsFile() ? useModelFile.getState().file?.rates : true;
+  let rates = known;
+  if (rates === undefined) {
+    const trial = passesTrial(model, stretchOf(loading, LOADED_AT, TRIED_AT));
+    rates = await unlessAborted(trial, loading.signal);
+    await recordTrial(rates);
+  }
+  const drafter = createBoardDrafter(model);
+  await drafter.prepare(stretchOf(loading, known === undefined ? TRIED_AT : LOADED_AT, 1));
+  return { drafter, rates };
 }

@@ -2,10 +2,10 @@ import { supportedCpuArchitectures, totalMemory } from 'expo-device';
 import { Paths } from 'expo-file-system';
 import { initLlama } from 'llama.rn';
 
-import { builtInEngine } from '../engines/builtIn';
-import { grammarEngine } from '../engines/grammarEngine';
-import { loadLlama } from '../engines/llama';
-import { pickFile, removeFiles, storedFile } from './phoneFiles';
+import { loadLlamaModel } from '../engines/llamaModel';
+import { systemModel } from '../engines/systemModel';
+import { RECOMMENDED_MODELS } from '../pipeline/recommendedModels';
+import { findFile, pickFile, recordTrial, removeFiles, storedFile } from './phoneFiles';
 import type { Device } from './types';
 
 /** A phone sold as 4 GB reports a little less. */
@@ -18,24 +18,26 @@ function canRunLlama(): boolean {
   return is64Bit && (totalMemory ?? 0) >= MIN_MEMORY;
 }
 
+const largestModel = (): number => (totalMemory ?? 0) * MODEL_SHARE;
+
 export const device: Device = {
-  canRunModel: () => builtInEngine() !== undefined || canRunLlama(),
-  needsFile: () => builtInEngine() === undefined,
-  room: async () => ({
-    memory: (totalMemory ?? 0) * MODEL_SHARE,
-    storage: Paths.availableDiskSpace,
-  }),
-  async findFile() {
-    const file = storedFile();
-    return file && { name: file.name, bytes: file.size };
+  unloadsInBackground: true,
+  canRunModel: () => systemModel() !== undefined || canRunLlama(),
+  needsFile: () => systemModel() === undefined,
+  async recommend() {
+    const { large, medium } = RECOMMENDED_MODELS;
+    return large.bytes <= largestModel() ? large : medium;
   },
+  room: async () => ({ memory: largestModel(), storage: Paths.availableDiskSpace }),
+  findFile: async () => findFile(),
+  recordTrial: async (rates) => recordTrial(rates),
   pickFile,
   removeFile: async () => removeFiles(),
-  async loadEngine(loading) {
-    const builtIn = builtInEngine();
+  async loadModel(loading) {
+    const builtIn = systemModel();
     if (builtIn) return builtIn;
     const file = storedFile();
     if (!file) throw new Error('There is no model file');
-    return grammarEngine(await loadLlama(initLlama, file.uri, loading));
+    return loadLlamaModel(initLlama, file.uri, loading);
   },
 };

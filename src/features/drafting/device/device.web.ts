@@ -1,6 +1,6 @@
-import { grammarEngine } from '../engines/grammarEngine';
-import { loadWllama } from '../engines/wllama';
-import { pickFile, removeFiles, storedFile } from './browserFiles';
+import { loadWllamaModel } from '../engines/wllamaModel';
+import { RECOMMENDED_MODELS } from '../pipeline/recommendedModels';
+import { findFile, pickFile, recordTrial, removeFiles, storedFile } from './browserFiles.web';
 import type { Device } from './types';
 
 /** wllama's limit for one file. */
@@ -9,28 +9,32 @@ const MAX_BYTES = 2e9;
 /** An empty module that declares a 64-bit memory. */
 const MEMORY_64 = new Uint8Array([0, 97, 115, 109, 1, 0, 0, 0, 5, 3, 1, 4, 1]);
 
+/** A fallback adapter is the processor standing in for a graphics card. */
+async function hasGraphicsCard(): Promise<boolean> {
+  const adapter = await navigator.gpu?.requestAdapter().catch(() => null);
+  return adapter ? !adapter.info.isFallbackAdapter : false;
+}
+
 export const device: Device = {
-  caveat:
-    'In a browser, a model this size needs a graphics card (WebGPU) to finish in time. Without one, choose a much smaller model, such as SmolLM2-360M-Instruct.',
+  unloadsInBackground: false,
   canRunModel: () =>
     typeof WebAssembly === 'object' &&
     'Suspending' in WebAssembly &&
     WebAssembly.validate(MEMORY_64) &&
     'FileSystemWritableFileStream' in globalThis,
   needsFile: () => true,
+  recommend: async () => RECOMMENDED_MODELS[(await hasGraphicsCard()) ? 'large' : 'small'],
   async room() {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return { memory: MAX_BYTES, storage: quota - usage };
   },
-  async findFile() {
-    const file = await storedFile();
-    return file && { name: file.name, bytes: file.size };
-  },
+  findFile,
+  recordTrial,
   pickFile,
   removeFile: () => removeFiles(),
-  async loadEngine(loading) {
+  async loadModel(loading) {
     const file = await storedFile();
     if (!file) throw new Error('There is no model file');
-    return grammarEngine(await loadWllama(file, loading));
+    return loadWllamaModel(file, loading);
   },
 };

@@ -2,12 +2,22 @@ import type { ReactNode } from 'react';
 
 import { Problem } from '../Problem';
 import { Progress } from '../Progress';
-import type { ModelFileControl } from './useModelFile';
+import { cancelIntake, dismissProblem, useModelFile } from './modelFile';
+import type { IntakeStep } from './takeIn';
 
-/** How taking in a file is going, or why it failed. */
-export function FileStatus({ model }: { model: ModelFileControl }): ReactNode {
-  if (model.copied !== undefined) {
-    return <Progress label="Copying the model" fraction={model.copied} onCancel={model.cancel} />;
+const STEPS: Record<IntakeStep, string> = {
+  checking: 'Checking the file',
+  copying: 'Copying the model',
+  testing: 'Testing the model',
+};
+
+/** How taking in a file is going, or why it was refused. */
+export function FileStatus(): ReactNode {
+  const { intake, problem } = useModelFile();
+  if (intake) {
+    return (
+      <Progress label={STEPS[intake.step]} fraction={intake.fraction} onCancel={cancelIntake} />
+    );
   }
-  return model.problem && <Problem message={model.problem} testID="model-problem" />;
+  return problem && <Problem message={problem} onDismiss={dismissProblem} testID="model-problem" />;
 }

@@ -1,4 +1,5 @@
 import Cpu from 'lucide-react-native/icons/cpu';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
@@ -9,21 +10,30 @@ import { Section } from '@/components/Section';
 import { useSetting } from '@/features/store/settings';
 
 import { device } from '../device/device';
-import { formatSize, RECOMMENDED } from './describeFile';
+import type { ModelFile } from '../device/types';
+import { openDownloadPage, pageOf } from './downloadPage';
 import { FileStatus } from './FileStatus';
-import { useModelFile } from './useModelFile';
+import { formatSize } from './formatSize';
+import { chooseModelFile, removeModelFile, useModelFile } from './modelFile';
+import { useLookForModel } from './useLookForModel';
 
-const WHERE_TO_GET = `Recommended: ${RECOMMENDED.name}, ${formatSize(RECOMMENDED.bytes)}, from ${RECOMMENDED.page}`;
+function abilityOf({ rates }: ModelFile): string {
+  if (rates === undefined) return 'Will be tested when it is next used';
+  return rates
+    ? 'Drafts and suggests ratings'
+    : 'Drafts without ratings: it failed the rating test';
+}
 
 /** For Settings: the model in use, and ways to replace or remove its file. */
 export function ModelSection(): ReactNode {
   const available = useSetting('aiAvailable');
-  const model = useModelFile();
+  const { file, recommended, intake } = useModelFile();
   const [removing, setRemoving] = useState(false);
-  const { file } = model;
+  useLookForModel();
   if (!available || file === undefined) return null;
   const needsFile = device.needsFile();
-  const disabledReason = model.copied === undefined ? undefined : 'A file is being copied';
+  const disabledReason = intake && 'A new model is being added';
+  const couldDoBetter = !file || (file.rates === false && recommended?.rates);
 
   return (
     <>
@@ -31,14 +41,27 @@ export function ModelSection(): ReactNode {
         {!needsFile && (
           <ListRow icon={Cpu} label="Apple Intelligence" detail="Built in, and in use" />
         )}
-        {file && <ListRow icon={Cpu} label={file.name} detail={formatSize(file.bytes)} />}
+        {file && (
+          <ListRow
+            icon={Cpu}
+            label={file.name}
+            detail={`${formatSize(file.bytes)} · ${needsFile ? abilityOf(file) : 'Not in use'}`}
+          />
+        )}
+        {needsFile && couldDoBetter && recommended && (
+          <ListRow
+            icon={ExternalLink}
+            label={`Get ${recommended.name}`}
+            detail={`Best for this device: ${recommended.file}, ${formatSize(recommended.bytes)}, from ${pageOf(recommended)}`}
+            onPress={() => openDownloadPage(recommended)}
+          />
+        )}
         {needsFile && (
           <ListRow
             icon={FolderOpen}
             label={file ? 'Replace model file' : 'Choose model file'}
-            detail={file ? undefined : WHERE_TO_GET}
             disabledReason={disabledReason}
-            onPress={model.choose}
+            onPress={chooseModelFile}
           />
         )}
         {file && (
@@ -52,14 +75,14 @@ export function ModelSection(): ReactNode {
           />
         )}
       </Section>
-      <FileStatus model={model} />
+      <FileStatus />
       {removing && file && (
         <ConfirmSheet
           title="Remove the model file?"
           message={`This frees ${formatSize(file.bytes)}. Your boards stay as they are.`}
           confirmLabel="Remove"
           danger
-          onConfirm={() => model.remove().then(() => setRemoving(false))}
+          onConfirm={() => removeModelFile().then(() => setRemoving(false))}
           onClose={() => setRemoving(false)}
         />
       )}

@@ -1,78 +1,98 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import { showToast } from '@/components/toast';
+import { useWords } from '@/features/vocabulary/useWords';
 
-import { device } from '../device/device';
 import { SCREEN_TITLE } from '../messages';
-import { formatSize, RECOMMENDED } from './describeFile';
+import type { RecommendedModel } from '../pipeline/recommendedModels';
+import { openDownloadPage, pageOf } from './downloadPage';
 import { FileStatus } from './FileStatus';
-import type { ModelFileControl } from './useModelFile';
+import { formatSize } from './formatSize';
+import { chooseModelFile, useModelFile } from './modelFile';
 
-function openDownloadPage(): Promise<unknown> {
-  return Linking.openURL(`https://${RECOMMENDED.page}`).catch(() =>
-    showToast(`Couldn't open a browser. Go to ${RECOMMENDED.page}.`, 'error'),
-  );
-}
-
-/** The one-time step on a device that can run a model but has none. */
-export function ModelSetup({ model }: { model: ModelFileControl }): ReactNode {
+function Steps({ model }: { model: RecommendedModel }): ReactNode {
   return (
-    <Screen
-      title={SCREEN_TITLE}
-      footer={
-        <Button
-          label="Choose model file"
-          icon={FolderOpen}
-          variant="primary"
-          disabled={model.copied !== undefined}
-          onPress={model.choose}
-        />
-      }
-    >
-      <Text variant="title" level={2}>
-        First, add a model
-      </Text>
-      <Text tone="muted">
-        Drafts are written on this device, so what you describe never leaves it. The app downloads
-        nothing itself: you fetch a model once, and choose it here.
-      </Text>
-      <FileStatus model={model} />
+    <>
       <Card>
         <Column gap="xs" style={styles.step}>
           <Text variant="small" tone="accent" strong>
-            1 · Download this file
+            1 · Download the best one for this device
           </Text>
           <Text variant="heading" selectable>
-            {RECOMMENDED.name}
+            {model.file}
           </Text>
           <Text variant="small" tone="muted" selectable>
-            About {formatSize(RECOMMENDED.bytes)}, free, from {RECOMMENDED.page}
+            About {formatSize(model.bytes)}, free, from {pageOf(model)}
           </Text>
+          {!model.rates && (
+            <Text variant="small" tone="muted">
+              A larger one would be too slow here. This one drafts, and leaves the ratings to you.
+            </Text>
+          )}
         </Column>
-        <Button label="Open in your browser" icon={ExternalLink} onPress={openDownloadPage} />
+        <Button
+          label="Open the download page"
+          icon={ExternalLink}
+          onPress={() => openDownloadPage(model)}
+        />
       </Card>
       <Card>
         <Column gap="xs">
           <Text variant="small" tone="accent" strong>
-            2 · Choose it below
+            2 · Come back and choose it
           </Text>
           <Text variant="small" tone="muted">
-            The app keeps its own copy, so you can then delete the download. Other chat models in
-            GGUF format work too.
+            The app tests it and keeps its own copy, so you can then delete the download.
           </Text>
         </Column>
       </Card>
-      {device.caveat && <Notice message={device.caveat} />}
+    </>
+  );
+}
+
+/** The one-time step on a device that can run a model but has none. */
+export function ModelSetup({ onSkip }: { onSkip: () => void }): ReactNode {
+  const words = useWords();
+  const { recommended, intake } = useModelFile();
+  return (
+    <Screen
+      title={SCREEN_TITLE}
+      footer={
+        <>
+          <Button label="Start without a model" onPress={onSkip} />
+          {!intake && (
+            <Button
+              label="Choose model file"
+              icon={FolderOpen}
+              variant="primary"
+              onPress={chooseModelFile}
+            />
+          )}
+        </>
+      }
+    >
+      <Text variant="title" level={2}>
+        {intake ? 'Adding your model' : 'First, add a model'}
+      </Text>
+      <Text tone="muted">
+        {intake
+          ? 'This happens once, and can take a few minutes. You can use the rest of the app meanwhile.'
+          : `A model is a file that lets this device read your description and suggest ${words.hypotheses}. It works offline, so your words never leave the device.`}
+      </Text>
+      <FileStatus />
+      {!intake && recommended && <Steps model={recommended} />}
+      <Text variant="small" tone="muted">
+        Without a model, your sentences become the {words.allEvidence} and you add the{' '}
+        {words.hypotheses} yourself.
+      </Text>
     </Screen>
   );
 }

@@ -1,51 +1,56 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ScaleMark } from '@/components/ScaleMark';
-import { Row } from '@/components/Stack';
-import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { radius, size, space, useTheme } from '@/components/theme';
+import { space } from '@/components/theme';
+import { RatingCell } from '@/features/ratings/RatingCell';
 import { describeRating } from '@/features/vocabulary/describeRating';
-import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 
-import type { Proposal } from './proposal';
+import type { ProposedEvidence, ProposedHypothesis } from './proposal';
+
+/** Five cells are 44 pt wide with their gaps on the narrowest phone. */
+const MOST_ON_A_LINE = 5;
+const FEWEST_ON_A_LINE = 3;
 
 interface CellStripProps {
-  hypothesis: Proposal['hypotheses'][number];
-  evidence: Proposal['evidence'];
-  onOpen: (column: number) => void;
+  hypothesis: ProposedHypothesis;
+  evidence: ProposedEvidence[];
+  onOpen: (evidenceId: string) => void;
 }
 
 /** One hypothesis's ratings, each under its evidence's number. */
 export function CellStrip({ hypothesis, evidence, onOpen }: CellStripProps): ReactNode {
-  const { scale } = useTheme();
+  if (evidence.length === 0) return null;
+  const lines = Math.ceil(evidence.length / MOST_ON_A_LINE);
+  const onALine = Math.max(Math.ceil(evidence.length / lines), FEWEST_ON_A_LINE);
   return (
-    <Row wrap style={styles.strip}>
-      {hypothesis.cells.map((cell, column) => {
-        const mark = cell ? RATING_MARKS[cell.value] : undefined;
-        const dashed = mark &&
-          cell?.suggested && [styles.dashed, { borderColor: scale[mark.step].glyph }];
+    <View style={styles.strip}>
+      {evidence.map(({ id, title }, column) => {
+        const rating = hypothesis.cells[id] ?? undefined;
         return (
-          <Tappable
-            key={column}
-            aria-label={`${hypothesis.title}. ${evidence[column]?.title}. ${describeRating(cell ?? undefined)}`}
-            onPress={() => onOpen(column)}
-            style={styles.cell}
-          >
+          <View key={id} style={[styles.slot, { width: `${Math.floor(1000 / onALine) / 10}%` }]}>
             <Text aria-hidden variant="caption" tone="muted" centered>
               {column + 1}
             </Text>
-            <ScaleMark mark={mark} style={dashed} />
-          </Tappable>
+            <RatingCell
+              rating={rating}
+              label={`${hypothesis.title}. ${title}. ${describeRating(rating)}`}
+              onPress={() => onOpen(id)}
+            />
+          </View>
         );
       })}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingBottom: space.md },
-  cell: { minWidth: size.target + space.sm, gap: space.xxs, borderRadius: radius.sm },
-  dashed: { borderWidth: 1, borderStyle: 'dashed' },
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.xs,
+    marginHorizontal: -3,
+    paddingBottom: space.md,
+  },
+  slot: { gap: space.xxs, paddingHorizontal: 3 },
 });

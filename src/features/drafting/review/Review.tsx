@@ -1,143 +1,156 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconButton } from '@/components/IconButton';
+import { MenuSheet } from '@/components/MenuSheet';
 import { Notice } from '@/components/Notice';
-import { announce } from '@/components/platform/announce';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { Span, Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { TEXT_RULES, textProblem } from '@/features/domain/limits';
-import { useWords } from '@/features/vocabulary/useWords';
+import { FormNotice } from '@/features/forms/FormNotice';
 
-import { CellStrip } from './CellStrip';
-import { ItemRow } from './ItemRow';
-import { clearSuggestions, remove, type Axis, type Proposal } from './proposal';
+import { splitSentences } from '../pipeline/sentences';
+import { changeKind, clearSuggestions, toggleSentence } from './edits';
+import { EvidenceList } from './EvidenceList';
+import { HypothesisList } from './HypothesisList';
+import { Paragraph } from './Paragraph';
+import type { Proposal } from './proposal';
 import { ReviewSheets, type OpenSheet } from './ReviewSheets';
+import { countCells } from './suggestions';
+import { TitleAndKind } from './TitleAndKind';
+import type { ReviewControl } from './useReview';
 
-const GUESSES =
-  'Dashed ratings are the model’s guesses, and may be no better than chance. They stay marked until you confirm them.';
+const CHANGE_WORDS = 'Change my words';
+
+const LOSSES = {
+  redraft: {
+    title: 'Draft again?',
+    message: 'A new draft will replace this one, and your changes to it will be lost.',
+    confirmLabel: 'Replace this draft',
+  },
+  discard: {
+    title: 'Discard this draft?',
+    message: 'Your changes to it will be lost. Your description is kept.',
+    confirmLabel: 'Discard',
+  },
+};
 
 interface ReviewProps {
   proposal: Proposal;
-  onChange: (proposal: Proposal) => void;
-  onCreate: (proposal: Proposal) => Promise<void>;
+  control: ReviewControl;
+  /** Holds the footer's buttons, which have just taken the place of Cancel. */
+  justOpened: boolean;
+  notices: ReactNode;
+  /** How the suggestions stand. */
+  status: ReactNode;
+  /** Absent with no model to draft with. */
+  onDraftAgain?: () => void;
+  /** Returns to the description. */
   onDiscard: () => void;
 }
 
-export function Review({ proposal, onChange, onCreate, onDiscard }: ReviewProps): ReactNode {
-  const words = useWords();
+export function Review({
+  proposal,
+  control: { form, edit, undo },
+  justOpened,
+  notices,
+  status,
+  onDraftAgain,
+  onDiscard,
+}: ReviewProps): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet>();
-  const [earlier, setEarlier] = useState<Proposal[]>([]);
-  const { title, hypotheses, evidence, edited } = proposal;
-  const titleProblem = textProblem(TEXT_RULES.boardTitle, title);
-  const hasSuggestions = hypotheses.some(({ cells }) => cells.some((cell) => cell?.suggested));
-
-  function edit(next: Proposal): void {
-    if (next === proposal) return;
-    setEarlier([...earlier, proposal]);
-    onChange({ ...next, edited: true });
-  }
-
-  function undo(): void {
-    onChange({ ...proposal, ...earlier.at(-1), title, edited });
-    setEarlier(earlier.slice(0, -1));
-  }
-
-  const rowActions = (axis: Axis, index: number): { onEdit: () => void; onDelete: () => void } => ({
-    onEdit: () => setSheet({ kind: 'edit', axis, index }),
-    onDelete() {
-      edit(remove(proposal, axis, index));
-      announce('Deleted');
-    },
-  });
+  const [asking, setAsking] = useState<keyof typeof LOSSES | 'menu'>();
+  const sentences = splitSentences(proposal.description);
+  const leave = { redraft: onDraftAgain, discard: onDiscard };
+  const request = (loss: keyof typeof LOSSES): void =>
+    proposal.edited ? setAsking(loss) : leave[loss]?.();
+  const needsTitle = textProblem(TEXT_RULES.boardTitle, proposal.title) !== undefined;
 
   return (
     <Screen
-      title="Review the draft"
+      title="Your draft"
       actions={
-        <IconButton icon={Undo} label="Undo" disabled={earlier.length === 0} onPress={undo} />
+        <>
+          <IconButton
+            icon={Undo}
+            label="Undo"
+            disabled={form.values.earlier.length === 0}
+            onPress={undo}
+          />
+          <IconButton icon={Ellipsis} label="Draft options" onPress={() => setAsking('menu')} />
+        </>
       }
       footer={
         <>
           <Button
-            label="Try again"
-            onPress={() => (edited ? setSheet({ kind: 'discard' }) : onDiscard())}
+            label={onDraftAgain ? 'Draft again' : CHANGE_WORDS}
+            disabled={justOpened}
+            onPress={() => request(onDraftAgain ? 'redraft' : 'discard')}
           />
           <Button
             label="Create board"
             variant="primary"
-            disabledReason={titleProblem && 'Fix the title first'}
-            onPress={() => onCreate(proposal)}
+            disabled={justOpened}
+            onPress={needsTitle ? () => setSheet({ on: 'title' }) : form.submit}
           />
         </>
       }
     >
-      <TextField
-        label="Board title"
-        maxLength={TEXT_RULES.boardTitle.max}
-        value={title}
-        onChangeText={(next) => onChange({ ...proposal, title: next, edited: true })}
-        error={titleProblem}
-      />
-      {evidence.length > 0 && (
-        <Section title={words.AllEvidence}>
-          {evidence.map((each, index) => (
-            <ItemRow
-              key={index}
-              name={`${words.evidence} ${index + 1}: ${each.title}`}
-              {...rowActions('evidence', index)}
-            >
-              <Text>
-                <Span tone="muted" strong>{`${index + 1}  `}</Span>
-                {each.title}
-              </Text>
-              {each.author === 'model' && <Badge tone="accent" label="Not your words: check it" />}
-            </ItemRow>
-          ))}
-        </Section>
+      {notices}
+      <FormNotice form={{ ...form, discard: () => request('discard') }} />
+      {proposal.lostSuggestions && (
+        <Notice message="An earlier version of the app made this draft. Its suggested ratings were removed, and your own are kept." />
       )}
-      {hasSuggestions && (
-        <Notice
-          icon={Sparkles}
-          message={GUESSES}
-          action={{
-            label: 'Clear suggested ratings',
-            onPress: () => edit(clearSuggestions(proposal)),
-          }}
+      <TitleAndKind
+        proposal={proposal}
+        onEditTitle={() => setSheet({ on: 'title' })}
+        onChangeKind={(kind) => edit((latest) => changeKind(latest, kind))}
+      />
+      {proposal.description !== '' && (
+        <Paragraph
+          proposal={proposal}
+          sentences={sentences}
+          onToggle={(sentence) => edit((latest) => toggleSentence(latest, sentence))}
         />
       )}
-      {hypotheses.length > 0 && (
-        <Section title={words.Hypotheses}>
-          {hypotheses.map((each, row) => (
-            <View key={row} testID="proposed-hypothesis">
-              <ItemRow
-                name={`${words.hypothesis}: ${each.title}`}
-                {...rowActions('hypotheses', row)}
-              >
-                <Text strong>{each.title}</Text>
-              </ItemRow>
-              <CellStrip
-                hypothesis={each}
-                evidence={evidence}
-                onOpen={(column) => setSheet({ kind: 'rate', row, column })}
-              />
-            </View>
-          ))}
-        </Section>
+      <EvidenceList
+        evidence={proposal.evidence}
+        sentences={sentences}
+        onMenu={(id) => setSheet({ on: 'menu', axis: 'evidence', id })}
+      />
+      <HypothesisList proposal={proposal} onOpen={setSheet} />
+      {status}
+      {sheet && <ReviewSheets sheet={sheet} proposal={proposal} onEdit={edit} onOpen={setSheet} />}
+      {asking === 'menu' && (
+        <MenuSheet
+          title="Your draft"
+          actions={[
+            {
+              label: CHANGE_WORDS,
+              detail: 'Discards this draft and keeps your description',
+              icon: Pencil,
+              onPress: () => request('discard'),
+            },
+            {
+              label: 'Clear suggested ratings',
+              icon: Eraser,
+              disabledReason: countCells(proposal).suggested > 0 ? undefined : 'There are none',
+              onPress: () => edit(clearSuggestions),
+            },
+          ]}
+          onClose={() => setAsking(undefined)}
+        />
       )}
-      {sheet && (
-        <ReviewSheets
-          sheet={sheet}
-          proposal={proposal}
-          onEdit={edit}
-          onDiscard={onDiscard}
-          onClose={() => setSheet(undefined)}
+      {asking && asking !== 'menu' && (
+        <ConfirmSheet
+          {...LOSSES[asking]}
+          danger
+          onConfirm={() => leave[asking]?.()}
+          onClose={() => setAsking(undefined)}
         />
       )}
     </Screen>

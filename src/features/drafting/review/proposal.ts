@@ -1,105 +1,111 @@
 import { z } from 'zod';
 
-import { RATING_VALUES, type RatingValue } from '@/features/domain/ratings';
+import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import { RATING_VALUES } from '@/features/domain/ratings';
 import type { BoardSeed } from '@/features/domain/seed';
+import { newId } from '@/utils/ids';
 
-import type { DraftBoard } from '../pipeline/types';
+import type { DraftBoard } from '../pipeline/contract';
+import { defaultEvidence, splitSentences, type Sentence } from '../pipeline/sentences';
 
-const cellSchema = z.object({ value: z.enum(RATING_VALUES), suggested: z.boolean() }).nullable();
+export const ratingSchema = z.object({ value: z.enum(RATING_VALUES), suggested: z.boolean() });
 
-/** A draft under review. It is no board until the user creates it. */
+const hypothesisSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  /** False for what the person wrote or rewrote, which is theirs to rate. */
+  takesSuggestions: z.boolean(),
+  /** By evidence id. Null where the person cleared the cell, so that it stays clear. */
+  cells: z.record(z.string(), ratingSchema.nullable()),
+});
+
+const evidenceSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  /** A whole sentence of the description, part of one, the model's question, or a rewording. */
+  origin: z.enum(['sentence', 'fragment', 'check', 'person']),
+  /** Where in the description it came from. */
+  start: z.number().optional(),
+  /** The model has had its say on it. */
+  answered: z.boolean().optional(),
+});
+
+/** A draft under review. It is no board until the person creates it. */
 export const proposalSchema = z.object({
   title: z.string(),
-  hypotheses: z.array(z.object({ title: z.string(), cells: z.array(cellSchema) })),
-  evidence: z.array(
-    z.object({ title: z.string(), author: z.enum(['description', 'model', 'user']) }),
-  ),
+  kind: z.enum(['question', 'choice']),
+  description: z.string(),
+  hypotheses: z.array(hypothesisSchema),
+  evidence: z.array(evidenceSchema),
   edited: z.boolean(),
+  /** It was left by format 1, whose suggestions are not kept. */
+  lostSuggestions: z.boolean().optional(),
 });
 
 export type Proposal = z.infer<typeof proposalSchema>;
+export type ProposedHypothesis = z.infer<typeof hypothesisSchema>;
+export type ProposedEvidence = z.infer<typeof evidenceSchema>;
 
-const SOURCES = {
-  description: 'From your description',
-  model: 'Suggested by the model. Check that it is true.',
-  user: undefined,
+const SOURCES: Record<ProposedEvidence['origin'], string | undefined> = {
+  sentence: 'From your description',
+  fragment: 'From your description',
+  check: 'Asked by the model',
+  person: undefined,
 };
 
-export function proposalOf({ title, hypotheses, evidence, ratings }: DraftBoard): Proposal {
+/** Its id is its place in the description, so that using it again brings back its ratings. */
+export function evidenceOf({ start, title }: Sentence): ProposedEvidence {
+  return { id: `sentence-${start}`, title, origin: 'sentence', start };
+}
+
+export function proposalOf(description: string, draft: DraftBoard): Proposal {
+  const used = splitSentences(description).filter((_, at) => draft.sentences.includes(at));
   return {
-    title,
-    hypotheses: hypotheses.map((hypothesis, row) => ({
-      title: hypothesis,
-      cells: evidence.map((_, column) => {
-        const value = ratings[row]?.[column];
-        return value ? { value, suggested: true } : null;
-      }),
+    title: draft.title,
+    kind: draft.kind,
+    description,
+    hypotheses: draft.hypotheses.map((title) => ({
+      id: newId(),
+      title,
+      takesSuggestions: true,
+      cells: {},
     })),
-    evidence: evidence.map((each) => ({
-      title: each.title,
-      author: each.quoted ? 'description' : 'model',
-    })),
+    evidence: [
+      ...used.map(evidenceOf),
+      ...draft.checks.map((title) => ({ id: newId(), title, origin: 'check' as const })),
+    ],
     edited: false,
   };
 }
 
-export function seedOf({ title, hypotheses, evidence }: Proposal): BoardSeed {
+/** The sentences as evidence, and the person's own last question as the title if it fits. */
+export function proposalWithoutModel(description: string): Proposal {
+  const sentences = splitSentences(description);
+  const questions = sentences.filter(
+    ({ isQuestion, title }) => isQuestion && !textProblem(TEXT_RULES.boardTitle, title),
+  );
+  return proposalOf(description, {
+    title: questions.at(-1)?.title ?? '',
+    kind: 'question',
+    hypotheses: [],
+    sentences: defaultEvidence(sentences),
+    checks: [],
+  });
+}
+
+export function boardKindOf(kind: Proposal['kind']): BoardSeed['kind'] {
+  return kind === 'choice' ? kind : undefined;
+}
+
+export function seedOf({ title, kind, description, hypotheses, evidence }: Proposal): BoardSeed {
+  const rows = hypotheses.map(({ cells }) => evidence.map(({ id }) => cells[id]));
   return {
     title,
+    kind: boardKindOf(kind),
+    description,
     hypotheses: hypotheses.map((each) => ({ title: each.title })),
-    evidence: evidence.map((each) => ({ title: each.title, source: SOURCES[each.author] })),
-    ratings: hypotheses.map(({ cells }) => cells.map((cell) => cell?.value ?? null)),
-    suggested: hypotheses.map(({ cells }) => cells.map((cell) => cell?.suggested ?? false)),
+    evidence: evidence.map((each) => ({ title: each.title, source: SOURCES[each.origin] })),
+    ratings: rows.map((row) => row.map((cell) => cell?.value ?? null)),
+    suggested: rows.map((row) => row.map((cell) => cell?.suggested ?? false)),
   };
-}
-
-const without = <T>(items: T[], index: number): T[] => items.filter((_, at) => at !== index);
-const changed = <T>(items: T[], index: number, change: (item: T) => T): T[] =>
-  items.map((item, at) => (at === index ? change(item) : item));
-
-export type Axis = 'hypotheses' | 'evidence';
-
-export function reword(proposal: Proposal, axis: Axis, index: number, title: string): Proposal {
-  if (proposal[axis][index]?.title === title) return proposal;
-  return axis === 'hypotheses'
-    ? {
-        ...proposal,
-        hypotheses: changed(proposal.hypotheses, index, (each) => ({ ...each, title })),
-      }
-    : {
-        ...proposal,
-        evidence: changed(proposal.evidence, index, () => ({ title, author: 'user' as const })),
-      };
-}
-
-export function remove(proposal: Proposal, axis: Axis, index: number): Proposal {
-  if (axis === 'hypotheses')
-    return { ...proposal, hypotheses: without(proposal.hypotheses, index) };
-  return {
-    ...proposal,
-    evidence: without(proposal.evidence, index),
-    hypotheses: proposal.hypotheses.map((each) => ({ ...each, cells: without(each.cells, index) })),
-  };
-}
-
-/** Choosing a rating confirms it, even the one that was suggested. */
-export function rate(
-  proposal: Proposal,
-  row: number,
-  column: number,
-  value: RatingValue | null,
-): Proposal {
-  const hypotheses = changed(proposal.hypotheses, row, (each) => ({
-    ...each,
-    cells: changed(each.cells, column, () => value && { value, suggested: false }),
-  }));
-  return { ...proposal, hypotheses };
-}
-
-export function clearSuggestions(proposal: Proposal): Proposal {
-  const hypotheses = proposal.hypotheses.map((each) => ({
-    ...each,
-    cells: each.cells.map((cell) => (cell?.suggested ? null : cell)),
-  }));
-  return { ...proposal, hypotheses };
 }

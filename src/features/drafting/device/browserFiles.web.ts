@@ -1,7 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { Loading } from '../engines/engine';
-import type { PickedFile } from './types';
+import type { Loading } from '../engines/model';
+import { loadWllamaModel } from '../engines/wllamaModel';
+import { trialMark, withTrial } from './trialMark';
+import type { ModelFile, PickedFile } from './types';
 
 /** In the origin's private file system, which holds gigabytes and reads them piecemeal. */
 async function folder(): Promise<FileSystemDirectoryHandle> {
@@ -20,6 +22,17 @@ async function files(): Promise<File[]> {
 /** A file stays empty until its copy is complete, so an interrupted copy is never taken. */
 export async function storedFile(): Promise<File | undefined> {
   return (await files()).find(({ size }) => size > 0);
+}
+
+export async function findFile(): Promise<ModelFile | undefined> {
+  const file = await storedFile();
+  const names = (await files()).map(({ name }) => name);
+  return file && withTrial({ name: file.name, bytes: file.size }, names);
+}
+
+export async function recordTrial(rates: boolean): Promise<void> {
+  const file = await findFile();
+  if (file) await (await folder()).getFileHandle(trialMark(file, rates), { create: true });
 }
 
 export async function removeFiles(except?: string): Promise<void> {
@@ -53,6 +66,9 @@ export async function pickFile(): Promise<PickedFile | undefined> {
     name: file.name,
     bytes: file.size,
     isOwnCopy: false,
+    // The engine reads it where it is, so a file that is refused is never copied.
+    stage: async () => {},
+    load: (loading) => loadWllamaModel(file, loading),
     readStart: async (length) => new Uint8Array(await file.slice(0, length).arrayBuffer()),
     keep: (loading) => keep(file, loading),
     release: () => URL.revokeObjectURL(uri),

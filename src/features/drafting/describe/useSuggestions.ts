@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+
+import { useLatest } from '@/utils/useLatest';
+
+import type { BoardDrafter } from '../pipeline/contract';
+import { nextRequest, withSuggestions } from '../review/suggestions';
+import type { ReviewControl } from '../review/useReview';
+
+export interface Suggesting {
+  status: 'idle' | 'running' | 'stopped';
+  retry: () => void;
+}
+
+/** Has suggestions arrive in the review for as long as it is `allowed`. */
+export function useSuggestions(
+  { form, receive }: ReviewControl,
+  suggest: BoardDrafter['suggest'],
+  allowed: boolean,
+): Suggesting {
+  const { proposal } = form.values;
+  const request = allowed && proposal ? nextRequest(proposal) : undefined;
+  const [round, setRound] = useState(0);
+  const [stopped, setStopped] = useState(false);
+
+  // Edits don't restart a round, since its answers find their cells by id.
+  const ask = useLatest(async (signal: AbortSignal) => {
+    if (!request) return;
+    await suggest(request.board, signal, (fact, suggestions) =>
+      receive((latest) => withSuggestions(latest, request, fact, suggestions)),
+    );
+  });
+
+  const kind = request?.board.kind;
+  useEffect(() => {
+    if (!kind) return undefined;
+    const run = new AbortController();
+    ask(run.signal).then(
+      // Another round takes any sentence that was added meanwhile.
+      () => run.signal.aborted || setRound(round + 1),
+      () => run.signal.aborted || setStopped(true),
+    );
+    return () => {
+      run.abort();
+      setStopped(false);
+    };
+  }, [ask, kind, round]);
+
+  const status = stopped ? 'stopped' : 'running';
+  return { status: request ? status : 'idle', retry: () => setRound(round + 1) };
+}
