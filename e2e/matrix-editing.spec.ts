@@ -4,7 +4,7 @@ import { generateBoard, seededRandom } from '@test/generate';
 
 import { expectAccessible } from './support/accessibility';
 import { cellAt, expectOrder, openBoard, rowPart } from './support/matrix';
-import { button } from './support/page';
+import { button, expectFitsSmallPhone } from './support/page';
 import { expect, test } from './support/test';
 
 test('a blank board is filled by typing and pasting, and new evidence is rated at once', async ({
@@ -28,7 +28,7 @@ test('a blank board is filled by typing and pasting, and new evidence is rated a
   await expectAccessible(page);
 
   await button(page, 'Add observation').click();
-  await page.keyboard.insertText('• Worse after rain\r\n\r\n2) Meter is still\r\n');
+  await page.keyboard.insertText('• Worse after rain\r\n\r\no\tMeter is still\r\n');
   await expect(page.getByTestId('list-preview')).toHaveText(/1Worse after rain2Meter is still$/);
   await expectAccessible(page);
   await button(page, 'Add 2 observations').click();
@@ -37,6 +37,44 @@ test('a blank board is filled by typing and pasting, and new evidence is rated a
   await page.keyboard.press('Escape');
   await button(page, 'Undo').click();
   await expect(page.getByRole('gridcell')).toHaveCount(0);
+});
+
+test('a table goes from the clipboard to a ranked board, and "Why?" keeps its place', async ({
+  page,
+  context,
+}) => {
+  const rows = Array.from({ length: 12 }, (_, at) => `"Sign\n${at + 1}"\tI\t${at ? 'I' : 'C'}\t`);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openBoard(page, boardOf({}));
+  await page.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    ['\tGutter\tPipe\t', ...rows, '\t\t\t', ''].join('\r\n'),
+  );
+  await page.getByTestId('add-hypothesis').click();
+  await expect(page.getByTestId('entry-text')).toBeFocused();
+  await page.keyboard.press('ControlOrMeta+V');
+  await expect(page.getByTestId('table-preview')).toContainText('2 stars across the top, 12 obs');
+  await expectAccessible(page);
+  await page.getByTestId('entry-confirm').dblclick();
+  await expectOrder(page, ['Pipe', 'Gutter']);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await page.getByTestId('why').click();
+  await expectAccessible(page);
+  const last = button(page, 'Pipe, Sign 12: Against');
+  await last.click();
+  await expect(page.getByTestId('rating-evidence')).toHaveText('Sign 12');
+  await page.keyboard.press('Escape');
+  await expect(last).toBeFocused();
+  await expect(last).toBeInViewport();
+  await page.keyboard.press('Escape');
+
+  await page
+    .getByTestId(/^row-menu-/)
+    .first()
+    .click();
+  await expectAccessible(page);
+  await expectFitsSmallPhone(page);
 });
 
 test('the limits are named, a long paste is kept whole, and so is text across a reload', async ({
@@ -111,6 +149,9 @@ test('a falsifier is set, then observed, and its cell is rated only when asked',
 
   await editEvidence();
   await page.getByRole('textbox', { name: 'Source' }).fill('The surveyor');
+  await page.getByLabel('Date observed').fill('2999-05-04');
+  await button(page, 'Save').click();
+  await expect(page.getByLabel('Date observed')).toHaveAccessibleDescription(/after today/);
   await page.getByLabel('Date observed').fill('2026-05-04');
   await page.getByRole('checkbox', { name: 'This is the falsifier for H1' }).click();
   await expectAccessible(page);
@@ -125,11 +166,13 @@ test('a falsifier is set, then observed, and its cell is rated only when asked',
   await expect(page.getByRole('dialog')).toContainText('It is damp in a drought');
   await expectAccessible(page);
   await page.getByRole('button', { name: /linked as the falsifier/ }).click();
-  await expect(page.getByRole('dialog')).toContainText(/The surveyor.*4 May 2026/);
+  await expect(page.getByRole('dialog').last()).toContainText(/The surveyor.*4 May 2026/);
   await expectAccessible(page);
   await button(page, 'Delete').click();
   await expectAccessible(page);
   await button(page, 'Delete').click();
+  await expect(page.getByRole('heading', { name: 'Falsifier not observed' })).toBeVisible();
+  await button(page, 'Close').click();
   await expect(rowPart(page, board, 0, 'falsifier-observed')).toHaveCount(0);
 
   await rowPart(page, board, 1, 'row-menu').click();

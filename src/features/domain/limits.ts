@@ -3,7 +3,7 @@ import { cleanText, formatCount, oneLine, plural, storedLength, textLength } fro
 export const MAX_BOARDS = 10_000;
 export const MAX_HYPOTHESES = 30;
 export const MAX_EVIDENCE = 300;
-export const MAX_EARLIER_CALLS = 100;
+export const MAX_EARLIER_CALLS = 50;
 /** All of a board's rating notes together, so that any board fits in one backup file. */
 export const MAX_RATING_NOTES_LENGTH = 10_000_000;
 /** Invisible characters don't count, but can't make a text endless. */

@@ -36,12 +36,12 @@ export interface NewBoardContext {
 export function boardFromSeed(
   seed: BoardSeed,
   origin: Board['origin'],
-  { now, newId, bayesMode }: NewBoardContext,
+  { now, newId }: NewBoardContext,
 ): Board {
   const empty: Board = {
     id: newId(),
     title: checkedText(TEXT_RULES.boardTitle, seed.title),
-    bayesMode,
+    bayesMode: false,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
     origin,

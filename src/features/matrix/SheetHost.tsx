@@ -2,10 +2,13 @@ import type { ComponentType, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { Board } from '@/features/domain/schema';
+import { RenameSheet } from '@/features/forms/RenameSheet';
+import { FalsifierPrompt } from '@/features/ratings/FalsifierPrompt';
 
 import { BoardMenu } from './board/BoardMenu';
 import { AddMenu } from './board/FooterActions';
-import { RenameSheet } from './board/RenameSheet';
+import { DescriptionSheet } from './board/DescriptionSheet';
+import { KindSheet } from './board/KindSheet';
 import { TemplateSheet } from './board/TemplateSheet';
 import { BiasSheet } from './details/BiasSheet';
 import { EvidenceDetails } from './details/EvidenceDetails';
@@ -13,7 +16,6 @@ import { FalsifierSheet } from './details/FalsifierSheet';
 import { HypothesisDetails } from './details/HypothesisDetails';
 import { DeleteEvidenceSheet, DeleteHypothesisSheet } from './editors/DeleteSheets';
 import { EvidenceEditor } from './editors/EvidenceEditor';
-import { FalsifierEditor } from './editors/FalsifierEditor';
 import { HypothesisEditor } from './editors/HypothesisEditor';
 import { SteelManSheet } from './editors/SteelManSheet';
 import { EVIDENCE_ENTRY, HYPOTHESIS_ENTRY } from './entry/entryKinds';
@@ -29,6 +31,8 @@ import {
   type EvidenceSheetProps,
   type HypothesisSheetKind,
   type HypothesisSheetProps,
+  type MatrixSheet,
+  type OpenSheet,
   type Sheets,
 } from './sheets';
 import { WhySheet } from './why/WhySheet';
@@ -36,6 +40,8 @@ import { WhySheet } from './why/WhySheet';
 const BOARD_SHEETS: Record<BoardSheetKind, ComponentType<BoardSheetProps>> = {
   menu: BoardMenu,
   rename: RenameSheet,
+  kind: KindSheet,
+  description: DescriptionSheet,
   template: TemplateSheet,
   why: WhySheet,
   add: AddMenu,
@@ -48,7 +54,7 @@ const HYPOTHESIS_SHEETS: Record<HypothesisSheetKind, ComponentType<HypothesisShe
   edit: HypothesisEditor,
   bias: BiasSheet,
   falsifier: FalsifierSheet,
-  setFalsifier: FalsifierEditor,
+  setFalsifier: FalsifierPrompt,
   ruleOut: SteelManSheet,
   delete: DeleteHypothesisSheet,
 };
@@ -64,15 +70,29 @@ interface SheetHostProps {
   sheets: Sheets;
 }
 
-/** Draws the open sheet, unless what it is about has left the board. */
+function fromTheBottom(sheet: MatrixSheet | undefined): MatrixSheet[] {
+  return sheet ? [...fromTheBottom(sheet.back), sheet] : [];
+}
+
+/** Draws the open sheets. One beneath another stays mounted, and so keeps its place. */
 export function SheetHost({ board, sheets }: SheetHostProps): ReactNode {
-  const sheet = useStore(sheets);
-  const { open } = sheets;
-  const onClose = (): void => open(undefined);
-  const props = { board, open, onClose };
-  switch (sheet?.on) {
-    case undefined:
-      return null;
+  return fromTheBottom(useStore(sheets)).map((sheet, depth) => (
+    <OneSheet key={depth} {...{ board, sheets, sheet }} />
+  ));
+}
+
+/** Draws nothing once what it is about has left the board. */
+function OneSheet({ board, sheets, sheet }: SheetHostProps & { sheet: MatrixSheet }): ReactNode {
+  const { back } = sheet;
+  const onClose = (): void => {
+    // A late close, as after a slow save, must not bring back a sheet that has gone.
+    if (fromTheBottom(sheets.getState()).includes(sheet)) sheets.open(back);
+  };
+  const open: OpenSheet = (next) =>
+    sheets.open(next?.on === 'pass' ? next : next && { ...next, back });
+  const openOver = (next: MatrixSheet): void => sheets.open({ ...next, back: sheet });
+  const props = { board, open, openOver, onClose };
+  switch (sheet.on) {
     case 'board': {
       const Content = BOARD_SHEETS[sheet.kind];
       return <Content {...props} />;

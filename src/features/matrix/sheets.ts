@@ -6,20 +6,30 @@ import type { Board, Evidence, Hypothesis } from '@/features/domain/schema';
 import { currentCell, type Pass } from './rating/pass';
 
 export type BoardSheetKind =
-  'menu' | 'rename' | 'template' | 'why' | 'add' | 'addHypotheses' | 'addEvidence';
+  | 'menu'
+  | 'rename'
+  | 'kind'
+  | 'description'
+  | 'template'
+  | 'why'
+  | 'add'
+  | 'addHypotheses'
+  | 'addEvidence';
 
 export type HypothesisSheetKind =
   'details' | 'edit' | 'bias' | 'falsifier' | 'setFalsifier' | 'ruleOut' | 'delete';
 
 export type EvidenceSheetKind = 'details' | 'edit' | 'delete';
 
-/** The one sheet that is open over the matrix. */
-export type MatrixSheet =
+type SheetSubject =
   | { on: 'board'; kind: BoardSheetKind }
   | { on: 'hypothesis'; id: string; kind: HypothesisSheetKind }
   | { on: 'evidence'; id: string; kind: EvidenceSheetKind }
   | { on: 'cell'; cell: Cell }
   | { on: 'pass'; pass: Pass };
+
+/** The uppermost sheet over the matrix. `back` stays open beneath it. */
+export type MatrixSheet = SheetSubject & { back?: MatrixSheet };
 
 /** Replaces the open sheet, or with `undefined` closes it. */
 export type OpenSheet = (sheet: MatrixSheet | undefined) => void;
@@ -37,6 +47,8 @@ export function createSheets(): Sheets {
 export interface BoardSheetProps {
   board: Board;
   open: OpenSheet;
+  /** Opens a sheet over this one, so that closing it returns here. */
+  openOver: (sheet: MatrixSheet) => void;
   onClose: () => void;
 }
 

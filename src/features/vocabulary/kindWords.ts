@@ -8,6 +8,8 @@ const FINDING = {
   /** Above the evidence while one of its cells is rated. */
   howWell: 'How well does this fit?',
 
+  aHypothesis: 'One thing that could be true',
+  lookFor: 'Something that you would expect to see if it were false',
   falsifierPrompt: 'What would prove it wrong?',
   wrongIf: 'Wrong if',
   saidWrongIf: 'You said that this would prove it wrong',
@@ -50,6 +52,8 @@ const CHOICE: KindWords = {
   suppose: 'Suppose you choose this',
   howWell: 'Does this count for it or against it?',
 
+  aHypothesis: 'One thing that you could do',
+  lookFor: 'Something that would make you regret choosing it',
   falsifierPrompt: 'What would make it the wrong choice?',
   wrongIf: 'The wrong choice if',
   saidWrongIf: 'You said that this would make it the wrong choice',

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { TEXT_RULES } from '@/features/domain/limits';
+import { PromptSheet } from '@/features/forms/PromptSheet';
 import { saveAsTemplate } from '@/features/store/templates';
 import { useWords } from '@/features/vocabulary/useWords';
 
-import { TextSheet } from '../editors/TextSheet';
 import type { BoardSheetProps } from '../sheets';
 
 const FIELD = { label: 'Template name', rule: TEXT_RULES.templateName };
@@ -19,17 +19,18 @@ export function TemplateSheet({ board, onClose }: BoardSheetProps): ReactNode {
     return saved;
   };
   return (
-    <TextSheet
+    <PromptSheet
       title="Save as template"
-      draftName={`template:${board.id}`}
+      name="template"
+      owner={{ board: board.id }}
       field={FIELD}
-      initial={board.title}
+      saved={board.title}
       onSave={save}
       onClose={onClose}
     >
       <Text tone="muted">
         {`A template keeps the titles and falsifiers of the ${words.hypotheses}, ready for a new board.`}
       </Text>
-    </TextSheet>
+    </PromptSheet>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { kindWords } from '@/features/vocabulary/kindWords';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import type { HypothesisSheetProps } from '../sheets';
@@ -40,9 +41,9 @@ export function BiasSheet({ board, hypothesis, open, onClose }: HypothesisSheetP
       />
       <Fact
         label="What to look for"
-        text="Something that you would expect to see if it were false. Check the source most likely to disagree with you. One rating against it clears the flag."
+        text={`${kindWords(board.kind).lookFor}. Check the source most likely to disagree with you. One rating against it clears the flag.`}
       />
-      <Fact label="You said that this would prove it wrong" text={falsifier} />
+      <Fact label={kindWords(board.kind).saidWrongIf} text={falsifier} />
     </Sheet>
   );
 }

@@ -1,3 +1,5 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -6,9 +8,13 @@ import { View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { announce } from '@/components/platform/announce';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { columnOf, hypothesisOf } from '@/features/domain/board';
+import { setEvidenceAside } from '@/features/domain/evidence';
+import { editAtOnce } from '@/features/store/edits';
+import { describeWhatIf } from '@/features/vocabulary/describeWhatIf';
 import { useWords } from '@/features/vocabulary/useWords';
 import { formatDay } from '@/utils/days';
 import { plural } from '@/utils/text';
@@ -21,10 +27,19 @@ import { Fact } from './Fact';
 /** A column's heading in full, and its menu. */
 export function EvidenceDetails({ board, evidence, open, onClose }: EvidenceSheetProps): ReactNode {
   const words = useWords();
-  const { id, title, source, observedAt, falsifiesHypothesisIds } = evidence;
+  const { id, title, source, observedAt, falsifiesHypothesisIds, setAside } = evidence;
   const column = columnOf(board, id);
   const pass = startPass(board, [id]);
   const falsified = falsifiesHypothesisIds.map((each) => hypothesisOf(board, each).title);
+  const whatIf = describeWhatIf(board, evidence);
+  const effect = whatIf
+    ? `${whatIf}.`
+    : `${setAside ? 'With' : 'Without'} it, the lead stays as it is.`;
+  const toggle = async (): Promise<void> => {
+    onClose();
+    const saved = await editAtOnce(board.id, (latest) => setEvidenceAside(latest, id, !setAside));
+    if (saved) announce(setAside ? 'Counted again' : 'Set aside');
+  };
   return (
     <Sheet title={`${words.Evidence} ${column + 1}`} onClose={onClose}>
       <Text variant="heading" selectable>
@@ -33,6 +48,13 @@ export function EvidenceDetails({ board, evidence, open, onClose }: EvidenceShee
       <Fact label="Source" text={source} />
       <Fact label="Date observed" text={observedAt && formatDay(observedAt)} />
       <Fact label="The falsifier for" text={falsified.join('\n')} />
+      {setAside && (
+        <Notice
+          icon={EyeOff}
+          title="Set aside"
+          message={`It keeps its ratings, and they count for nothing.${board.conclusion ? ` ${effect}` : ''}`}
+        />
+      )}
       {isNonDiagnostic(board, column) && (
         <Notice
           title="Non-diagnostic"
@@ -41,7 +63,7 @@ export function EvidenceDetails({ board, evidence, open, onClose }: EvidenceShee
       )}
       {!board.conclusion && (
         <View>
-          {pass.cells.length > 0 && (
+          {!setAside && pass.cells.length > 0 && (
             <ListRow
               label={`Rate ${plural(pass.cells.length, 'cell')}`}
               icon={ListChecks}
@@ -54,6 +76,13 @@ export function EvidenceDetails({ board, evidence, open, onClose }: EvidenceShee
             icon={Pencil}
             trailing={null}
             onPress={() => open({ on: 'evidence', id, kind: 'edit' })}
+          />
+          <ListRow
+            label={setAside ? 'Count it again' : 'Set aside'}
+            detail={effect}
+            icon={setAside ? Eye : EyeOff}
+            trailing={null}
+            onPress={toggle}
           />
           <ListRow
             label="Delete"

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { columnOf, falsifierState, falsifyingEvidence } from '@/features/domain/board';
-import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
+import { columnOf, falsifyingEvidence } from '@/features/domain/board';
+import { falsifierState } from '@/features/domain/falsifiers';
+import { FalsifierActions } from '@/features/ratings/FalsifierActions';
+import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
+import { kindWords } from '@/features/vocabulary/kindWords';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import type { HypothesisSheetProps } from '../sheets';
@@ -15,40 +17,32 @@ import { Fact } from './Fact';
 export function FalsifierSheet({
   board,
   hypothesis,
-  open,
+  openOver,
   onClose,
 }: HypothesisSheetProps): ReactNode {
   const words = useWords();
   const { id, title, falsifier } = hypothesis;
   const linked = falsifyingEvidence(board, id);
   return (
-    <Sheet
-      title={FALSIFIER_LABELS[falsifierState(board, hypothesis)]}
-      onClose={onClose}
-      footer={
-        !board.conclusion && (
-          <Button
-            label={falsifier ? 'Edit falsifier' : 'Set falsifier'}
-            onPress={() => open({ on: 'hypothesis', id, kind: 'setFalsifier' })}
-          />
-        )
-      }
-    >
+    <Sheet title={describeFalsifier(falsifierState(board, hypothesis))} onClose={onClose}>
       <Text strong>{title}</Text>
-      <Fact label="You said that this would prove it wrong" text={falsifier} />
+      <Fact label={kindWords(board.kind).saidWrongIf} text={falsifier} />
       {linked.map((item) => (
         <ListRow
           key={item.id}
           label={item.title}
-          detail={`${words.Evidence} ${columnOf(board, item.id) + 1}, linked as the falsifier`}
-          onPress={() => open({ on: 'evidence', id: item.id, kind: 'details' })}
+          detail={`${words.Evidence} ${columnOf(board, item.id) + 1}, linked as the falsifier${item.setAside ? ' and set aside' : ''}`}
+          onPress={() => openOver({ on: 'evidence', id: item.id, kind: 'details' })}
         />
       ))}
       {linked.length === 0 && !board.conclusion && (
         <Text variant="small" tone="muted">
-          {`If it appears, add it as ${words.aPiece}, then edit that and tick this ${words.hypothesis}.`}
+          {falsifier
+            ? `If it has appeared, add it as ${words.aPiece} and link it here.`
+            : kindWords(board.kind).falsifierPrompt}
         </Text>
       )}
+      <FalsifierActions board={board} hypothesis={hypothesis} />
     </Sheet>
   );
 }

@@ -1,56 +1,44 @@
-import Ban from 'lucide-react-native/icons/ban';
-import Crosshair from 'lucide-react-native/icons/crosshair';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
-import { falsifierState, isActive } from '@/features/domain/board';
-import { reinstate } from '@/features/domain/hypotheses';
-import { editAtOnce } from '@/features/store/edits';
-import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
+import { Text } from '@/components/Text';
+import { falsifyingEvidence, isActive } from '@/features/domain/board';
+import { falsifierState } from '@/features/domain/falsifiers';
+import { tallyOf } from '@/features/domain/scores';
+import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
+import { describeScores } from '@/features/vocabulary/describeScores';
 
-import type { HypothesisSheetKind, HypothesisSheetProps } from '../sheets';
+import type { HypothesisSheetProps } from '../sheets';
+import { ReasonList } from '../why/ReasonList';
+import { caseFor } from './caseFor';
 import { Fact } from './Fact';
+import { HypothesisActions } from './HypothesisActions';
 
-/** A row's menu, under what was written about it. */
-export function HypothesisDetails({
-  board,
-  hypothesis,
-  open,
-  onClose,
-}: HypothesisSheetProps): ReactNode {
+/** A hypothesis's own page: what was written about it, its menu, and all that bears on it. */
+export function HypothesisDetails(props: HypothesisSheetProps): ReactNode {
+  const { board, hypothesis, openOver, onClose } = props;
   const { id, title, notes, falsifier, steelMan } = hypothesis;
-  const leadsTo = (kind: HypothesisSheetKind): { onPress: () => void; trailing: null } => ({
-    onPress: () => open({ on: 'hypothesis', id, kind }),
-    trailing: null,
-  });
-  const bringBack = (): void => {
-    onClose();
-    void editAtOnce(board.id, (latest) => reinstate(latest, id));
-  };
+  const scores = describeScores(tallyOf(board, hypothesis));
+  const linked = falsifyingEvidence(board, id).map((evidence) => evidence.title);
   return (
     <Sheet title={title} onClose={onClose}>
+      <Text variant="small" tone="muted">
+        {isActive(hypothesis) ? scores : `Ruled out · ${scores}`}
+      </Text>
       <Fact label="Notes" text={notes} />
-      <Fact label={FALSIFIER_LABELS[falsifierState(board, hypothesis)]} text={falsifier} />
+      <Fact
+        label={describeFalsifier(falsifierState(board, hypothesis))}
+        text={falsifier ?? linked.join('\n')}
+      />
       <Fact label="The strongest case for it" text={steelMan} />
       {board.conclusion ? (
         <Fact label="Read-only" text="This board has been concluded." />
       ) : (
-        <View>
-          <ListRow label="Edit" icon={Pencil} {...leadsTo('edit')} />
-          <ListRow label="Set falsifier" icon={Crosshair} {...leadsTo('setFalsifier')} />
-          {isActive(hypothesis) ? (
-            <ListRow label="Rule out" icon={Ban} {...leadsTo('ruleOut')} />
-          ) : (
-            <ListRow label="Reinstate" icon={RotateCcw} trailing={null} onPress={bringBack} />
-          )}
-          <ListRow label="Delete" icon={Trash} danger {...leadsTo('delete')} />
-        </View>
+        <HypothesisActions {...props} />
       )}
+      {caseFor(board, hypothesis).map((group) => (
+        <ReasonList key={group.title} group={group} onOpen={openOver} />
+      ))}
     </Sheet>
   );
 }

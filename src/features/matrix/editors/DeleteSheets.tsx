@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { isActive } from '@/features/domain/board';
-import { deleteEvidence } from '@/features/domain/evidence';
+import { deleteEvidence, setEvidenceAside } from '@/features/domain/evidence';
 import { deleteHypothesis } from '@/features/domain/hypotheses';
 import { editAtOnce } from '@/features/store/edits';
 import { useWords } from '@/features/vocabulary/useWords';
-import { quoted } from '@/utils/text';
 
 import type { EvidenceSheetProps, HypothesisSheetProps } from '../sheets';
+import { evidenceLosses, hypothesisLosses } from './losses';
 
 export function DeleteHypothesisSheet({
   board,
@@ -16,14 +16,14 @@ export function DeleteHypothesisSheet({
   open,
   onClose,
 }: HypothesisSheetProps): ReactNode {
-  const { id, title } = hypothesis;
+  const { id } = hypothesis;
   const ruleOut = isActive(hypothesis)
     ? { label: 'Rule out instead', onPress: () => open({ on: 'hypothesis', id, kind: 'ruleOut' }) }
     : undefined;
   return (
     <ConfirmSheet
       title={`Delete this ${useWords().hypothesis}?`}
-      message={`${quoted(title)} and its ratings will leave the board. A ruled-out row stays on record, with your reasoning.`}
+      message={hypothesisLosses(board, hypothesis)}
       confirmLabel="Delete"
       danger
       alternative={ruleOut}
@@ -37,12 +37,19 @@ export function DeleteHypothesisSheet({
 }
 
 export function DeleteEvidenceSheet({ board, evidence, onClose }: EvidenceSheetProps): ReactNode {
+  const setAside = (): Promise<boolean> => {
+    onClose();
+    return editAtOnce(board.id, (latest) => setEvidenceAside(latest, evidence.id, true));
+  };
   return (
     <ConfirmSheet
       title={`Delete this ${useWords().evidence}?`}
-      message={`${quoted(evidence.title)} and its ratings will leave the board.`}
+      message={evidenceLosses(board, evidence)}
       confirmLabel="Delete"
       danger
+      alternative={
+        evidence.setAside ? undefined : { label: 'Set aside instead', onPress: setAside }
+      }
       onConfirm={() => {
         onClose();
         return editAtOnce(board.id, (latest) => deleteEvidence(latest, evidence.id));

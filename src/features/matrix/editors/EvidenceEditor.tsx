@@ -2,22 +2,21 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { DateField } from '@/components/DateField';
-import { Sheet } from '@/components/Sheet';
-import { useSinglePress } from '@/components/useSinglePress';
-import { rateCell } from '@/features/domain/cells';
-import { editEvidence, setDateObserved } from '@/features/domain/evidence';
-import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import { TextField } from '@/components/TextField';
+import { dateObservedProblem, editEvidence, setDateObserved } from '@/features/domain/evidence';
+import { TEXT_RULES } from '@/features/domain/limits';
 import type { Board } from '@/features/domain/schema';
+import { FormSheet } from '@/features/forms/FormSheet';
+import { useForm } from '@/features/forms/useForm';
+import { refute } from '@/features/ratings/refuteOffer';
 import { editAtOnce } from '@/features/store/edits';
 import { useWords } from '@/features/vocabulary/useWords';
+import { useToday } from '@/utils/useToday';
 
 import type { EvidenceSheetProps } from '../sheets';
 import { FalsifierLinks } from './FalsifierLinks';
-import { RuledField } from './RuledField';
-import { SaveButton } from './SaveButton';
-import { useSheetForm } from './useSheetForm';
 
-const formSchema = z.object({
+const schema = z.object({
   title: z.string(),
   source: z.string(),
   observedAt: z.string(),
@@ -26,83 +25,61 @@ const formSchema = z.object({
   refuted: z.array(z.string()),
 });
 
-function withForm(board: Board, evidenceId: string, form: z.infer<typeof formSchema>): Board {
-  // A kept draft may name a hypothesis that has since been deleted.
-  const linked = board.hypotheses.map(({ id }) => id).filter((id) => form.linked.includes(id));
+function withForm(board: Board, id: string, form: z.infer<typeof schema>, now: Date): Board {
+  const { title, source, observedAt, refuted } = form;
+  // Unsaved ticks may name a hypothesis that has since been deleted.
+  const linked = form.linked.filter((each) => board.hypotheses.some((row) => row.id === each));
+  const edited = editEvidence(board, id, { title, source, falsifiesHypothesisIds: linked });
   return linked
-    .filter((id) => form.refuted.includes(id))
+    .filter((each) => refuted.includes(each))
     .reduce(
-      (edited, hypothesisId) => rateCell(edited, { hypothesisId, evidenceId }, 'strongAgainst'),
-      setDateObserved(
-        editEvidence(board, evidenceId, {
-          title: form.title,
-          source: form.source,
-          falsifiesHypothesisIds: linked,
-        }),
-        evidenceId,
-        form.observedAt,
-        new Date(),
-      ),
+      (next, hypothesisId) => refute(next, { hypothesisId, evidenceId: id }),
+      setDateObserved(edited, id, observedAt, now),
     );
 }
 
 export function EvidenceEditor({ board, evidence, onClose }: EvidenceSheetProps): ReactNode {
   const words = useWords();
-  const { values, change, tried, sheet, submit } = useSheetForm(
-    `evidence:${board.id}:${evidence.id}`,
-    formSchema,
-    {
-      title: evidence.title,
-      source: evidence.source ?? '',
-      observedAt: evidence.observedAt ?? '',
-      linked: evidence.falsifiesHypothesisIds,
-      refuted: [],
-    },
-    onClose,
-  );
-  const problems = [
-    textProblem(TEXT_RULES.evidenceTitle, values.title),
-    textProblem(TEXT_RULES.note, values.source),
-  ];
-  const { press: save } = useSinglePress(() =>
-    submit(problems, () => editAtOnce(board.id, (latest) => withForm(latest, evidence.id, values))),
-  );
+  const today = useToday();
+  const { id, title, source = '', observedAt = '' } = evidence;
+  const form = useForm({
+    name: 'evidence',
+    owner: { board: board.id, parts: [id] },
+    schema,
+    saved: { title, source, observedAt, linked: evidence.falsifiesHypothesisIds, refuted: [] },
+    rules: { title: TEXT_RULES.evidenceTitle, source: TEXT_RULES.note },
+    hasProblem: (values) => dateObservedProblem(values.observedAt, today, observedAt),
+    // The rating that it would replace may be another by the next visit.
+    notKept: ['refuted'],
+    save: (values) => editAtOnce(board.id, (latest, now) => withForm(latest, id, values, now)),
+    onSaved: onClose,
+  });
+  const { values } = form;
 
   return (
-    <Sheet
-      title={`Edit ${words.evidence}`}
-      {...sheet}
-      footer={<SaveButton blocked={tried && problems.some(Boolean)} onPress={save} />}
-    >
-      <RuledField
-        label="Title"
-        rule={TEXT_RULES.evidenceTitle}
-        tried={tried}
-        value={values.title}
-        onChangeText={(title) => change({ title })}
-        onSubmitEditing={save}
-      />
-      <RuledField
+    <FormSheet title={`Edit ${words.evidence}`} form={form} onClose={onClose}>
+      <TextField label="Title" multiline {...form.field('title')} onSubmitEditing={form.submit} />
+      <TextField
         label="Source"
         placeholder="Where is it from, and how far do you trust it?"
-        rule={TEXT_RULES.note}
-        tried={tried}
-        value={values.source}
-        onChangeText={(source) => change({ source })}
+        multiline
+        {...form.field('source')}
       />
       <DateField
         label="Date observed"
         clearable
+        max={today}
         value={values.observedAt || undefined}
-        onChange={(day) => change({ observedAt: day ?? '' })}
+        error={dateObservedProblem(values.observedAt, today, observedAt)}
+        onChange={(day) => form.change({ observedAt: day ?? '' })}
       />
       <FalsifierLinks
         board={board}
         evidence={evidence}
         linked={values.linked}
         refuted={values.refuted}
-        onChange={change}
+        onChange={form.change}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Checkbox } from '@/components/Checkbox';
 import { Text } from '@/components/Text';
-import { columnOf } from '@/features/domain/board';
-import { ratingAt } from '@/features/domain/ratings';
 import type { Board, Evidence } from '@/features/domain/schema';
-import { FALSIFIER_LABELS, RATING_LABELS } from '@/features/vocabulary/labels';
+import { refuteOffer } from '@/features/ratings/refuteOffer';
+import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
+import { RATING_LABELS } from '@/features/vocabulary/labels';
 
 interface Links {
   linked: string[];
@@ -32,25 +32,29 @@ export function FalsifierLinks({
   onChange,
 }: FalsifierLinksProps): ReactNode {
   if (board.hypotheses.length === 0) return null;
-  const column = columnOf(board, evidence.id);
+  const offerFor = (hypothesisId: string): string | undefined =>
+    refuteOffer(board, { hypothesisId, evidenceId: evidence.id });
   return (
     <View>
       <Text variant="small" strong level={3}>
         This is the falsifier for
       </Text>
-      {board.hypotheses.map(({ id, title, falsifier, ratings }) => (
+      {board.hypotheses.map(({ id, title, falsifier }) => (
         <Fragment key={id}>
           <Checkbox
             label={title}
             accessibilityLabel={`This is the falsifier for ${title}`}
-            detail={falsifier ?? FALSIFIER_LABELS.notSet}
+            detail={falsifier ?? describeFalsifier('notSet')}
             value={linked.includes(id)}
-            onChange={(on) => onChange({ linked: toggled(linked, id, on) })}
+            onChange={(on) =>
+              onChange({ linked: toggled(linked, id, on), refuted: toggled(refuted, id, false) })
+            }
           />
-          {linked.includes(id) && ratingAt(ratings, column)?.value !== 'strongAgainst' && (
+          {linked.includes(id) && offerFor(id) && (
             <View style={styles.offer}>
               <Checkbox
                 label={`Also rate that cell ${RATING_LABELS.strongAgainst}`}
+                detail={offerFor(id)}
                 value={refuted.includes(id)}
                 onChange={(on) => onChange({ refuted: toggled(refuted, id, on) })}
               />

@@ -1,97 +1,75 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Sheet } from '@/components/Sheet';
-import { useSinglePress } from '@/components/useSinglePress';
+import { TextField } from '@/components/TextField';
 import { editHypothesis } from '@/features/domain/hypotheses';
-import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import { TEXT_RULES } from '@/features/domain/limits';
 import { setPriors } from '@/features/domain/priors';
+import { FormSheet } from '@/features/forms/FormSheet';
+import { useForm } from '@/features/forms/useForm';
 import { editAtOnce } from '@/features/store/edits';
+import { kindWords } from '@/features/vocabulary/kindWords';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import type { HypothesisSheetProps } from '../sheets';
 import { useShowsBayes } from '../useShowsBayes';
-import { FALSIFIER_FIELD } from './FalsifierEditor';
-import { PriorFields, priorRows } from './PriorFields';
-import { RuledField } from './RuledField';
-import { SaveButton } from './SaveButton';
-import { useSheetForm } from './useSheetForm';
+import { PriorFields, priorRows, savedPriors, type PriorRow } from './PriorFields';
 
-const formSchema = z.object({
+const schema = z.object({
   title: z.string(),
   notes: z.string(),
   falsifier: z.string(),
-  /** Those that were typed, by hypothesis id. */
+  /** By hypothesis id. */
   priors: z.record(z.string(), z.string()),
 });
 
 export function HypothesisEditor({ board, hypothesis, onClose }: HypothesisSheetProps): ReactNode {
   const words = useWords();
-  const { id, title, notes, falsifier } = hypothesis;
-  const { values, change, tried, sheet, submit } = useSheetForm(
-    `hypothesis:${board.id}:${id}`,
-    formSchema,
-    { title, notes: notes ?? '', falsifier: falsifier ?? '', priors: {} },
-    onClose,
-  );
   const showsBayes = useShowsBayes(board);
-  const priors = showsBayes ? priorRows(board, values.priors) : [];
-  const priorsChanged = priors.some((row) => row.changed);
-
-  const problems = [
-    textProblem(TEXT_RULES.hypothesisTitle, values.title, title),
-    textProblem(TEXT_RULES.note, values.notes),
-    textProblem(TEXT_RULES.note, values.falsifier),
-    ...priors.map(({ problem }) => problem),
-  ];
-  const { press: save } = useSinglePress(() =>
-    submit(problems, () =>
+  const { id, title, notes = '', falsifier = '' } = hypothesis;
+  const rowsOf = (typed: Record<string, string>): PriorRow[] =>
+    showsBayes ? priorRows(board, typed) : [];
+  const form = useForm({
+    name: 'hypothesis',
+    owner: { board: board.id, parts: [id] },
+    schema,
+    saved: { title, notes, falsifier, priors: savedPriors(board) },
+    rules: {
+      title: TEXT_RULES.hypothesisTitle,
+      notes: TEXT_RULES.note,
+      falsifier: TEXT_RULES.note,
+    },
+    hasProblem: ({ priors }) => rowsOf(priors).some(({ problem }) => problem),
+    save: (values) =>
       editAtOnce(board.id, (latest) => {
         const edited = editHypothesis(latest, id, values);
-        return priorsChanged
-          ? setPriors(
-              edited,
-              priors.map(({ prior }) => prior),
-            )
-          : edited;
+        const rows = rowsOf(values.priors);
+        const priors = rows.map(({ prior }) => prior);
+        return rows.some(({ changed }) => changed) ? setPriors(edited, priors) : edited;
       }),
-    ),
-  );
+    onSaved: onClose,
+  });
 
   return (
-    <Sheet
-      title={`Edit ${words.hypothesis}`}
-      {...sheet}
-      footer={<SaveButton blocked={tried && problems.some(Boolean)} onPress={save} />}
-    >
-      <RuledField
-        label="Title"
-        rule={TEXT_RULES.hypothesisTitle}
-        tried={tried}
-        value={values.title}
-        onChangeText={(text) => change({ title: text })}
-        onSubmitEditing={save}
-      />
-      <RuledField
-        label="Notes"
-        rule={TEXT_RULES.note}
-        tried={tried}
-        value={values.notes}
-        onChangeText={(text) => change({ notes: text })}
-      />
-      <RuledField
-        {...FALSIFIER_FIELD}
-        tried={tried}
-        value={values.falsifier}
-        onChangeText={(text) => change({ falsifier: text })}
+    <FormSheet title={`Edit ${words.hypothesis}`} form={form} onClose={onClose}>
+      <TextField label="Title" multiline {...form.field('title')} onSubmitEditing={form.submit} />
+      <TextField label="Notes" multiline {...form.field('notes')} />
+      <TextField
+        label="Falsifier"
+        placeholder={kindWords(board.kind).falsifierPrompt}
+        hint="Decide before you look. You'll be reminded of it when you conclude."
+        multiline
+        {...form.field('falsifier')}
       />
       {showsBayes && (
         <PriorFields
-          rows={priors}
-          tried={tried}
-          onChange={(each, text) => change({ priors: { ...values.priors, [each]: text } })}
+          rows={rowsOf(form.values.priors)}
+          tried={form.tried}
+          onChange={(each, text) =>
+            form.change(({ priors }) => ({ priors: { ...priors, [each]: text } }))
+          }
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,7 +7,7 @@ import { MIN_PRIOR } from '@/features/domain/limits';
 import { parsePrior, priorProblem, priorsOf, renormalise } from '@/features/domain/priors';
 import type { Board } from '@/features/domain/schema';
 
-interface PriorRow {
+export interface PriorRow {
   id: string;
   title: string;
   text: string;
@@ -20,6 +20,11 @@ interface PriorRow {
 
 function formatPrior(prior: number): string {
   return String(Number(prior.toFixed(4)));
+}
+
+/** The text that each field starts with, by hypothesis id. */
+export function savedPriors(board: Board): Record<string, string> {
+  return Object.fromEntries(priorRows(board, {}).map(({ id, text }) => [id, text]));
 }
 
 /** Every hypothesis's prior, with `typed` laid over the saved ones. */

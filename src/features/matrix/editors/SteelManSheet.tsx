@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/Text';
 import { ruleOut } from '@/features/domain/hypotheses';
 import { TEXT_RULES } from '@/features/domain/limits';
+import { PromptSheet } from '@/features/forms/PromptSheet';
 import { editAtOnce } from '@/features/store/edits';
 
 import type { HypothesisSheetProps } from '../sheets';
-import { TextSheet } from './TextSheet';
 
 const FIELD = {
   label: 'The strongest case for it',
@@ -17,11 +17,12 @@ const FIELD = {
 export function SteelManSheet({ board, hypothesis, onClose }: HypothesisSheetProps): ReactNode {
   const { id, title, steelMan } = hypothesis;
   return (
-    <TextSheet
+    <PromptSheet
       title="Before you rule it out"
-      draftName={`steel-man:${board.id}:${id}`}
+      name="steel-man"
+      owner={{ board: board.id, parts: [id] }}
       field={FIELD}
-      initial={steelMan}
+      saved={steelMan}
       submitLabel="Confirm"
       onSave={(text) => editAtOnce(board.id, (latest, now) => ruleOut(latest, id, text, now))}
       onClose={onClose}
@@ -31,6 +32,6 @@ export function SteelManSheet({ board, hypothesis, onClose }: HypothesisSheetPro
         Steel-man it: make its case as well as you can. It keeps its ratings, and you can reinstate
         it later.
       </Text>
-    </TextSheet>
+    </PromptSheet>
   );
 }

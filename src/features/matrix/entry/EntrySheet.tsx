@@ -1,14 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { shieldLastTap } from '@/components/platform/lastTap';
-import { Sheet } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { FormSheet } from '@/features/forms/FormSheet';
 import { useWords } from '@/features/vocabulary/useWords';
 import { say } from '@/features/vocabulary/words';
 
@@ -16,9 +16,10 @@ import { startPass } from '../rating/pass';
 import type { BoardSheetProps } from '../sheets';
 import type { EntryKind } from './entryKinds';
 import { ListPreview } from './ListPreview';
+import { TablePreview } from './TablePreview';
 import { useEntry } from './useEntry';
 
-/** Takes one title after another, or a pasted list. */
+/** Takes one title after another, or a pasted list or table. */
 export function EntrySheet({
   kind,
   board,
@@ -27,28 +28,35 @@ export function EntrySheet({
 }: BoardSheetProps & { kind: EntryKind }): ReactNode {
   const words = useWords();
   const field = useRef<TextInput>(null);
-  const { text, titles, error, added, type, add, discard } = useEntry(kind, board);
+  const { form, titles, table, error, added, add, swap } = useEntry(kind, board, (shown) =>
+    shown ? open({ on: 'board', kind: kind.sheet }) : onClose(),
+  );
   const isList = titles.length > 1;
   const last = added[added.length - 1];
   const addedIds = added.map(({ id }) => id);
   const pass = kind.on === 'evidence' && last ? startPass(board, addedIds) : undefined;
-  const idle = last !== undefined && titles.length === 0;
-  const close = (): void => {
-    discard();
-    onClose();
-  };
+  const idle = last !== undefined && titles.length === 0 && !table;
+  const listLabel = isList ? `Add ${titles.length} ${say(words, kind.plural)}` : 'Add';
 
   // Other buttons arrive where Add was.
   useLayoutEffect(shieldLastTap, [idle]);
 
   return (
-    <Sheet
+    <FormSheet
       title={say(words, kind.title)}
-      dirty={titles.length > 0}
-      onClose={close}
+      form={form}
+      onClose={onClose}
       footer={
         <>
-          {idle && <Button label="Done" onPress={close} />}
+          {idle && (
+            <Button
+              label="Done"
+              onPress={() => {
+                form.discard();
+                onClose();
+              }}
+            />
+          )}
           {idle && pass && pass.cells.length > 0 && (
             <Button
               label={added.length > 1 ? 'Rate them now' : 'Rate it now'}
@@ -56,11 +64,12 @@ export function EntrySheet({
             />
           )}
           <Button
-            label={isList ? `Add ${titles.length} ${say(words, kind.plural)}` : 'Add'}
+            testID="entry-confirm"
+            label={table ? 'Add the table' : listLabel}
             variant="primary"
             onPress={() => {
               add();
-              field.current?.focus();
+              if (!table) field.current?.focus();
             }}
           />
         </>
@@ -86,19 +95,25 @@ export function EntrySheet({
       )}
       <TextField
         ref={field}
+        testID="entry-text"
         label="Title"
-        placeholder={kind.placeholder}
-        hint="Add one after another, or paste a list."
+        placeholder={kind.placeholder(board)}
+        hint={table ? undefined : 'Add one after another, or paste a list or a rated table.'}
         multiline
         autoFocus
         enterKeyHint="next"
-        maxLength={isList || error ? undefined : kind.rule.max}
-        value={text}
-        onChangeText={type}
+        maxLength={isList || table || error ? undefined : kind.rule.max}
+        style={table && styles.folded}
+        value={form.values.text}
+        onChangeText={(text) => form.change(text ? { text } : { text, isSwapped: false })}
         onSubmitEditing={add}
         error={error && say(words, error)}
       />
       {isList && !error && <ListPreview titles={titles} />}
-    </Sheet>
+      {table && <TablePreview board={board} {...table} onSwap={swap} />}
+    </FormSheet>
   );
 }
+
+// A table is read in its preview, which needs the room.
+const styles = StyleSheet.create({ folded: { maxHeight: 68 } });

@@ -3,12 +3,16 @@ import { addEvidence, evidenceRoomProblem } from '@/features/domain/evidence';
 import { addHypotheses, hypothesisRoomProblem } from '@/features/domain/hypotheses';
 import { TEXT_RULES, textProblem, type TextRule } from '@/features/domain/limits';
 import type { Board } from '@/features/domain/schema';
+import { kindWords } from '@/features/vocabulary/kindWords';
+
+import { titlesProblem } from './addTable';
 
 /** What differs between adding rows and adding columns. Words in braces go through the vocabulary. */
 export interface EntryKind {
   on: 'hypothesis' | 'evidence';
+  sheet: 'addHypotheses' | 'addEvidence';
   title: string;
-  placeholder: string;
+  placeholder: (board: Board) => string;
   plural: string;
   rule: TextRule;
   itemsOf: (board: Board) => { id: string; title: string }[];
@@ -18,8 +22,9 @@ export interface EntryKind {
 
 export const HYPOTHESIS_ENTRY: EntryKind = {
   on: 'hypothesis',
+  sheet: 'addHypotheses',
   title: 'Add {hypothesis}',
-  placeholder: 'One thing that could be true',
+  placeholder: ({ kind }) => kindWords(kind).aHypothesis,
   plural: '{hypotheses}',
   rule: TEXT_RULES.hypothesisTitle,
   itemsOf: (board) => board.hypotheses,
@@ -29,8 +34,9 @@ export const HYPOTHESIS_ENTRY: EntryKind = {
 
 export const EVIDENCE_ENTRY: EntryKind = {
   on: 'evidence',
+  sheet: 'addEvidence',
   title: 'Add {evidence}',
-  placeholder: 'One thing that you know',
+  placeholder: () => 'One thing that you know',
   plural: '{pieces}',
   rule: TEXT_RULES.evidenceTitle,
   itemsOf: (board) => board.evidence,
@@ -43,7 +49,5 @@ export function entryProblem(kind: EntryKind, board: Board, titles: string[]): s
   const noRoom = kind.roomProblem(board, Math.max(1, titles.length));
   if (titles.length < 2) return noRoom ?? textProblem(kind.rule, titles[0] ?? '');
   if (noRoom) return `${noRoom} This list has ${titles.length}.`;
-  const faulty = titles.findIndex((title) => textProblem(kind.rule, title));
-  if (faulty < 0) return undefined;
-  return `Item ${faulty + 1}: ${textProblem(kind.rule, titles[faulty] ?? '')}`;
+  return titlesProblem('Item', kind.rule, titles);
 }

@@ -1,21 +1,65 @@
-const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
+import { LINE_BREAK, textLength } from '@/utils/text';
 
-// A marker needs a space after it, so "-5% margin" and "3.5 stars" stay whole. Four digits are a year.
-const BULLET = /^(?:[•◦▪▫‣⁃●○■□·☐☑✓✔]\s*|[-*+–—>](?:\s+|$))/;
-const NUMBER = /^(?:\d{1,3}(?:\.\d{1,3})*[.)]|\(\d{1,3}\))(?:\s+|$)/;
-const LETTER = /^(?:[a-z]\.|\(?(?:[a-zA-Z]|[ivx]{2,4})\))\s+/;
+import { plainTitle, spreadsheetCells } from './cells';
+
+/** What can only be a bullet. Word's lower levels are an `o`, a `§` or a private character. */
+const BULLET = /^(?:[•◦▪▫‣⁃●○■□·☐☑✓✔\uf0a7\uf0b7]\s*|[o§]\t\s*)/;
+// These need a space after them, so "-5% margin" and "3.5 stars" stay whole. Four digits are a year.
+const SIGN = /^([-*+–—>])(?:\s+|$)/;
+const COUNTER =
+  /^(?:\d{1,3}(?:\.\d{1,3})*[.)]|\(\d{1,3}\)|\(?(?:[a-zA-Z]|[ivx]{2,4})[.)])(?:\s+|$)/;
 const CHECKBOX = /^\[[ xX]?\](?:\s+|$)/;
 
-/** The items in typed or pasted text: one a line, without list markers. A lone line stays as it is. */
+/** The items in typed or pasted text, without the markers that only make it a list. */
 export function splitList(text: string): string[] {
-  const lines = text
-    .split(LINE_BREAK)
-    .map((line) => line.trim())
-    .filter(Boolean);
-  if (lines.length < 2) return lines;
-  return lines
-    .map((line) =>
-      [BULLET, NUMBER, LETTER, CHECKBOX].reduce((rest, marker) => rest.replace(marker, ''), line),
-    )
-    .filter(Boolean);
+  const lines = linesOf(text).filter((line) => textLength(line) > 0);
+  const [only] = lines;
+  const items = only !== undefined && lines.length === 1 ? cellsOf(only) : unmarked(joined(lines));
+  return items.map((item) => plainTitle(item.replace(CHECKBOX, ''))).filter(Boolean);
+}
+
+/** A column copied from a spreadsheet quotes any cell that holds a line break. */
+function linesOf(text: string): string[] {
+  const rows = spreadsheetCells(text).map((cells) => cells.join('\t'));
+  return rows.some((row) => row.includes('\n')) ? rows : text.split(LINE_BREAK);
+}
+
+/** A lone line keeps a sign or a number, which is as likely its own: "1. FC Köln wins". */
+function cellsOf(line: string): string[] {
+  const rest = line.trim().replace(BULLET, '');
+  if (!rest.includes('\t')) return [rest];
+  const [cells = []] = spreadsheetCells(rest);
+  return cells.filter((cell) => cell.replace(SIGN, '').replace(COUNTER, '') !== '');
+}
+
+/** An indented line with no marker continues the item above. */
+function joined(lines: string[]): string[] {
+  const items: string[] = [];
+  let itemIndent = Infinity;
+  for (const line of lines) {
+    const words = line.trim();
+    const indent = line.search(/\S/);
+    if (indent > itemIndent && ![BULLET, SIGN, COUNTER].some((marker) => marker.test(words))) {
+      items.push(`${items.pop()} ${words}`);
+    } else {
+      items.push(words);
+      itemIndent = indent;
+    }
+  }
+  return items;
+}
+
+/** A sign, a letter or a number is a marker only when most items begin alike. */
+function unmarked(items: string[]): string[] {
+  const most = (test: (item: string) => boolean): boolean =>
+    items.filter(test).length > items.length / 2;
+  const signOf = (item: string): string | undefined => SIGN.exec(item)?.[1];
+  const sign = [...new Set(items.map(signOf))].find(
+    (each) => each && most((item) => signOf(item) === each),
+  );
+  const counted = most((item) => COUNTER.test(item));
+  return items.map((item) => {
+    if (sign && signOf(item) === sign) return item.replace(SIGN, '');
+    return item.replace(counted && COUNTER.test(item) ? COUNTER : BULLET, '');
+  });
 }

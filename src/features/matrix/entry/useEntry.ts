@@ -3,64 +3,80 @@ import { z } from 'zod';
 
 import { announce } from '@/components/platform/announce';
 import type { Board } from '@/features/domain/schema';
+import { useForm, type Form } from '@/features/forms/useForm';
 import { editAtOnce } from '@/features/store/edits';
-import { useDraft } from '@/features/store/useDraft';
 import { newId } from '@/utils/ids';
-import { useLatest } from '@/utils/useLatest';
 
+import { addTable, swapped, tableProblem } from './addTable';
 import { entryProblem, type EntryKind } from './entryKinds';
+import { readTable, type Table } from './readTable';
 import { splitList } from './splitList';
 
-const textSchema = z.string();
+const schema = z.object({ text: z.string(), isSwapped: z.boolean() });
+const BLANK = { text: '', isSwapped: false };
 
 interface Entry {
-  text: string;
+  form: Form<z.infer<typeof schema>>;
+  /** Empty when the text is a table. */
   titles: string[];
+  table: { pasted: Table; isSwapped: boolean } | undefined;
   error: string | undefined;
   /** What has been added since the sheet opened. */
   added: { id: string; title: string }[];
-  type: (text: string) => void;
   add: () => void;
-  discard: () => void;
+  swap: () => void;
 }
 
-/** The field empties at once, so that typing never waits for storage. A failed write refills it. */
-export function useEntry(kind: EntryKind, board: Board): Entry {
-  const draft = useDraft(`add-${kind.on}:${board.id}`, textSchema, '');
+/**
+ * The field empties at once, so that typing never waits for storage, and a table closes the sheet.
+ * A failed write brings both back.
+ */
+export function useEntry(kind: EntryKind, board: Board, show: (shown: boolean) => void): Entry {
+  const form = useForm({
+    name: `add-${kind.on}`,
+    owner: { board: board.id },
+    schema,
+    saved: BLANK,
+  });
+  const { text, isSwapped } = form.values;
   const [countAtStart] = useState(kind.itemsOf(board).length);
   const [tried, setTried] = useState(false);
   // The second half of a double tap arrives before the emptied field has rendered.
   const taken = useRef(false);
   useEffect(() => {
     taken.current = false;
-  }, [draft.value]);
+  }, [text]);
 
-  const titles = splitList(draft.value);
+  const pasted = readTable(text);
+  const table = pasted && isSwapped ? swapped(pasted) : pasted;
+  const titles = table ? [] : splitList(text);
   const added = kind.itemsOf(board).slice(countAtStart);
-  const problem = entryProblem(kind, board, titles);
-  const putBack = useLatest((text: string) => draft.set(`${text}\n${draft.value}`.trim()));
+  const problem = table ? tableProblem(board, table) : entryProblem(kind, board, titles);
 
-  const add = (): void => {
-    if (taken.current || (titles.length === 0 && added.length > 0)) return;
+  const add = async (): Promise<void> => {
+    if (taken.current || (!text.trim() && added.length > 0)) return;
     setTried(problem !== undefined);
     if (problem) return;
     taken.current = true;
-    const text = draft.value;
-    draft.set('');
+    form.discard();
+    if (table) show(false);
     const items = titles.map((title) => ({ title }));
-    void editAtOnce(board.id, (latest) => kind.add(latest, items, newId)).then((saved) =>
-      saved ? announce('Added') : putBack(text),
+    const saved = await editAtOnce(board.id, (latest) =>
+      table ? addTable(latest, table, newId) : kind.add(latest, items, newId),
     );
+    if (saved) return announce('Added');
+    form.change((since) => ({ text: since.text ? `${text}\n${since.text}` : text, isSwapped }));
+    if (table) show(true);
   };
 
-  const urgent = tried || titles.length > 1 || kind.roomProblem(board, 1) !== undefined;
+  const urgent = tried || table || titles.length > 1 || kind.roomProblem(board, 1);
   return {
-    text: draft.value,
+    form,
     titles,
+    table: pasted && { pasted, isSwapped },
     error: urgent ? problem : undefined,
     added,
-    type: draft.set,
-    add,
-    discard: draft.discard,
+    add: () => void add(),
+    swap: () => form.change({ isSwapped: !isSwapped }),
   };
 }

@@ -1,94 +1,42 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { ListRow } from '@/components/ListRow';
-import { useTextScale } from '@/components/platform/textSize';
 import { Sheet } from '@/components/Sheet';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { makeStyles, space } from '@/components/theme';
-import type { Rating } from '@/features/domain/ratings';
-import { describeRating } from '@/features/vocabulary/describeRating';
+import { standingOf } from '@/features/domain/standing';
 import { useWords } from '@/features/vocabulary/useWords';
+import { plural } from '@/utils/text';
 
-import { RatingTile } from '../rating/RatingTile';
-import type { BoardSheetProps, OpenSheet } from '../sheets';
-import { leadLine } from './leadLine';
-import { reasonsFor, type ReasonGroup } from './reasons';
+import { startPass } from '../rating/pass';
+import type { BoardSheetProps } from '../sheets';
+import { standingLine } from './leadLine';
+import { ReasonList } from './ReasonList';
+import { reasonsFor } from './reasons';
 
-const TILE_WIDTH = 40;
-const SHOWN_AT_FIRST = 5;
-const SHOWN_ON_ASKING = 50;
-
-export function WhySheet({ board, open, onClose }: BoardSheetProps): ReactNode {
+export function WhySheet({ board, open, openOver, onClose }: BoardSheetProps): ReactNode {
   const words = useWords();
+  const aside = board.evidence.filter(({ setAside }) => setAside).length;
+  const toReview = !board.conclusion && standingOf(board).state === 'toReview';
   return (
     <Sheet title="Why this ranking?" onClose={onClose}>
-      <Text>{leadLine(board, words)}</Text>
-      <Text variant="small" tone="muted">
-        {`The ${words.hypothesis} with the fewest refutations leads, and support only breaks ties. A strong rating counts twice.`}
-      </Text>
-      {reasonsFor(board, words).map((group) => (
-        <Group key={group.title} {...group} open={open} />
+      <Column gap="xs">
+        <Text>{standingLine(board, words)}</Text>
+        <Text variant="small" tone="muted">
+          Fewest refutations ranks first, and support only breaks ties. A strong rating counts
+          twice.
+          {aside > 0 && ` Set aside, and not counted: ${plural(aside, words.piece, words.pieces)}.`}
+        </Text>
+      </Column>
+      {toReview && (
+        <Button
+          label="Review the suggestions"
+          onPress={() => open({ on: 'pass', pass: startPass(board) })}
+        />
+      )}
+      {reasonsFor(board, words).map((group, index) => (
+        <ReasonList key={index} group={group} onOpen={openOver} />
       ))}
     </Sheet>
   );
 }
-
-function Group({ title, note, reasons, open }: ReasonGroup & { open: OpenSheet }): ReactNode {
-  const styles = useStyles();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const more = Math.min(SHOWN_ON_ASKING, reasons.length - shown);
-  return (
-    <Column role="group" aria-label={title} gap="xxs" style={styles.group}>
-      <Text variant="heading" tone="accent" level={3}>
-        {title}
-      </Text>
-      {note && (
-        <Text variant="small" tone="muted">
-          {note}
-        </Text>
-      )}
-      {reasons.slice(0, shown).map(({ label, detail, pair, leadsTo }, index) => (
-        <ListRow
-          key={index}
-          label={label}
-          detail={detail}
-          trailing={pair && <Pair ratings={pair} />}
-          accessibilityLabel={
-            pair && `${label}. ${detail}: ${pair.map(describeRating).join(' versus ')}`
-          }
-          onPress={() => open(leadsTo)}
-        />
-      ))}
-      {more > 0 && (
-        <Button
-          label={`Show ${more} more`}
-          variant="quiet"
-          compact
-          onPress={() => setShown(shown + more)}
-        />
-      )}
-    </Column>
-  );
-}
-
-function Pair({ ratings }: { ratings: (Rating | undefined)[] }): ReactNode {
-  const styles = useStyles();
-  const width = TILE_WIDTH * useTextScale();
-  return (
-    <Row gap="xs">
-      {ratings.map((rating, index) => (
-        <View key={index} style={[styles.tile, { width }]}>
-          <RatingTile rating={rating} />
-        </View>
-      ))}
-    </Row>
-  );
-}
-
-const useStyles = makeStyles(({ colors }) => ({
-  tile: { height: 36 },
-  group: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
-}));

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
+import { setEvidenceAside } from '@/features/domain/evidence';
 import { ruleOut } from '@/features/domain/hypotheses';
 import type { Board } from '@/features/domain/schema';
 import { wordsFor } from '@/features/vocabulary/words';
 import { ARGUMENT, boardOf, NOW } from '@test/builders';
 
-import { isNonDiagnostic, leadDependencies, separators, unratedColumns } from './lead';
+import { columnsFavouring, isNonDiagnostic, leadDependencies, unratedColumns } from './lead';
 import { bayesLines, leadLine } from './leadLine';
-import { reasonsFor } from './reasons';
 
 const PLAIN = wordsFor(true);
 
@@ -53,7 +53,7 @@ describe('against a recount from the signs alone', () => {
       const expected = columns
         .map((column) => [column, firstWithout(column)] as const)
         .filter(([, first]) => first.join() !== firstWithout(-1).join());
-      const found = leadDependencies(board).map((d) => [d.column, d.leaders.map((h) => h.title)]);
+      const found = leadDependencies(board).map((d) => [d.column, d.first.map((h) => h.title)]);
       expect(found).toEqual(expected);
     });
   });
@@ -70,44 +70,25 @@ describe('against a recount from the signs alone', () => {
     });
   });
 
-  test('the separators are the columns that score two rows differently', () => {
+  test('the columns that favour a row come by the widest margin first', () => {
     check((board, active, columns) => {
       const [a, b] = [active[0]!, active.at(-1)!];
       const [leader, rival] = [a, b].map((row) =>
         board.hypotheses.find((h) => h.title === row.title)!,
       );
       const gap = (column: number) => cost([a.signs[column]!]) - cost([b.signs[column]!]);
-      const expected = columns
-        .filter((column) => gap(column) !== 0)
-        .sort((x, y) => gap(x) - gap(y))
-        .map((column) => ({ column, favoured: gap(column) < 0 ? leader : rival }));
-      expect(separators(leader!, rival!)).toEqual(expected);
-      expect(unratedColumns(leader!)).toEqual(columns.filter((column) => a.signs[column] === '.'));
+      const expected = columns.filter((column) => gap(column) < 0).sort((x, y) => gap(x) - gap(y));
+      expect(columnsFavouring(board, leader!, rival!)).toEqual(expected);
+      expect(unratedColumns(board, leader!)).toEqual(
+        columns.filter((column) => a.signs[column] === '.'),
+      );
     });
   });
 });
 
-test("the Tradecraft Primer's Aum Shinrikyo matrix is explained", () => {
-  const board = boardOf({
-    Cult: '- + 0 +',
-    'Terrorist group': '0 - 0 +',
-    'Political movement': '- - + +',
-    'Criminal group': '- - - +',
-  });
-  const lines = reasonsFor(board, PLAIN).map(({ title, reasons }) => [
-    title,
-    reasons.map(({ label, detail }) => [label, detail].join(' ').trim()),
-  ]);
-  expect(lines.slice(0, 3)).toEqual([
-    ['What separates the top two', ['2. E2 Favours the leader', '1. E1 Favours the runner-up']],
-    ['What the lead depends on', ['2. E2 Without it, “Terrorist group” would lead.']],
-    ['Non-diagnostic evidence', ['4. E4']],
-  ]);
-});
-
 test.each([
   [{ A: '. .', B: '. .' }, [], 'No leader yet. Tap a cell to rate it.'],
-  [{ A: '+ -', B: '- +' }, [], '2 hypotheses share the lead.'],
+  [{ A: '+ -', B: '- +' }, [], 'Tied: 2 hypotheses share first place.'],
   [{ A: '0 +', B: '0 -' }, [], 'The lead depends on evidence 2.'],
   [{ A: '0 0 0 -', B: '- 0 - 0' }, [], 'The lead depends on evidence 1 and 3.'],
   [
@@ -115,12 +96,22 @@ test.each([
     [],
     'The lead depends on each of 4 pieces of evidence.',
   ],
-  [{ A: '. .', B: '- -' }, [], 'The leader still has 2 unrated cells.'],
+  [{ A: '. .', B: '- -' }, [], 'Not rated yet: the hypothesis in first place.'],
+  [{ A: '0 . .', B: '- - -' }, [], 'The leader still has 2 unrated cells.'],
   [{ A: '+ +', B: '- -' }, [], 'No single piece of evidence decides the lead.'],
   [{ A: '+', B: '-' }, [1], 'The only hypothesis standing has no rival.'],
   [{ A: '+', B: '-' }, [0, 1], 'Every hypothesis is ruled out.'],
 ])('the line for %j, less rows %j', (rows, out, line) => {
   expect(leadLine(withRuledOut(boardOf(rows), out), PLAIN)).toBe(line);
+});
+
+test('the line names no lead that rests on suggestions, and counts no gap that is set aside', () => {
+  const drafted = boardOf({ A: '+ +', B: '- .' }, { suggested: [[true, true], [true]] });
+  expect(leadLine(drafted, PLAIN)).toBe('No leader yet: 3 suggestions to review.');
+  const board = boardOf({ A: '+ + .', B: '- - --' });
+  expect(leadLine(setEvidenceAside(board, board.evidence[2].id, true), PLAIN)).toBe(
+    'No single piece of evidence decides the lead.',
+  );
 });
 
 test('a disagreement between rank and posterior is explained, and only then', () => {

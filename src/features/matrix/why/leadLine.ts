@@ -1,10 +1,11 @@
 import { isActive } from '@/features/domain/board';
 import { formatPosterior, posteriorsOf } from '@/features/domain/posteriors';
 import { firstPlaced } from '@/features/domain/rank';
-import type { Board } from '@/features/domain/schema';
+import type { Board, Hypothesis } from '@/features/domain/schema';
 import { tallyOf } from '@/features/domain/scores';
+import { standingOf } from '@/features/domain/standing';
 import type { Words } from '@/features/vocabulary/words';
-import { plural, quoted } from '@/utils/text';
+import { listOf, plural, quoted } from '@/utils/text';
 
 import { leadDependencies } from './lead';
 
@@ -12,21 +13,49 @@ const MOST_NAMED = 3;
 // Equal posteriors can differ in their last bits.
 const ROUNDING = 1e-9;
 
-/** "a", "a and b", "a, b and c". Hermes has no `Intl.ListFormat`. */
-export function listOf(items: (string | number)[]): string {
-  return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
-}
-
-/** How firm the lead is, in one line. */
+/** How firm the lead is, or why there is none, in one line. */
 export function leadLine(board: Board, words: Words): string {
   const active = board.hypotheses.filter(isActive);
   if (active.length === 0) return `Every ${words.hypothesis} is ruled out.`;
-  const leaders = firstPlaced(board);
-  const [leader] = leaders;
-  if (!leader) return 'No leader yet. Tap a cell to rate it.';
-  if (active.length === 1) return `The only ${words.hypothesis} standing has no rival.`;
-  if (leaders.length > 1) return `${leaders.length} ${words.hypotheses} share the lead.`;
+  if (board.evidence.every(({ setAside }) => setAside)) return `Every ${words.piece} is set aside.`;
+  const standing = standingOf(board);
+  switch (standing.state) {
+    case 'unrated':
+      return board.conclusion ? 'No leader.' : 'No leader yet. Tap a cell to rate it.';
+    case 'toReview':
+      return `No leader yet: ${plural(standing.suggestions, 'suggestion')} to review.`;
+    case 'firstUnrated':
+      return `Not rated yet: the ${words.hypothesis} in first place.`;
+    case 'tied':
+      return `Tied: ${standing.level.length} ${words.hypotheses} share first place.`;
+    case 'leader':
+      return active.length === 1
+        ? `The only ${words.hypothesis} standing has no rival.`
+        : firmness(board, standing.leader, words);
+  }
+}
 
+/** Opens "Why?": who stands where, by name. */
+export function standingLine(board: Board, words: Words): string {
+  const standing = standingOf(board);
+  const line = leadLine(board, words);
+  switch (standing.state) {
+    case 'leader':
+      return `${quoted(standing.leader.title)} leads. ${line}`;
+    case 'tied':
+      return standing.level.length > MOST_NAMED
+        ? line
+        : `Tied: ${listOf(standing.level.map(({ title }) => quoted(title)))} share first place.`;
+    case 'toReview':
+      return `${line} First place rests on the model's guesses.`;
+    case 'firstUnrated':
+      return `Not rated yet: ${quoted(standing.first.title)}. It is first only because an unrated cell refutes nothing.`;
+    case 'unrated':
+      return line;
+  }
+}
+
+function firmness(board: Board, leader: Hypothesis, words: Words): string {
   const numbers = leadDependencies(board).map(({ column }) => column + 1);
   if (numbers.length > MOST_NAMED) {
     return `The lead depends on each of ${numbers.length} ${words.pieces}.`;
@@ -35,7 +64,7 @@ export function leadLine(board: Board, words: Words): string {
     const noun = numbers.length === 1 ? words.evidence : words.allEvidence;
     return `The lead depends on ${noun} ${listOf(numbers)}.`;
   }
-  const gaps = board.evidence.length - tallyOf(board, leader).rated;
+  const gaps = tallyOf(board, leader).unrated;
   if (gaps > 0) return `The leader still has ${plural(gaps, 'unrated cell')}.`;
   return `No single ${words.piece} decides the lead.`;
 }

@@ -1,111 +1,125 @@
-import { falsifierState, isActive } from '@/features/domain/board';
+import { isActive } from '@/features/domain/board';
+import { falsifierState } from '@/features/domain/falsifiers';
 import { firstPlaced, rankRows } from '@/features/domain/rank';
-import { ratingAt, type Rating } from '@/features/domain/ratings';
+import { ratingAt } from '@/features/domain/ratings';
 import type { Board, Hypothesis } from '@/features/domain/schema';
-import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
+import { tallyOf } from '@/features/domain/scores';
+import { standingOf } from '@/features/domain/standing';
+import { namedFirst } from '@/features/domain/whatIf';
+import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
+import { describeFirst } from '@/features/vocabulary/describeWhatIf';
 import type { Words } from '@/features/vocabulary/words';
 import { quoted } from '@/utils/text';
 
-import type { MatrixSheet } from '../sheets';
-import { isNonDiagnostic, leadDependencies, separators, unratedColumns } from './lead';
-import { listOf } from './leadLine';
+import {
+  columnsFavouring,
+  columnsScoring,
+  countedColumns,
+  decidingRow,
+  isNonDiagnostic,
+  leadDependencies,
+  unratedColumns,
+  type Dependency,
+} from './lead';
+import { aboutEvidence, aboutRating, tileAt, type Reason, type ReasonGroup } from './reason';
 
-interface Reason {
-  label: string;
-  detail?: string;
-  /** The leader's rating and the runner-up's. */
-  pair?: (Rating | undefined)[];
-  leadsTo: MatrixSheet;
-}
-
-export interface ReasonGroup {
-  title: string;
-  /** What the group means, or that it is empty. */
-  note?: string;
-  reasons: Reason[];
-}
-
-/** Everything that "Why?" shows, each with the cell or editor that it leads to. */
+/** Everything that "Why?" shows. The case against whoever is first comes before the case for. */
 export function reasonsFor(board: Board, words: Words): ReasonGroup[] {
   const active = rankRows(board)
     .map(({ hypothesis }) => hypothesis)
     .filter(isActive);
-  const [leader, rival] = active;
-  const leaders = firstPlaced(board);
+  const level = firstPlaced(board);
+  const first = active.filter((row) => level.includes(row));
+  const standing = standingOf(board);
+  const nameOf = (row: Hypothesis): string =>
+    standing.state === 'leader' && row === standing.leader ? 'the leader' : quoted(row.title);
+  const [top, second] = active;
+  const contested = first.length > 0 && top && second;
 
-  const about = (column: number, detail?: string, row?: Hypothesis): Reason => {
-    const { id = '', title } = board.evidence[column] ?? {};
-    return {
-      label: `${column + 1}. ${title}`,
-      detail,
-      leadsTo: row
-        ? { on: 'cell', cell: { hypothesisId: row.id, evidenceId: id } }
-        : { on: 'evidence', id, kind: board.conclusion ? 'details' : 'edit' },
-    };
-  };
-
-  const groups: ReasonGroup[] = [];
-  if (leaders.length > 0 && leader && rival) {
-    const [first, second] = leaders.length > 1 ? ['first', 'second'] : ['leader', 'runner-up'];
-    const apart = separators(leader, rival).map(({ column, favoured }) => {
-      const [side, other] = favoured === leader ? [first, rival] : [second, leader];
-      const pair = [leader, rival].map(({ ratings }) => ratingAt(ratings, column));
-      return { ...about(column, `Favours the ${side}`, other), pair };
-    });
-    const depends = leadDependencies(board).map(({ column, leaders: then }) => {
-      const outcome = `${listOf(then.map(({ title }) => quoted(title)))} would ${then.length > 1 ? 'tie' : 'lead'}`;
-      return about(column, `Without it, ${outcome}.`, leader);
-    });
-    groups.push(
-      {
-        title: 'What separates the top two',
-        note:
-          `${quoted(leader.title)} ${leaders.length > 1 ? 'is level with' : 'is ahead of'} ${quoted(rival.title)}.` +
-          (apart.length > 0
-            ? ' Their ratings are shown in that order.'
-            : ' Nothing tells them apart yet.'),
-        reasons: apart,
-      },
-      {
-        title: 'What the lead depends on',
-        note:
-          depends.length > 0
-            ? 'Check these first: if one is mistaken, first place changes.'
-            : `Leave out any one ${words.piece} and first place stays the same.`,
-        reasons: depends,
-      },
-    );
-  }
-
-  const optional: ReasonGroup[] = [
+  return [
+    ...first.map((row) => against(board, row, nameOf(row))),
+    ...(contested ? [doesBetter(board, second, top), doesBetter(board, top, second)] : []),
+    ...(contested && namedFirst(standing).length > 0 ? [dependencies(board, first, words)] : []),
     {
       title: `Non-diagnostic ${words.allEvidence}`,
       note: `Worth the same to every ${words.hypothesis}, so no help in choosing.`,
-      reasons: board.evidence.flatMap((_, column) =>
-        isNonDiagnostic(board, column) ? about(column) : [],
-      ),
+      reasons: countedColumns(board)
+        .filter((column) => isNonDiagnostic(board, column))
+        .map((column) => aboutEvidence(board, column)),
     },
-    {
-      title: 'Unrated for the leader',
-      note: 'An unrated cell refutes nothing, so gaps can flatter a lead.',
-      reasons: leaders.flatMap((each) =>
-        unratedColumns(each).map((column) =>
-          about(column, leaders.length > 1 ? each.title : undefined, each),
-        ),
-      ),
-    },
-    { title: 'Falsifiers', reasons: active.map((each) => aboutFalsifier(board, each)) },
+    ...first.map((row) => ({
+      title: `Unrated for ${nameOf(row)}`,
+      note: 'An unrated cell refutes nothing, so gaps can flatter it.',
+      reasons: unratedColumns(board, row).map((column) => aboutRating(board, row, column)),
+    })),
+    { title: 'Falsifiers', reasons: active.map((row) => aboutFalsifier(board, row)) },
   ];
-  return [...groups, ...optional.filter(({ reasons }) => reasons.length > 0)];
+}
+
+function against(board: Board, row: Hypothesis, name: string): ReasonGroup {
+  const columns = columnsScoring(board, row, 'refutation');
+  // A falsifier counts against it however its cell is rated.
+  const falsifiers = countedColumns(board)
+    .filter((column) => board.evidence[column]?.falsifiesHypothesisIds.includes(row.id))
+    .filter((column) => !columns.includes(column))
+    .map((column): Reason => ({
+      ...aboutRating(board, row, column),
+      leadsTo: { on: 'hypothesis', id: row.id, kind: 'falsifier' },
+    }));
+  return {
+    title: `Against ${name}`,
+    whenEmpty: 'Nothing counts against it so far.',
+    reasons: [...falsifiers, ...columns.map((column) => aboutRating(board, row, column))],
+    whole: true,
+  };
+}
+
+function doesBetter(board: Board, row: Hypothesis, other: Hypothesis): ReasonGroup {
+  return {
+    title: `Where ${quoted(row.title)} does better`,
+    note: `Its rating is on the left, and that of ${quoted(other.title)} on the right.`,
+    whenEmpty: `Nothing favours it over ${quoted(other.title)}.`,
+    reasons: columnsFavouring(board, row, other).map((column) => ({
+      label: aboutEvidence(board, column).label,
+      tiles: [tileAt(board, row, column), tileAt(board, other, column)],
+      leadsTo: tileAt(board, decidingRow(column, row, other), column).leadsTo,
+    })),
+  };
+}
+
+function dependencies(board: Board, first: Hypothesis[], words: Words): ReasonGroup {
+  return {
+    title: `What the ${first.length > 1 ? 'tie' : 'lead'} depends on`,
+    note: 'Check these first: if one is mistaken, first place changes.',
+    whenEmpty: `Leave out any one ${words.piece} and first place stays the same.`,
+    reasons: leadDependencies(board).map((dependency) => {
+      const tile = tileAt(board, dependency.deciding, dependency.column);
+      return {
+        label: aboutEvidence(board, dependency.column).label,
+        detail: `Without it, ${outcomeOf(board, dependency)}.`,
+        leadsTo: tile.leadsTo,
+      };
+    }),
+  };
+}
+
+/** A row would only come first, not lead, if that could rest on suggestions or on no rating. */
+function outcomeOf(board: Board, { first, column }: Dependency): string {
+  const [row, tied] = first;
+  if (!row || tied) return describeFirst(first);
+  const guessed = board.hypotheses.some(
+    (each) => isActive(each) && tallyOf(board, each).suggested > 0,
+  );
+  const ratedElsewhere = tallyOf(board, row).rated > (ratingAt(row.ratings, column) ? 1 : 0);
+  return ratedElsewhere && !guessed ? describeFirst(first) : `${quoted(row.title)} would be first`;
 }
 
 function aboutFalsifier(board: Board, hypothesis: Hypothesis): Reason {
   const { id, title, falsifier } = hypothesis;
-  const state = falsifierState(board, hypothesis);
-  const editable = state !== 'observed' && !board.conclusion;
   return {
     label: title,
-    detail: FALSIFIER_LABELS[state] + (falsifier ? `: ${falsifier}` : ''),
-    leadsTo: { on: 'hypothesis', id, kind: editable ? 'setFalsifier' : 'falsifier' },
+    detail:
+      describeFalsifier(falsifierState(board, hypothesis)) + (falsifier ? `: ${falsifier}` : ''),
+    leadsTo: { on: 'hypothesis', id, kind: 'falsifier' },
   };
 }

@@ -1,0 +1,271 @@
+import { ARGUMENT, boardOf, concluded, NOW } from '@test/builders';
+import { router } from 'expo-router';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+
+import { rateCell } from '@/features/domain/cells';
+import { setFalsifierLink } from '@/features/domain/falsifiers';
+import { ruleOut } from '@/features/domain/hypotheses';
+import { putBoards } from '@/features/store/boards';
+import { undo } from '@/features/store/edits';
+import { deleteEverything, journal } from '@/features/store/journal';
+
+// With a cold cache this compiles nearly every screen.
+jest.setTimeout(300_000);
+
+/** Opens a board's screen, and gives a way to read the board as it then is. */
+async function show(board) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  renderRouter('./src/app');
+  await screen.findByRole('button', { name: 'New board' });
+  await act(() => putBoards([board]));
+  await act(async () => router.push(`/board/${board.id}`));
+  await screen.findByRole('button', { name: 'Board options' });
+  return () => journal().loaded.get(board.id).latest.board;
+}
+
+async function tap(target) {
+  await act(async () => fireEvent.press(target));
+}
+/** Of several with one name, the last is in the uppermost sheet. */
+const press = async (name, role = 'button') =>
+  tap((await screen.findAllByRole(role, { name })).at(-1));
+const pressId = async (testID) => tap(await screen.findByTestId(testID));
+const field = (label) => screen.getAllByLabelText(label).at(-1);
+const type = (label, text) => act(async () => fireEvent.changeText(field(label), text));
+const openRow = (board, row) => pressId(`row-menu-${board.hypotheses[row].id}`);
+const openColumn = (board, column) => pressId(`evidence-${board.evidence[column].id}`);
+const cellOf = (board, row, column) => ({
+  hypothesisId: board.hypotheses[row].id,
+  evidenceId: board.evidence[column].id,
+});
+const rowsOf = ({ hypotheses }) => hypotheses.map(({ title, ratings }) => [title, ratings]);
+
+/** Leaves the board with its sheets open, as a restart would, and comes back. */
+async function leaveAndReturn(board) {
+  screen.unmount();
+  // MMKV's stand-in would empty its files on being opened again.
+  Object.assign(globalThis, { setupMMKVInstance: () => true });
+  renderRouter('./src/app', { initialUrl: `/board/${board.id}` });
+  await screen.findByRole('button', { name: 'Board options' });
+}
+
+afterEach(() => act(deleteEverything));
+
+test('a table is pasted on an empty board, swapped, and added as one undo step', async () => {
+  const board = boardOf({});
+  const latest = await show(board);
+  await press('Add star');
+  await type('Title', '\tRain\tMeter\r\nPipe\tI\t?\r\nGutter\tCC\tN\r\nRoof\tC\tII\r\n');
+  expect(screen.getByTestId('table-left-out')).toHaveTextContent(/“\?” is not a rating/);
+  await press('Swap');
+  expect(screen.getByTestId('table-preview')).toHaveTextContent(
+    /2 observations across the top, 3 stars down the side, 5 ratings.*1\. Rain2\. Meter.*Pipe.*Gutter/,
+  );
+  await pressId('entry-confirm');
+  expect(screen.queryByTestId('entry-text')).toBeNull();
+  expect(rowsOf(latest())).toEqual(rowsOf(boardOf({ Pipe: '- .', Gutter: '++ 0', Roof: '+ --' })));
+  await act(() => undo(board.id));
+  expect(latest()).toMatchObject({ hypotheses: [], evidence: [] });
+});
+
+test('a table past a limit names the limit, and adds nothing', async () => {
+  const latest = await show(boardOf({}));
+  await press('Add star');
+  await type('Title', `\tA\tB${'\nRain\tC\tI'.repeat(301)}`);
+  await pressId('entry-confirm');
+  expect(screen.getByText(/at most 300 observations.*adds 301/)).toBeOnTheScreen();
+  expect(latest()).toMatchObject({ hypotheses: [], evidence: [] });
+});
+
+test('a statement in "Why?" opens its rating, and closing that returns to "Why?"', async () => {
+  await show(boardOf({ A: '0 + 0', B: '0 0 -', C: '-- ++ ++' }));
+  await pressId('why');
+  await press(/Without it, “C” would lead/);
+  expect(screen.getByTestId('rating-hypothesis')).toHaveTextContent('C');
+  await press('Close');
+  await press('A, E2: For');
+  expect(screen.getByTestId('rating-hypothesis')).toHaveTextContent('A');
+  await pressId('rate-against');
+  expect(screen.getByText('Tied: “A” and “B” share first place.')).toBeOnTheScreen();
+});
+
+test("a hypothesis's page argues against it first, and splits it in two", async () => {
+  const board = boardOf({ A: '+ . -- 0', B: '0 0 0 0' });
+  const latest = await show(board);
+  await openRow(board, 0);
+  const headings = screen.getAllByRole('heading', { name: /^(Against it|For it|Unrated)$/ });
+  expect(headings.map(({ props }) => props.children)).toEqual(['Against it', 'For it', 'Unrated']);
+  expect(within(screen.getByLabelText('Against it')).getByText('3. E3')).toBeOnTheScreen();
+  await press('Duplicate with ratings');
+  expect(field('Title')).toHaveDisplayValue('A (copy)');
+  await type('Title', 'A, in\nwinter');
+  await press('Save');
+  expect(rowsOf(latest())).toEqual([
+    ...rowsOf(board),
+    ['A, in winter', board.hypotheses[0].ratings],
+  ]);
+});
+
+test('evidence is set aside and counted again, with what that does to the lead', async () => {
+  const board = boardOf({ A: '0 +', C: '-- ++' });
+  const latest = await show(board);
+  await openColumn(board, 0);
+  expect(screen.getByText('Without it, “C” would lead.')).toBeOnTheScreen();
+  await press('Set aside');
+  expect(latest().evidence[0].setAside).toBe(true);
+  await openColumn(board, 0);
+  expect(screen.getByText('With it, “A” would lead.')).toBeOnTheScreen();
+  await press('Count it again');
+  expect(latest().evidence).toEqual(board.evidence);
+});
+
+test('a falsifier is set and linked in place, and the old rating is shown before it goes', async () => {
+  const plain = boardOf({ A: '++ +', B: '0 0' }, { kind: 'choice' });
+  const board = rateCell(plain, cellOf(plain, 0, 0), 'strongFor', 'Fits well');
+  const latest = await show(board);
+  await pressId('why');
+  await tap(screen.getAllByRole('button', { name: 'No falsifier set' })[0]);
+  await press('Set falsifier');
+  expect(field('Falsifier').props.placeholder).toBe('What would make it the wrong choice?');
+  await type('Falsifier', 'The rent doubles');
+  await press('Save');
+  await press('Link observation');
+  await press('E1', 'checkbox');
+  expect(screen.getByText(/It is now Strongly for.*“Fits well”/)).toBeOnTheScreen();
+  expect(rowsOf(latest())).toEqual(rowsOf(board));
+  await press('Also rate Strongly against');
+  await press('Done');
+  expect(screen.getByRole('heading', { name: 'Falsifier observed' })).toBeOnTheScreen();
+  expect(rowsOf(latest())).toEqual(rowsOf(boardOf({ A: '-- +', B: '0 0' })));
+  expect(latest().hypotheses[0].ratingNotes).toBeUndefined();
+});
+
+test('the evidence editor refuses an unseen title, and shows a rating before replacing it', async () => {
+  const board = boardOf({ A: '++', B: '0' });
+  const latest = await show(board);
+  await openColumn(board, 0);
+  await press('Edit');
+  await type('Title', '\u200b');
+  await press('Save');
+  expect(screen.getByText("This can't be empty.")).toBeOnTheScreen();
+  await type('Title', 'Rain');
+  await type('Source', 'The surveyor');
+  await press('This is the falsifier for A', 'checkbox');
+  expect(screen.getByText('It is now Strongly for.')).toBeOnTheScreen();
+  await press('Also rate that cell Strongly against', 'checkbox');
+  await press('Save');
+  expect(latest().evidence[0]).toMatchObject({
+    title: 'Rain',
+    source: 'The surveyor',
+    falsifiesHypothesisIds: [board.hypotheses[0].id],
+  });
+  expect(rowsOf(latest())).toEqual(rowsOf(boardOf({ A: '--', B: '0' })));
+});
+
+test('Rule out waits for thirty characters that can be seen', async () => {
+  const board = boardOf({ A: '+', B: '-' });
+  const latest = await show(board);
+  await openRow(board, 0);
+  await press('Rule out');
+  await type('The strongest case for it', '\u200b'.repeat(30));
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  await type('The strongest case for it', ARGUMENT);
+  await press('Confirm');
+  expect(latest().hypotheses[0]).toMatchObject({ status: 'ruledOut', steelMan: ARGUMENT });
+});
+
+test('text that only version 1 allowed blocks neither Edit nor Rule out', async () => {
+  const board = boardOf({ A: '+', B: '-' });
+  const old = { title: '\u200b', steelMan: '\u200b'.repeat(30) };
+  Object.assign(board.hypotheses[0], old);
+  const latest = await show(board);
+  await openRow(board, 0);
+  await press('Edit');
+  await type('Notes', 'Still here');
+  await press('Save');
+  await openRow(board, 0);
+  await press('Rule out');
+  await press('Confirm');
+  expect(latest().hypotheses[0]).toMatchObject({ ...old, notes: 'Still here', status: 'ruledOut' });
+});
+
+test('a delete names the steel-man, or the observed falsifier, that goes with it', async () => {
+  const plain = boardOf({ A: '+', B: '-' });
+  const linked = setFalsifierLink(plain, cellOf(plain, 0, 0), true);
+  const board = ruleOut(linked, plain.hypotheses[1].id, ARGUMENT, NOW);
+  const latest = await show(board);
+  await openRow(board, 1);
+  await press('Delete');
+  expect(screen.getByText(/will be erased, with .* the steel-man .* for it\.$/)).toBeOnTheScreen();
+  await press('Delete');
+  await openColumn(board, 0);
+  await press('Delete');
+  expect(screen.getByText(/“A”, which will no longer read “observed”/)).toBeOnTheScreen();
+  await press('Delete');
+  expect(latest()).toMatchObject({ hypotheses: [{ title: 'A' }], evidence: [] });
+});
+
+test('a falsifier abandoned in Edit does not replace one saved since', async () => {
+  const board = boardOf({ A: '+', B: '-' });
+  const latest = await show(board);
+  await openRow(board, 0);
+  await press('Edit');
+  await type('Falsifier', 'Abandoned');
+  await type('Notes', 'Half written');
+  await leaveAndReturn(board);
+  await openRow(board, 0);
+  await press('Set falsifier');
+  await type('Falsifier', 'Newer');
+  await press('Save');
+  await openRow(board, 0);
+  await press('Edit');
+  await type('Title', 'Retitled');
+  await press('Save');
+  expect(latest().hypotheses[0]).toMatchObject({
+    title: 'Retitled',
+    notes: 'Half written',
+    falsifier: 'Newer',
+  });
+});
+
+test('the One-sided flag explains itself in the words of its kind of board', async () => {
+  const board = boardOf({ A: '+ +', B: '- 0' }, { kind: 'choice' });
+  await show(board);
+  await pressId(`bias-${board.hypotheses[0].id}`);
+  expect(screen.getByText(/make you regret choosing it/)).toBeOnTheScreen();
+});
+
+test('the menu settles all suggestions, and shows the description', async () => {
+  const seed = { suggested: [[true, false], [true]], description: 'The back room is damp.' };
+  const board = boardOf({ A: '+ 0', B: '- 0' }, seed);
+  const latest = await show(board);
+  expect(screen.getByTestId('why')).toHaveTextContent(/2 suggestions to review/);
+  await press('Board options');
+  await press(/^Clear all suggestions/);
+  expect(rowsOf(latest())).toEqual(rowsOf(boardOf({ A: '. 0', B: '. 0' })));
+  await act(() => undo(board.id));
+  await press('Board options');
+  await press(/^Accept all suggestions/);
+  expect(rowsOf(latest())).toEqual(rowsOf(boardOf({ A: '+ 0', B: '- 0' })));
+  await press('Board options');
+  expect(screen.queryByText(/all suggestions/)).toBeNull();
+  await press(/^Your description/);
+  expect(screen.getByText(seed.description)).toBeOnTheScreen();
+});
+
+test('the menu changes the kind, renames and saves a template, after a conclusion too', async () => {
+  const latest = await show(concluded(boardOf({ A: '+', B: '-' })));
+  await press('Board options');
+  await press(/^Kind of board/);
+  await press(/^Choose what to do/, 'radio');
+  await press('Board options');
+  await press(/^Rename/);
+  await type('Title', 'Which flat?');
+  await press('Save');
+  expect(latest()).toMatchObject({ kind: 'choice', title: 'Which flat?' });
+  await press('Board options');
+  await press('Save as template');
+  await press('Save');
+  expect(journal().templates.latest).toMatchObject([{ name: 'Which flat?' }]);
+});

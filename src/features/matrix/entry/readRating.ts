@@ -1,0 +1,34 @@
+import { RATING_VALUES, type RatingValue } from '@/features/domain/ratings';
+import { RATING_LABELS } from '@/features/vocabulary/labels';
+import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
+
+/** As published matrices have them: C for consistent, I for inconsistent. */
+const LETTERS: Record<RatingValue, string> = {
+  strongAgainst: 'II',
+  against: 'I',
+  neutral: 'N',
+  for: 'C',
+  strongFor: 'CC',
+  na: 'NA',
+};
+
+function spelling(cell: string): string {
+  return cell.toLowerCase().replace(/\s/g, '').replace(/[−–]/g, '-');
+}
+
+const BY_SPELLING = new Map(
+  RATING_VALUES.flatMap((value) =>
+    [LETTERS[value], RATING_LABELS[value], RATING_MARKS[value].glyph].map(
+      (written): [string, RatingValue] => [spelling(written), value],
+    ),
+  ),
+);
+
+export function readRating(cell: string): RatingValue | undefined {
+  return BY_SPELLING.get(spelling(cell));
+}
+
+/** Neither a rating nor the lack of one. */
+export function isUnreadable(cell: string): boolean {
+  return cell !== '' && !readRating(cell) && spelling(cell) !== 'unrated';
+}
