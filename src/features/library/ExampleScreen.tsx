@@ -1,10 +1,8 @@
 import { Redirect } from 'expo-router';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { startFromHome } from '@/components/goBack';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
@@ -13,9 +11,9 @@ import { space } from '@/components/theme';
 import { rankRows } from '@/features/domain/rank';
 import { createBoard } from '@/features/store/boards';
 import { useWords } from '@/features/vocabulary/useWords';
-import { say } from '@/features/vocabulary/words';
 
 import { previewBoard, starterExamples } from './examples';
+import { Lesson } from './Lesson';
 import { PreviewRow } from './PreviewRow';
 
 export function ExampleScreen({ id }: { id: string }): ReactNode {
@@ -25,7 +23,7 @@ export function ExampleScreen({ id }: { id: string }): ReactNode {
   const board = previewBoard(example);
 
   const copy = async (): Promise<void> => {
-    const boardId = await createBoard(example.seed, 'library');
+    const boardId = await createBoard({ ...example.seed, exampleId: id }, 'library');
     if (boardId) startFromHome(`/board/${boardId}`);
   };
 
@@ -37,7 +35,7 @@ export function ExampleScreen({ id }: { id: string }): ReactNode {
         </Text>
         <Text tone="muted">{board.question}</Text>
       </Column>
-      <Notice icon={Lightbulb} title="What to notice" message={say(words, example.lesson)} />
+      <Lesson text={example.lesson} />
       <Section title={`${words.Hypotheses}, least refuted first`}>
         {rankRows(board).map((row) => (
           <PreviewRow key={row.hypothesis.id} board={board} row={row} />

@@ -3,18 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { useTextScale } from '@/components/platform/textSize';
-import { ScaleMark } from '@/components/ScaleMark';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import { falsifierState } from '@/features/domain/board';
+import { falsifierState } from '@/features/domain/falsifiers';
 import type { RankedRow } from '@/features/domain/rank';
 import { ratingAt } from '@/features/domain/ratings';
 import type { Board } from '@/features/domain/schema';
+import { RatingCell } from '@/features/ratings/RatingCell';
+import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
 import { describeRating } from '@/features/vocabulary/describeRating';
 import { describeScores } from '@/features/vocabulary/describeScores';
-import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
-import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 import { useWords } from '@/features/vocabulary/useWords';
 
 /** Eight fit across the narrowest phone. With larger text they wrap. */
@@ -42,12 +41,12 @@ export function PreviewRow({
         </Text>
         {tally.oneSided && <Badge label="One-sided" tone="accent" />}
         {falsifierState(board, hypothesis) === 'observed' && (
-          <Badge label={FALSIFIER_LABELS.observed} tone="danger" />
+          <Badge label={describeFalsifier('observed')} tone="danger" />
         )}
       </Row>
       <Row accessible role="img" aria-label={spoken.join('. ')} wrap gap="xs" style={styles.cells}>
         {ratings.map((rating, column) => (
-          <ScaleMark key={column} mark={rating && RATING_MARKS[rating.value]} style={cell} />
+          <RatingCell key={column} rating={rating} style={cell} />
         ))}
       </Row>
     </Column>

@@ -1,59 +1,59 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Screen } from '@/components/Screen';
-import type { Cell } from '@/features/domain/cells';
-import { concludeProblem } from '@/features/domain/conclusion';
-import type { Board } from '@/features/domain/schema';
+import { size, space } from '@/components/theme';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { FooterActions } from './board/FooterActions';
 import { Guidance, nextStepOf } from './board/Guidance';
 import { HeaderActions } from './board/HeaderActions';
-import { TitleBlock } from './board/TitleBlock';
+import { LeadLine } from './board/LeadLine';
+import { TitleBlock, type TitleBlockProps } from './board/TitleBlock';
+import { useView, ViewLink } from './board/views';
+import { ByEvidence } from './byEvidence/ByEvidence';
 import { Grid } from './grid/Grid';
-import { countWaiting } from './rating/pass';
-import type { Sheets } from './sheets';
 
-interface MatrixPageProps {
-  board: Board;
-  conclusion: ReactNode;
-  sheets: Sheets;
-  onRateWaiting: () => void;
-  onCellKey: (key: string, cell: Cell) => boolean;
-}
-
-/** All that lies under the sheets: the header, the grid and the footer. */
-export function MatrixPage({
-  board,
-  conclusion,
-  sheets,
-  onRateWaiting,
-  onCellKey,
-}: MatrixPageProps): ReactNode {
+/** All that lies under the sheets: the header, one of the two views and the footer. */
+export function MatrixPage({ matrix, record, lesson }: TitleBlockProps): ReactNode {
   const words = useWords();
-  const { open } = sheets;
-  const readOnly = board.conclusion !== undefined;
-  const nextStep = nextStepOf(board);
-  const begun = board.hypotheses.length > 0;
-  const problem = concludeProblem(board);
-  const waiting = countWaiting(board);
-  const title = <TitleBlock board={board} conclusion={conclusion} open={open} />;
-  const guidance = nextStep && <Guidance step={nextStep} begun={begun} />;
+  const view = useView(matrix.boardId);
+  const readOnly = useStore(matrix, ({ board }) => board.conclusion !== undefined);
+  const nextStep = useStore(matrix, ({ board }) => nextStepOf(board));
+  const hasRows = useStore(matrix, ({ rows }) => rows.length > 0);
+  const hasColumns = useStore(matrix, ({ board }) => board.evidence.length > 0);
+  const title = <TitleBlock matrix={matrix} record={record} lesson={lesson} />;
+  const guidance = nextStep && <Guidance step={nextStep} begun={hasRows} />;
+  const hasCells = hasRows && hasColumns;
 
   return (
     <Screen
       title={words.Matrix}
       scroll={false}
       wide
-      actions={<HeaderActions boardId={board.id} {...{ readOnly, problem, open }} />}
-      footer={!readOnly && <FooterActions {...{ nextStep, waiting, onRateWaiting, open }} />}
+      actions={<HeaderActions matrix={matrix} readOnly={readOnly} />}
+      footer={!readOnly && <FooterActions matrix={matrix} nextStep={nextStep} />}
     >
-      {begun || board.evidence.length > 0 ? (
-        <Grid board={board} above={title} below={guidance} sheets={sheets} onCellKey={onCellKey} />
+      {hasCells && view === 'evidence' ? (
+        <ByEvidence matrix={matrix} title={title} readOnly={readOnly} />
+      ) : hasRows || hasColumns ? (
+        <Grid
+          matrix={matrix}
+          readOnly={readOnly}
+          above={
+            <View style={[styles.above, !hasCells && styles.spaced]}>
+              {title}
+              {hasCells && (
+                <LeadLine matrix={matrix} beside={<ViewLink boardId={matrix.boardId} />} />
+              )}
+            </View>
+          }
+          below={guidance}
+        />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
-          {title}
+          <View style={[styles.above, styles.spaced]}>{title}</View>
           {guidance}
         </ScrollView>
       )}
@@ -61,4 +61,8 @@ export function MatrixPage({
   );
 }
 
-const styles = StyleSheet.create({ empty: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+  above: { paddingHorizontal: space.lg, maxWidth: size.column },
+  spaced: { marginBottom: space.md },
+});

@@ -22,9 +22,7 @@ import { EVIDENCE_ENTRY, HYPOTHESIS_ENTRY } from './entry/entryKinds';
 import { EntrySheet } from './entry/EntrySheet';
 import { hasCell } from './rating/cellFacts';
 import { CellSheet } from './rating/CellSheet';
-import { PassSheet } from './rating/PassSheet';
 import {
-  cellBeingRated,
   type BoardSheetKind,
   type BoardSheetProps,
   type EvidenceSheetKind,
@@ -108,11 +106,8 @@ function OneSheet({ board, sheets, sheet }: SheetHostProps & { sheet: MatrixShee
       return evidence && <Content key={sheet.id} evidence={evidence} {...props} />;
     }
     case 'cell':
-    case 'pass': {
-      const cell = cellBeingRated(sheet);
-      if (!cell || !hasCell(board, cell)) return null;
-      if (sheet.on === 'cell') return <CellSheet cell={cell} {...props} />;
-      return <PassSheet pass={sheet.pass} cell={cell} {...{ board, sheets, onClose }} />;
-    }
+      return hasCell(board, sheet.cell) && <CellSheet cell={sheet.cell} {...props} />;
+    case 'pass':
+      return null;
   }
 }

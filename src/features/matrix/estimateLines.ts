@@ -3,7 +3,7 @@ const CHARACTER_WIDTH_EM = 0.56;
 /** Chinese, Japanese and Korean. An emoji already counts twice in a string's length. */
 const DOUBLE_WIDTH = /[\u2e80-\ud7af\uff00-\uff60]/g;
 
-export function charactersPerLine(fontSize: number, width: number): number {
+function charactersPerLine(fontSize: number, width: number): number {
   return Math.max(1, Math.floor(width / (fontSize * CHARACTER_WIDTH_EM)));
 }
 

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -9,6 +10,8 @@ import { useCramped } from '@/components/useCramped';
 import { useWords } from '@/features/vocabulary/useWords';
 import { formatCount } from '@/utils/text';
 
+import type { Matrix } from '../matrixStore';
+import { countWaiting, startPass } from '../rating/pass';
 import type { BoardSheetProps, OpenSheet } from '../sheets';
 import type { NextStep } from './Guidance';
 
@@ -16,34 +19,33 @@ import type { NextStep } from './Guidance';
 const LARGE_TEXT = 1.3;
 
 interface FooterActionsProps {
+  matrix: Matrix;
   nextStep: NextStep | undefined;
-  waiting: number;
-  onRateWaiting: () => void;
-  open: OpenSheet;
 }
 
-export function FooterActions({
-  nextStep,
-  waiting,
-  onRateWaiting,
-  open,
-}: FooterActionsProps): ReactNode {
+export function FooterActions({ matrix, nextStep }: FooterActionsProps): ReactNode {
+  const { open } = matrix.sheets;
+  // The pass covers the footer, and has a count of its own.
+  const waiting = useStore(matrix, ({ board, sheet }) =>
+    sheet?.on === 'pass' ? 'in pass' : countWaiting(board),
+  );
   return (
     <>
-      <AddButtons nextStep={nextStep} crowded={waiting > 0} open={open} />
-      {waiting > 0 && (
+      <AddButtons nextStep={nextStep} crowded={waiting !== 0} open={open} />
+      {waiting !== 0 && (
         <Button
           testID="rate-remaining"
-          label={`Rate ${formatCount(waiting)} left`}
+          label={waiting === 'in pass' ? 'Rating…' : `Rate ${formatCount(waiting)} left`}
           variant="primary"
-          onPress={onRateWaiting}
+          onPress={() => open({ on: 'pass', pass: startPass(matrix.getState().board) })}
         />
       )}
     </>
   );
 }
 
-interface AddButtonsProps extends Pick<FooterActionsProps, 'nextStep' | 'open'> {
+interface AddButtonsProps extends Pick<FooterActionsProps, 'nextStep'> {
+  open: OpenSheet;
   /** The footer's main button is beside them. */
   crowded: boolean;
 }
@@ -57,12 +59,13 @@ function AddButtons({ nextStep, crowded, open }: AddButtonsProps): ReactNode {
     return crowded && large ? <IconButton {...add} /> : <Button {...add} />;
   }
   const nouns = [
-    { kind: 'addHypotheses', label: words.Hypothesis },
-    { kind: 'addEvidence', label: words.Evidence },
+    { kind: 'addHypotheses', label: words.Hypothesis, testID: 'add-hypothesis' },
+    { kind: 'addEvidence', label: words.Evidence, testID: 'add-evidence' },
   ] as const;
-  return nouns.map(({ kind, label }) => (
+  return nouns.map(({ kind, label, testID }) => (
     <Button
       key={kind}
+      testID={testID}
       label={label}
       accessibilityLabel={`Add ${label.toLowerCase()}`}
       icon={Plus}
@@ -77,9 +80,14 @@ export function AddMenu({ open, onClose }: BoardSheetProps): ReactNode {
   const actions = [
     {
       label: `Add ${words.hypothesis}`,
+      testID: 'add-hypothesis',
       onPress: () => open({ on: 'board', kind: 'addHypotheses' }),
     },
-    { label: `Add ${words.evidence}`, onPress: () => open({ on: 'board', kind: 'addEvidence' }) },
+    {
+      label: `Add ${words.evidence}`,
+      testID: 'add-evidence',
+      onPress: () => open({ on: 'board', kind: 'addEvidence' }),
+    },
   ];
   return <MenuSheet title="Add" actions={actions} onClose={onClose} />;
 }

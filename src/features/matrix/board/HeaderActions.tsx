@@ -3,30 +3,31 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { useTextScale } from '@/components/platform/textSize';
 import { showToast } from '@/components/toast';
+import { concludeProblem } from '@/features/domain/conclusion';
 import { useCanStep } from '@/features/store/useBoard';
 import { useWords } from '@/features/vocabulary/useWords';
 import { say } from '@/features/vocabulary/words';
 
-import type { OpenSheet } from '../sheets';
+import type { Matrix } from '../matrixStore';
 import { undoAloud } from './history';
 
 /** Under this width, at the usual text size, Undo is left to the menu. */
 const ROOMY_WIDTH = 340;
 
 interface HeaderActionsProps {
-  boardId: string;
+  matrix: Matrix;
   readOnly: boolean;
-  /** Why the board can't be concluded yet. */
-  problem: string | undefined;
-  open: OpenSheet;
 }
 
-export function HeaderActions({ boardId, readOnly, problem, open }: HeaderActionsProps): ReactNode {
+export function HeaderActions({ matrix, readOnly }: HeaderActionsProps): ReactNode {
+  const { boardId, sheets } = matrix;
+  const problem = useStore(matrix, ({ board }) => concludeProblem(board));
   const words = useWords();
   const canUndo = useCanStep(boardId, 'past');
   const roomy = useWindowDimensions().width / useTextScale() >= ROOMY_WIDTH;
@@ -47,7 +48,7 @@ export function HeaderActions({ boardId, readOnly, problem, open }: HeaderAction
       <IconButton
         label="Board options"
         icon={Ellipsis}
-        onPress={() => open({ on: 'board', kind: 'menu' })}
+        onPress={() => sheets.open({ on: 'board', kind: 'menu' })}
       />
       {!readOnly && (
         <Button

@@ -1,19 +1,19 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useTextScale } from '@/components/platform/textSize';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { makeStyles, size, typeScale } from '@/components/theme';
-import type { Board, Evidence } from '@/features/domain/schema';
+import type { Evidence } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 
-import { charactersPerLine, estimateLines } from '../estimateLines';
-import type { OpenSheet } from '../sheets';
+import { estimateLines } from '../estimateLines';
+import type { Matrix } from '../matrixStore';
 import { isNonDiagnostic } from '../why/lead';
 import { CELL_GAP, GUTTER, type Span } from './geometry';
-import { hyphenate } from './hyphenate';
-import { columnHeader } from './shell/columnHeader';
+import { gridRole } from './shell/gridRole';
 
 const CAPTION = typeScale.caption;
 const PADDING = { vertical: 6, end: CELL_GAP };
@@ -21,25 +21,27 @@ const MOST_LINES = 4;
 /** The headings stay in view, so their titles may take only this share of the screen's height. */
 const HEIGHT_SHARE = 0.1;
 
+const REMARKS = {
+  alike: { shown: ' · alike', spoken: '. Rated all alike' },
+  setAside: { shown: ' · aside', spoken: '. Set aside' },
+};
+
 interface ColumnHeadingsProps extends Span {
-  board: Board;
+  matrix: Matrix;
+  evidence: Evidence[];
   pitch: number;
-  tabStop: number;
-  open: OpenSheet;
 }
 
 export function ColumnHeadings({
-  board,
+  matrix,
+  evidence,
   start,
   end,
   pitch,
-  tabStop,
-  open,
 }: ColumnHeadingsProps): ReactNode {
   const styles = useStyles();
   const scale = useTextScale();
   const screen = useWindowDimensions();
-  const { evidence } = board;
   if (evidence.length === 0) return null;
 
   // One height for every column, mounted or not, so that scrolling across moves nothing down.
@@ -56,11 +58,9 @@ export function ColumnHeadings({
           key={item.id}
           evidence={item}
           column={start + index}
-          alike={isNonDiagnostic(board, start + index)}
-          tabStop={start + index === tabStop}
           width={pitch}
           lines={lines}
-          open={open}
+          matrix={matrix}
         />
       ))}
     </View>
@@ -68,51 +68,50 @@ export function ColumnHeadings({
 }
 
 interface ColumnHeadingProps {
+  matrix: Matrix;
   evidence: Evidence;
   column: number;
-  alike: boolean;
-  tabStop: boolean;
   width: number;
   lines: number;
-  open: OpenSheet;
 }
 
-function ColumnHeading({
-  evidence: { id, title },
+const ColumnHeading = memo(function ColumnHeading({
+  matrix,
+  evidence: { id, title, setAside },
   column,
-  alike,
-  tabStop,
   width,
   lines,
-  open,
 }: ColumnHeadingProps): ReactNode {
   const styles = useStyles();
   const words = useWords();
-  const perLine = charactersPerLine(CAPTION.size * useTextScale(), width - PADDING.end);
+  const alike = useStore(matrix, ({ board }) => isNonDiagnostic(board, column));
+  const remark = setAside ? REMARKS.setAside : alike ? REMARKS.alike : undefined;
   return (
     <Tappable
-      {...columnHeader(column, tabStop)}
+      {...gridRole('columnheader', column)}
       testID={`evidence-${id}`}
-      aria-label={`${words.Evidence} ${column + 1}: ${title}${alike ? '. Rated all alike' : ''}`}
-      onPress={() => open({ on: 'evidence', id, kind: 'details' })}
+      aria-label={`${words.Evidence} ${column + 1}: ${title}${remark?.spoken ?? ''}`}
+      onPress={() => matrix.sheets.open({ on: 'evidence', id, kind: 'details' })}
       style={[styles.heading, { width }]}
     >
       <Text variant="caption" tone="muted" strong numberOfLines={1}>
-        {alike ? `${column + 1} · alike` : column + 1}
+        {`${column + 1}${remark?.shown ?? ''}`}
       </Text>
       <Text
         variant="caption"
-        tone={alike ? 'muted' : 'text'}
+        tone={remark ? 'muted' : 'text'}
         numberOfLines={lines}
         android_hyphenationFrequency="normal"
+        style={setAside && styles.struck}
       >
-        {hyphenate(title, perLine)}
+        {title}
       </Text>
     </Tappable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   strip: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.line },
+  struck: { textDecorationLine: 'line-through' },
   heading: { paddingTop: PADDING.vertical, paddingRight: PADDING.end },
 }));

@@ -1,61 +1,68 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { falsifierState } from '@/features/domain/board';
-import type { Cell } from '@/features/domain/cells';
-import { firstPlaced, rankRows } from '@/features/domain/rank';
-import type { Board, Evidence } from '@/features/domain/schema';
 import { useWords } from '@/features/vocabulary/useWords';
 import { useLatest } from '@/utils/useLatest';
 
-import { cellBeingRated, type MatrixSheet, type Sheets } from '../sheets';
-import { useShowsBayes } from '../useShowsBayes';
+import { useCellKeys } from '../keys/useCellKeys';
+import type { Matrix, MatrixState } from '../matrixStore';
+import { useBayesRule } from '../useShowsBayes';
 import { ColumnAxis, RowAxis } from './Axes';
 import { ColumnHeadings } from './ColumnHeadings';
 import { GridRow } from './GridRow';
 import { Scroller } from './shell/Scroller';
+import type { ScrollerHandle } from './shell/types';
 import { useGridView } from './useGridView';
 
 interface GridProps {
-  board: Board;
+  matrix: Matrix;
+  readOnly: boolean;
   above: ReactNode;
   below: ReactNode;
-  sheets: Sheets;
-  onCellKey: (key: string, cell: Cell) => boolean;
 }
 
-/** The column that is being rated, or the newest while more are being added. */
-function columnToShow(sheet: MatrixSheet | undefined, evidence: Evidence[]): number | undefined {
-  if (sheet?.on === 'board' && sheet.kind === 'addEvidence') return evidence.length - 1;
-  const cell = cellBeingRated(sheet);
-  return cell && evidence.findIndex(({ id }) => id === cell.evidenceId);
+/** The evidence that is being rated, or the newest while more is being added. */
+function evidenceToShow({ board, sheet, cell }: MatrixState): string | undefined {
+  const adding = sheet?.on === 'board' && sheet.kind === 'addEvidence';
+  return adding ? board.evidence.at(-1)?.id : cell?.evidenceId;
 }
 
-export function Grid({ board, above, below, sheets, onCellKey }: GridProps): ReactNode {
+export function Grid({ matrix, readOnly, above, below }: GridProps): ReactNode {
   const words = useWords();
-  const { evidence, hypotheses } = board;
-  const { view, columns, mounted, onView } = useGridView(hypotheses.length, evidence.length);
+  const showsBayes = useBayesRule();
+  const bayes = useStore(matrix, ({ board }) => showsBayes(board));
+  const evidence = useStore(matrix, ({ board }) => board.evidence);
+  const allRows = useStore(matrix, (state) => state.rows);
+  const { columns, mounted, onView } = useGridView(allRows.length, evidence.length);
   const { start, end } = mounted.columns;
 
   // Every row gets its heading, for screen readers, but those out of sight wait for the first paint.
-  const rowLimit = useDeferredValue(Infinity, mounted.rows.end);
-  const rows = rankRows(board).slice(0, rowLimit);
-  const falsifiers = rows.map(({ hypothesis }) => falsifierState(board, hypothesis));
-  const [leader, ...levelWithLeader] = firstPlaced(board);
-  const bayes = useShowsBayes(board);
-  const shownColumn = useStore(sheets, (sheet) => columnToShow(sheet, evidence));
+  const rows = allRows.slice(0, useDeferredValue(Infinity, mounted.rows.end));
 
+  const scroller = useRef<ScrollerHandle>(null);
+  useEffect(() => {
+    const show = (state: MatrixState, before?: MatrixState): void => {
+      const wanted = evidenceToShow(state);
+      if (!wanted || (before && wanted === evidenceToShow(before))) return;
+      const column = evidence.findIndex(({ id }) => id === wanted);
+      if (column >= 0) scroller.current?.showColumn(column);
+    };
+    show(matrix.getState());
+    return matrix.subscribe(show);
+  }, [matrix, evidence]);
+
+  const onCellKey = useCellKeys(matrix);
   const onKey = useLatest((key: string, row: number, column: number) => {
-    const [hypothesisId, evidenceId] = [rows[row]?.hypothesis.id, evidence[column]?.id];
+    const [hypothesisId, evidenceId] = [rows[row]?.id, evidence[column]?.id];
     return Boolean(hypothesisId && evidenceId && onCellKey(key, { hypothesisId, evidenceId }));
   });
 
   return (
     <Scroller
+      ref={scroller}
       label={words.Matrix}
       columns={columns}
-      rowIds={rows.map(({ hypothesis }) => hypothesis.id)}
-      shownColumn={shownColumn}
+      rowIds={rows.map(({ id }) => id)}
       above={
         <>
           {above}
@@ -63,14 +70,7 @@ export function Grid({ board, above, below, sheets, onCellKey }: GridProps): Rea
         </>
       }
       columnHeadings={
-        <ColumnHeadings
-          board={board}
-          start={start}
-          end={end}
-          pitch={columns.pitch}
-          tabStop={view.column}
-          open={sheets.open}
-        />
+        <ColumnHeadings {...{ matrix, evidence, start, end }} pitch={columns.pitch} />
       }
       rowAxis={<RowAxis />}
       below={below}
@@ -78,25 +78,13 @@ export function Grid({ board, above, below, sheets, onCellKey }: GridProps): Rea
       onCellKey={onKey}
     >
       {rows.map((row, index) => {
-        const { id } = row.hypothesis;
         const near = index >= mounted.rows.start && index < mounted.rows.end;
         return (
           <GridRow
-            key={id}
-            boardId={board.id}
-            readOnly={board.conclusion !== undefined}
-            hypothesis={row.hypothesis}
-            rank={row.rank}
-            tied={row.tied}
-            leading={id === leader?.id && levelWithLeader.length === 0}
-            bayes={bayes}
-            falsifier={falsifiers[index] ?? 'notSet'}
-            evidence={evidence}
+            key={row.id}
+            {...{ matrix, row, readOnly, bayes, evidence, columns }}
             start={near ? start : 0}
             end={near ? end : 0}
-            tabStop={near ? view.column : 0}
-            columns={columns}
-            sheets={sheets}
           />
         );
       })}

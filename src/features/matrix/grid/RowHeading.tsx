@@ -8,53 +8,36 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Span, Text } from '@/components/Text';
 import { size, space } from '@/components/theme';
-import { isActive, type FalsifierState } from '@/features/domain/board';
 import { reinstate } from '@/features/domain/hypotheses';
-import { tallyOf } from '@/features/domain/scores';
 import { editAtOnce } from '@/features/store/edits';
 
-import type { OpenSheet } from '../sheets';
+import type { Matrix } from '../matrixStore';
+import type { Row } from '../rows';
 import { GUTTER } from './geometry';
 import { RankMark } from './RankMark';
 import { RowMarkers } from './RowMarkers';
 import { RowScores } from './RowScores';
-import type { RowSubject } from './useLiveRow';
 
-export interface RowHeadingProps extends RowSubject {
+export interface RowHeadingProps {
+  matrix: Matrix;
+  row: Row;
   readOnly: boolean;
-  rank: number | undefined;
-  tied: boolean;
-  leading: boolean;
   bayes: boolean;
-  falsifier: FalsifierState;
-  open: OpenSheet;
 }
 
-export function RowHeading({
-  boardId,
-  evidence,
-  readOnly,
-  hypothesis,
-  rank,
-  tied,
-  leading,
-  bayes,
-  falsifier,
-  open,
-}: RowHeadingProps): ReactNode {
-  const { id, title, steelMan } = hypothesis;
-  const { oneSided } = tallyOf({ evidence }, hypothesis);
-  const active = isActive(hypothesis);
+export function RowHeading({ matrix, row, readOnly, bayes }: RowHeadingProps): ReactNode {
+  const { boardId, sheets } = matrix;
+  const { id, title, steelMan, active, place } = row;
   const tone = active ? 'text' : 'muted';
   return (
     <View testID={`hypothesis-${id}`} style={styles.heading}>
-      <RankMark rank={rank} tied={tied} leading={leading} />
+      <RankMark rank={place.rank} tied={place.tied} leading={place.leading} />
       <View style={styles.words}>
         <View style={styles.titleLine}>
           <Tappable
             testID={`row-menu-${id}`}
             aria-label={`${title}, ${readOnly ? 'details' : 'options'}`}
-            onPress={() => open({ on: 'hypothesis', id, kind: 'details' })}
+            onPress={() => sheets.open({ on: 'hypothesis', id, kind: 'details' })}
             style={styles.menu}
           >
             <Text strong tone={tone} style={styles.title}>
@@ -63,10 +46,8 @@ export function RowHeading({
             <Icon icon={Ellipsis} tone="muted" />
           </Tappable>
         </View>
-        <View style={styles.facts}>
-          <RowScores boardId={boardId} evidence={evidence} hypothesis={hypothesis} bayes={bayes} />
-          <RowMarkers id={id} oneSided={oneSided} falsifier={falsifier} open={open} />
-        </View>
+        <RowScores matrix={matrix} id={id} active={active} bayes={bayes} />
+        <RowMarkers matrix={matrix} row={row} />
         {!active && (
           <Text variant="small" tone="muted" numberOfLines={3} style={styles.steelMan}>
             <Span strong>Best case: </Span>
@@ -104,7 +85,6 @@ const styles = StyleSheet.create({
     paddingBottom: TITLE_PADDING.bottom,
   },
   title: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   steelMan: { marginTop: space.xs },
   reinstate: { alignSelf: 'flex-start', marginStart: -9, marginBottom: -space.sm },
 });

@@ -3,67 +3,103 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useStore } from 'zustand';
 
+import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
+import { useTextScale } from '@/components/platform/textSize';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { space, type Tone } from '@/components/theme';
-import type { FalsifierState } from '@/features/domain/board';
-import { FALSIFIER_LABELS } from '@/features/vocabulary/labels';
+import { size, space, typeScale, type Tone } from '@/components/theme';
+import { wasObserved } from '@/features/domain/falsifiers';
+import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
 
-import type { OpenSheet } from '../sheets';
+import { Live } from '../Live';
+import { tallyIn, type Matrix, type MatrixState } from '../matrixStore';
+import type { Row } from '../rows';
+import { verdictOn } from '../verdictOn';
+
+const ICON = 13;
+/** The width of the word "One-sided" at the usual text size, and a little over. */
+const BIAS_WORD = 68;
 
 interface RowMarkersProps {
-  id: string;
-  oneSided: boolean;
-  falsifier: FalsifierState;
-  open: OpenSheet;
+  matrix: Matrix;
+  row: Row;
 }
 
-/** The bias flag and the falsifier's state. Each opens its explanation. */
-export function RowMarkers({ id, oneSided, falsifier, open }: RowMarkersProps): ReactNode {
-  if (!oneSided && falsifier === 'notSet') return null;
-  const explainFalsifier = (): void => open({ on: 'hypothesis', id, kind: 'falsifier' });
+/** The line under a row's scores: its verdict, its gaps, its falsifier and the bias flag. */
+export function RowMarkers({ matrix, row: { id, falsifier, place } }: RowMarkersProps): ReactNode {
+  const { roomForGaps, roomForSuggestions, roomForBias } = place;
+  const verdict = useStore(matrix, ({ board }) => verdictOn(board, id));
+  const oneSided = useStore(matrix, (state) => tallyIn(state, id)?.oneSided);
+  const biasWidth = { width: ICON + space.xs + BIAS_WORD * useTextScale() };
+  const observed = wasObserved(falsifier);
+  const progress = (state: MatrixState): string => {
+    const { rated = 0, unrated = 0, suggested = 0 } = tallyIn(state, id) ?? {};
+    return [
+      (roomForGaps || unrated > 0) && `${rated} of ${rated + unrated} rated`,
+      (roomForSuggestions || suggested > 0) && `${suggested}\u00a0suggested`,
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  };
+
   return (
-    <View style={styles.markers}>
-      {oneSided && (
-        <Marker
-          testID={`bias-${id}`}
-          icon={Flag}
-          tone="accent"
-          label="One-sided"
-          onPress={() => open({ on: 'hypothesis', id, kind: 'bias' })}
-        />
+    <View style={styles.line}>
+      {verdict && <Badge testID={`verdict-on-${id}`} label={verdict} tone="accent" />}
+      {(roomForGaps || roomForSuggestions) && (
+        <Text variant="small" tone="muted" style={styles.figures}>
+          <Live matrix={matrix} text={progress} />
+        </Text>
       )}
-      {falsifier === 'observed' && (
-        <Marker
-          testID={`falsifier-observed-${id}`}
-          icon={TriangleAlert}
-          tone="danger"
-          label={FALSIFIER_LABELS.observed}
-          onPress={explainFalsifier}
-        />
-      )}
-      {falsifier === 'notObserved' && (
-        <Marker icon={Crosshair} tone="muted" label="Falsifier set" onPress={explainFalsifier} />
+      {(falsifier !== 'notSet' || oneSided || roomForBias) && (
+        <View style={styles.markers}>
+          {falsifier !== 'notSet' && (
+            <Marker
+              testID={observed ? `falsifier-observed-${id}` : undefined}
+              icon={observed ? TriangleAlert : Crosshair}
+              tone={falsifier === 'observed' ? 'danger' : 'muted'}
+              label={observed ? describeFalsifier(falsifier) : 'Falsifier set'}
+              onPress={() => matrix.sheets.open({ on: 'hypothesis', id, kind: 'falsifier' })}
+            />
+          )}
+          {oneSided ? (
+            <Marker
+              testID={`bias-${id}`}
+              icon={Flag}
+              tone="accent"
+              label="One-sided"
+              onPress={() => matrix.sheets.open({ on: 'hypothesis', id, kind: 'bias' })}
+              style={biasWidth}
+            />
+          ) : (
+            roomForBias && (
+              <View style={[styles.marker, styles.room, biasWidth]}>
+                <Text aria-hidden variant="small">
+                  {'\u00a0'}
+                </Text>
+              </View>
+            )
+          )}
+        </View>
       )}
     </View>
   );
 }
 
-interface MarkerProps {
+interface MarkerProps extends Pick<ViewProps, 'testID' | 'style'> {
   icon: LucideIcon;
   tone: Tone;
   label: string;
   onPress: () => void;
-  testID?: string;
 }
 
-function Marker({ icon, tone, label, ...rest }: MarkerProps): ReactNode {
+function Marker({ icon, tone, label, style, ...rest }: MarkerProps): ReactNode {
   return (
-    <Tappable style={styles.marker} {...rest}>
-      <Icon icon={icon} tone={tone} size={13} />
+    <Tappable style={[styles.marker, style]} {...rest}>
+      <Icon icon={icon} tone={tone} size={ICON} />
       <Text variant="small" tone={tone}>
         {label}
       </Text>
@@ -71,23 +107,28 @@ function Marker({ icon, tone, label, ...rest }: MarkerProps): ReactNode {
   );
 }
 
-// A marker's touch area fills the space between title and cells. Any more would steal their taps.
-const OVERHANG = { top: 5, bottom: 8 };
+// A marker's touch area reaches over the scores and down to the cells, and takes no other's taps.
+const OVERHANG = { top: size.target - typeScale.small.line - space.sm, bottom: space.sm };
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  figures: { fontVariant: ['tabular-nums'] },
   markers: {
     flexDirection: 'row',
-    gap: 10,
+    flexWrap: 'wrap',
+    columnGap: 10,
     maxWidth: '100%',
     marginTop: -OVERHANG.top,
     marginBottom: -OVERHANG.bottom,
+    pointerEvents: 'box-none',
   },
   marker: {
     flexDirection: 'row',
-    flexShrink: 1,
     alignItems: 'center',
     gap: space.xs,
+    maxWidth: '100%',
     paddingTop: OVERHANG.top,
     paddingBottom: OVERHANG.bottom,
   },
+  room: { pointerEvents: 'none' },
 });

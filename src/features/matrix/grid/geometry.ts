@@ -37,6 +37,10 @@ export interface Span {
   end: number;
 }
 
+export function isSmall(rowCount: number, columnCount: number): boolean {
+  return rowCount * columnCount <= SMALL_BOARD_CELLS;
+}
+
 /** What is on screen. It changes once a row or column, not once a pixel. */
 export interface GridView {
   width: number;
@@ -80,7 +84,7 @@ export function spansToMount(
   rowCount: number,
   { count, pitch, viewWidth }: Columns,
 ): { rows: Span; columns: Span } {
-  if (rowCount * count <= SMALL_BOARD_CELLS) {
+  if (isSmall(rowCount, count)) {
     return { rows: { start: 0, end: rowCount }, columns: { start: 0, end: count } };
   }
   const moved = Math.max(

@@ -3,13 +3,19 @@ import { useWindowDimensions } from 'react-native';
 
 import { useTextScale } from '@/components/platform/textSize';
 
-import { layOutColumns, sameView, spansToMount, type Columns, type GridView } from './geometry';
+import {
+  isSmall,
+  layOutColumns,
+  sameView,
+  spansToMount,
+  type Columns,
+  type GridView,
+} from './geometry';
 
 /** For guessing what is in view before anything is measured. */
 const TYPICAL_ROW_HEIGHT = 140;
 
 interface GridViewState {
-  view: GridView;
   columns: Columns;
   mounted: ReturnType<typeof spansToMount>;
   onView: (view: GridView) => void;
@@ -26,6 +32,7 @@ export function useGridView(rowCount: number, columnCount: number): GridViewStat
   // Most scroll events change nothing, and even an unchanged state can cost a render.
   const reported = useRef(view);
   const onView = (next: GridView): void => {
+    if (isSmall(rowCount, columnCount) && next.width === reported.current.width) return;
     if (!sameView(reported.current, next)) setView((reported.current = next));
   };
 
@@ -38,5 +45,5 @@ export function useGridView(rowCount: number, columnCount: number): GridViewStat
     () => layOutColumns(columnCount, view.width, textScale),
     [columnCount, view.width, textScale],
   );
-  return { view, columns, mounted: spansToMount(view, drawn, rowCount, columns), onView };
+  return { columns, mounted: spansToMount(view, drawn, rowCount, columns), onView };
 }

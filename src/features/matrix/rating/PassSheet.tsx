@@ -1,24 +1,27 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { ScrollView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Stack';
+import { useTextScale } from '@/components/platform/textSize';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { rateCell, type Cell } from '@/features/domain/cells';
-import type { RatingValue } from '@/features/domain/ratings';
+import type { Cell } from '@/features/domain/cells';
 import type { Board } from '@/features/domain/schema';
-import { editAtOnce, undo } from '@/features/store/edits';
-import { useCanStep } from '@/features/store/useBoard';
-import { useLatest } from '@/utils/useLatest';
+import { describeSource } from '@/features/vocabulary/describeSource';
+import { useToday } from '@/utils/useToday';
 
 import { UNDO_KEY } from '../keys/keyMeanings';
 import { useKeys } from '../keys/useKeys';
-import type { Sheets } from '../sheets';
-import { cellFacts } from './cellFacts';
-import { currentCell, step, undoStep, type Pass } from './pass';
-import { PassProgress, PassPrompt } from './PassParts';
-import { RatingSheet } from './RatingSheet';
+import { Live } from '../Live';
+import type { Matrix, MatrixState } from '../matrixStore';
+import { cellFacts, hasCell, type CellFacts } from './cellFacts';
+import { FalsifierBox, falsifierStage } from './FalsifierBox';
+import { NotedSheet } from './NotedSheet';
+import { passActions } from './passActions';
+import { PassHeader } from './PassHeader';
+import { promptHeight } from './promptHeight';
+import { hasUnsavedNote } from './useRatingNote';
 
 const ARROWS: Record<string, 'skipped' | 'back'> = {
   ArrowRight: 'skipped',
@@ -27,70 +30,102 @@ const ARROWS: Record<string, 'skipped' | 'back'> = {
   ArrowUp: 'back',
 };
 
-interface PassSheetProps {
-  board: Board;
-  pass: Pass;
-  cell: Cell;
-  sheets: Sheets;
-  onClose: () => void;
+function factsIn({ board, cell }: MatrixState): CellFacts | undefined {
+  return cell && hasCell(board, cell) ? cellFacts(board, cell) : undefined;
 }
 
-/** The rating sheet, moving on to the next waiting cell after each tap. */
-export function PassSheet({ board, pass, cell, sheets, onClose }: PassSheetProps): ReactNode {
-  const boardId = board.id;
-  // A pass changes no title.
-  const [boardAtStart] = useState(board);
-  const hasHistory = useCanStep(boardId, 'past');
-  const canUndo = pass.lastStep !== undefined && (hasHistory || !pass.lastStep.rated);
-
-  // A tap can land before the last one has rendered, and must still get the next cell.
-  const latest = useRef(pass);
-  const goTo = (next: Pass): void => {
-    latest.current = next;
-    sheets.open(currentCell(next) && { on: 'pass', pass: next });
-  };
-
-  const rate = async (value: RatingValue, note?: string): Promise<boolean> => {
-    const before = latest.current;
-    const target = currentCell(before);
-    if (!target) return false;
-    goTo(step(before, 'rated'));
-    const saved = await editAtOnce(boardId, (current) => rateCell(current, target, value, note));
-    // The board has gone back to its last saved state, so the pass goes back with it.
-    if (!saved && latest.current.position > before.position) goTo(before);
-    return saved;
-  };
-  const move = (how: 'skipped' | 'back'): void => goTo(step(latest.current, how));
-  const skip = (): void => move('skipped');
-  const takeBack = useLatest(() => {
-    if (!canUndo) return;
-    if (latest.current.lastStep?.rated) void undo(boardId);
-    goTo(undoStep(latest.current));
+/**
+ * The rating sheet, moving on to the next waiting cell after each tap. Its words follow the pass
+ * by themselves, and the sheet renders only for a cell that has a suggestion or a note.
+ */
+export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
+  const { boardId } = matrix;
+  const today = useToday();
+  const [actions] = useState(() => passActions(matrix));
+  const kind = useStore(matrix, ({ board }) => board.kind);
+  const rating = useStore(matrix, (state) => factsIn(state)?.rating);
+  const savedNote = useStore(matrix, (state) => factsIn(state)?.note);
+  const [asked, setAsked] = useState<Cell>();
+  const noteCell = useStore(matrix, (state) => {
+    const { cell } = state;
+    const shown = cell && (cell === asked || factsIn(state)?.note || hasUnsavedNote(boardId, cell));
+    return shown ? cell : undefined;
   });
+
+  const { width } = useWindowDimensions();
+  const scale = useTextScale();
+  const height = useMemo(
+    () => promptHeight(matrix.getState().board, width, scale),
+    [matrix, width, scale],
+  );
+  const evidence = useRef<ScrollView>(null);
+  const hypothesis = useRef<ScrollView>(null);
+  useEffect(
+    () =>
+      matrix.subscribe(({ cell }, { cell: before }) => {
+        const top = { y: 0, animated: false };
+        if (cell !== before) hypothesis.current?.scrollTo(top);
+        if (cell?.evidenceId !== before?.evidenceId) evidence.current?.scrollTo(top);
+      }),
+    [matrix],
+  );
 
   useKeys((key) => {
     const arrow = ARROWS[key];
-    if (arrow) move(arrow);
-    if (key === UNDO_KEY) takeBack();
+    if (arrow) actions.move(arrow);
+    if (key === UNDO_KEY) actions.takeBack();
     return arrow !== undefined || key === UNDO_KEY;
   });
-  const { hypothesis, evidence, rating } = cellFacts(board, cell);
-  useAnnouncement(`${hypothesis}, ${evidence}`);
 
+  const source = (state: MatrixState): string | undefined => {
+    const facts = factsIn(state);
+    return facts && describeSource(facts.evidence, today);
+  };
   return (
-    <RatingSheet
-      board={board}
-      cell={cell}
-      header={
-        <Row gap="xs">
-          <PassProgress board={boardAtStart} sheets={sheets} />
-          <IconButton label="Undo" icon={Undo2} disabled={!canUndo} onPress={takeBack} />
-        </Row>
-      }
-      prompt={<PassPrompt board={boardAtStart} sheets={sheets} rating={rating} />}
-      action={<Button testID="rate-skip" label="Skip" onPress={skip} />}
-      onRate={rate}
-      onClose={onClose}
+    <NotedSheet
+      {...{ boardId, kind, rating, noteCell, savedNote }}
+      header={<PassHeader matrix={matrix} onUndo={actions.takeBack} />}
+      paging={{ height, evidence, hypothesis }}
+      evidence={<Live matrix={matrix} text={(state) => factsIn(state)?.evidence.title} />}
+      source={<Live matrix={matrix} text={source} />}
+      hypothesis={<HypothesisTitle matrix={matrix} />}
+      falsifier={(rate) => (
+        <PassFalsifier
+          matrix={matrix}
+          kind={kind}
+          onLink={actions.link}
+          onRateStronglyAgainst={() => rate('strongAgainst')}
+        />
+      )}
+      actions={<Button testID="rate-skip" label="Skip" onPress={() => actions.move('skipped')} />}
+      onShowNote={() => setAsked(matrix.getState().cell)}
+      onRate={actions.rate}
+      onSaveNote={actions.saveNote}
+      onClose={() => matrix.sheets.open(undefined)}
     />
   );
+}
+
+/** It also has each new cell read aloud. */
+function HypothesisTitle({ matrix }: { matrix: Matrix }): ReactNode {
+  const title = useStore(matrix, (state) => factsIn(state)?.hypothesis.title);
+  const evidence = useStore(matrix, (state) => factsIn(state)?.evidence.title);
+  useAnnouncement(title && `${title}, ${evidence}`);
+  return title;
+}
+
+interface PassFalsifierProps {
+  matrix: Matrix;
+  kind: Board['kind'];
+  onLink: (linked: boolean) => void;
+  onRateStronglyAgainst: () => void;
+}
+
+function PassFalsifier({ matrix, ...box }: PassFalsifierProps): ReactNode {
+  const stage = useStore(matrix, (state) => {
+    const facts = factsIn(state);
+    return facts && falsifierStage(facts);
+  });
+  const text = <Live matrix={matrix} text={(state) => factsIn(state)?.hypothesis.falsifier} />;
+  return stage && <FalsifierBox stage={stage} text={text} {...box} />;
 }

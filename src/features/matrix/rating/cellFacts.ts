@@ -1,25 +1,29 @@
 import { columnOf, hypothesisOf } from '@/features/domain/board';
 import type { Cell } from '@/features/domain/cells';
 import { ratingAt, type Rating } from '@/features/domain/ratings';
-import type { Board } from '@/features/domain/schema';
+import type { Board, Evidence, Hypothesis } from '@/features/domain/schema';
 
-interface CellFacts {
-  hypothesis: string;
-  evidence: string;
+export interface CellFacts {
+  hypothesis: Hypothesis;
+  evidence: Evidence;
   column: number;
   rating: Rating | undefined;
   note: string | undefined;
+  /** The evidence is linked as the hypothesis's falsifier. */
+  linked: boolean;
 }
 
 export function cellFacts(board: Board, { hypothesisId, evidenceId }: Cell): CellFacts {
-  const { title, ratings, ratingNotes } = hypothesisOf(board, hypothesisId);
+  const hypothesis = hypothesisOf(board, hypothesisId);
   const column = columnOf(board, evidenceId);
+  const evidence = board.evidence[column] as Evidence;
   return {
-    hypothesis: title,
-    evidence: board.evidence[column]?.title ?? '',
+    hypothesis,
+    evidence,
     column,
-    rating: ratingAt(ratings, column),
-    note: ratingNotes?.[evidenceId],
+    rating: ratingAt(hypothesis.ratings, column),
+    note: hypothesis.ratingNotes?.[evidenceId],
+    linked: evidence.falsifiesHypothesisIds.includes(hypothesisId),
   };
 }
 

@@ -8,7 +8,9 @@ import { tallyOf } from '@/features/domain/scores';
 interface Step {
   from: number;
   /** Whether the step changed the board, as a skip does not. */
-  rated: boolean;
+  edited: boolean;
+  /** The note that it saved, for Undo to offer again. */
+  note?: string;
   before?: Step;
 }
 
@@ -19,7 +21,7 @@ export interface Pass {
   lastStep?: Step;
 }
 
-/** Unrated and merely suggested cells of the active hypotheses. */
+/** Unrated and merely suggested cells of the active hypotheses, on the evidence that counts. */
 export function countWaiting(board: Board): number {
   return board.hypotheses
     .filter(isActive)
@@ -33,7 +35,7 @@ export function startPass(board: Board, onlyEvidenceIds?: string[]): Pass {
     .map(({ hypothesis }) => hypothesis)
     .filter(isActive);
   const cells = board.evidence.flatMap((evidence, column) =>
-    (onlyEvidenceIds?.includes(evidence.id) === false ? [] : rows)
+    (evidence.setAside || onlyEvidenceIds?.includes(evidence.id) === false ? [] : rows)
       .filter(({ ratings }) => ratingAt(ratings, column)?.suggested ?? true)
       .map(({ id }) => ({ hypothesisId: id, evidenceId: evidence.id })),
   );
@@ -44,10 +46,21 @@ export function currentCell({ cells, position }: Pass): Cell | undefined {
   return cells[position];
 }
 
-export function step(pass: Pass, move: 'rated' | 'skipped' | 'back'): Pass {
-  const position = pass.position + (move === 'back' ? -1 : 1);
+const MOVES = {
+  rated: { by: 1, edited: true },
+  /** A note was saved, or a falsifier linked. */
+  edited: { by: 0, edited: true },
+  skipped: { by: 1, edited: false },
+  back: { by: -1, edited: false },
+};
+
+export type Move = keyof typeof MOVES;
+
+export function step(pass: Pass, move: Move, note?: string): Pass {
+  const { by, edited } = MOVES[move];
+  const position = pass.position + by;
   if (position < 0) return pass;
-  const lastStep = { from: pass.position, rated: move === 'rated', before: pass.lastStep };
+  const lastStep = { from: pass.position, edited, note, before: pass.lastStep };
   return { ...pass, position, lastStep };
 }
 

@@ -2,7 +2,7 @@ import {
   createContext,
   startTransition,
   use,
-  useEffect,
+  useImperativeHandle,
   useRef,
   useState,
   type ReactNode,
@@ -37,10 +37,10 @@ const RowContext = createContext<{
  * of scrolling only to choose the cells to mount.
  */
 export function Scroller({
+  ref,
   label,
   columns,
   rowIds,
-  shownColumn,
   above,
   rowAxis,
   below,
@@ -71,13 +71,10 @@ export function Scroller({
     moved({ left: nativeEvent.contentOffset.x }),
   );
 
-  useEffect(() => {
-    if (shownColumn === undefined) return;
-    across.current?.scrollTo({
-      x: scrollToShow(shownColumn, place.current.left, columns),
-      animated,
-    });
-  }, [shownColumn, columns, animated]);
+  useImperativeHandle(ref, () => ({
+    showColumn: (column) =>
+      across.current?.scrollTo({ x: scrollToShow(column, place.current.left, columns), animated }),
+  }));
 
   const following = { transform: [{ translateX: Animated.multiply(scrollX, -1) }] };
   return (

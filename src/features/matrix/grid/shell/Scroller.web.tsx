@@ -1,36 +1,37 @@
-import './grid.css';
+import './grid.web.css';
 
 import {
   startTransition,
   useEffect,
   useEffectEvent,
+  useImperativeHandle,
   useRef,
-  type CSSProperties,
   type KeyboardEvent,
   type ReactNode,
 } from 'react';
 import { flushSync } from 'react-dom';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { GLYPH_TYPE } from '@/components/ScaleMark';
-
 import { firstColumnAt, rowsBetween, scrollToShow } from '../geometry';
-import { FIRST_COLUMN_INDEX, HEADING_ROW, positionAfterKey, type Position } from './arrowKeys';
+import { FIRST_COLUMN_INDEX, HEADING_ROW, positionAfterKey, type Position } from './arrowKeys.web';
 import type { RowFrameProps, ScrollerProps } from './types';
-import { rowsOf, useGlide } from './useGlide';
+import { rowsOf, useGlide } from './useGlide.web';
 
-/** Set once, not on each of the cells that a fling mounts. */
-const CELL_TYPE = {
-  '--cell-font': `${GLYPH_TYPE.fontSize}/${GLYPH_TYPE.lineHeight} ${GLYPH_TYPE.fontFamily}`,
-  '--cell-spacing': `${GLYPH_TYPE.letterSpacing}px`,
-} as CSSProperties;
+/** Tab stops once in each row, at the first column in view, and the arrow keys reach the rest. */
+function placeTabStops(box: HTMLElement, column: number): void {
+  const wanted = `[aria-colindex="${column + FIRST_COLUMN_INDEX}"]`;
+  const move = (selector: string, tabIndex: number): void =>
+    box.querySelectorAll<HTMLElement>(selector).forEach((each) => (each.tabIndex = tabIndex));
+  move(`[aria-colindex][tabindex="0"]:not(${wanted})`, -1);
+  move(`${wanted}[tabindex="-1"]`, 0);
+}
 
 /** One box that scrolls both ways, with sticky headings and ARIA's grid roles and keys. */
 export function Scroller({
+  ref,
   label,
   columns,
   rowIds,
-  shownColumn,
   above,
   rowAxis,
   below,
@@ -45,6 +46,10 @@ export function Scroller({
   const still = useReducedMotion();
   const order = rowIds.join();
   useGlide(body, order, still);
+  const firstColumn = useRef(0);
+  useEffect(() => {
+    if (box.current) placeTabStops(box.current, firstColumn.current);
+  });
 
   const report = (): void => {
     // A screen that another one covers has no size.
@@ -53,9 +58,11 @@ export function Scroller({
     const top = scrollTop - body.current.offsetTop;
     const covered = headings.current.offsetHeight;
     const heights = rowsOf(body.current).map((row) => row.offsetHeight);
+    const column = firstColumnAt(scrollLeft, columns);
+    if (column !== firstColumn.current) placeTabStops(box.current, (firstColumn.current = column));
     onView({
       width: clientWidth,
-      column: firstColumnAt(scrollLeft, columns),
+      column,
       rows: rowsBetween(heights, top + covered, top + clientHeight),
     });
     style.scrollPaddingTop = `${covered}px`;
@@ -69,13 +76,15 @@ export function Scroller({
     // Observing anew reports once, which a new order needs though no size has changed.
   }, [order]);
 
-  useEffect(() => {
-    if (shownColumn === undefined || !box.current) return;
-    const { scrollLeft } = box.current;
-    const left = scrollToShow(shownColumn, scrollLeft, columns);
-    const near = Math.abs(left - scrollLeft) < columns.viewWidth;
-    box.current.scrollTo({ left, behavior: near && !still ? 'smooth' : 'instant' });
-  }, [shownColumn, columns, still]);
+  useImperativeHandle(ref, () => ({
+    showColumn: (column) => {
+      if (!box.current) return;
+      const { scrollLeft } = box.current;
+      const left = scrollToShow(column, scrollLeft, columns);
+      const near = Math.abs(left - scrollLeft) < columns.viewWidth;
+      box.current.scrollTo({ left, behavior: near && !still ? 'smooth' : 'instant' });
+    },
+  }));
 
   const focus = ({ row, column }: Position): void => {
     const line = row === HEADING_ROW ? headings.current : body.current?.children[row];
@@ -97,7 +106,7 @@ export function Scroller({
     const used = row !== HEADING_ROW && onCellKey(key, row, column);
     const next = positionAfterKey(key, { row, column }, rowIds.length, columns.count);
     if (next) focus(next);
-    else if (key === ' ') target.click();
+    else if (key === ' ' || key === 'Enter') target.click();
     else if (!used) return;
     event.preventDefault();
   };
@@ -131,9 +140,7 @@ export function Scroller({
                 {rowAxis}
               </div>
             </div>
-            <div ref={body} style={CELL_TYPE}>
-              {children}
-            </div>
+            <div ref={body}>{children}</div>
           </div>
           <div {...pinned}>{below}</div>
         </div>

@@ -1,17 +1,18 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import type { ViewProps } from 'react-native';
-
-import type { Mark } from '@/components/ScaleMark';
 
 import type { Columns, GridView } from '../geometry';
 
+export interface ScrollerHandle {
+  showColumn: (column: number) => void;
+}
+
 export interface ScrollerProps {
+  ref: Ref<ScrollerHandle>;
   label: string;
   columns: Columns;
   /** The ids of the rows in `children`, in order. */
   rowIds: string[];
-  /** A column to bring into view. */
-  shownColumn: number | undefined;
   /** These three scroll away with the rows, but never sideways. */
   above: ReactNode;
   rowAxis: ReactNode;
@@ -33,23 +34,8 @@ export interface RowFrameProps {
   children: ReactNode;
 }
 
-export interface CellButtonProps {
-  /** Without one, the cell is empty and dashed. */
-  mark: Mark | undefined;
-  /** It is the cell being rated. */
-  ringed: boolean;
-  label: string;
-  column: number;
-  /** Tab stops once in each row, and the arrow keys reach the rest. */
-  tabStop: boolean;
-  onPress: () => void;
-  testID: string;
-  /** Drawn over the mark. */
-  children: ReactNode;
-}
-
-/** What makes a column's heading part of the grid, for screen readers and the keyboard. */
-export type ColumnHeaderProps = (
+/** What makes a heading or a cell part of the grid, for screen readers and the keyboard. */
+export type GridRole = (
+  role: 'columnheader' | 'gridcell',
   column: number,
-  tabStop: boolean,
 ) => Pick<ViewProps, 'role' | 'tabIndex'>;

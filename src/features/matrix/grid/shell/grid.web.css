@@ -43,41 +43,19 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
 }
 
 /* react-native-web makes every view and text a paint layer, which each frame of a scroll walks. */
-.matrix [dir],
+.matrix [dir]:not([role='gridcell']),
 .matrix [role='rowheader'] *,
 .matrix-headings [role='columnheader'] {
   position: static;
   z-index: auto;
 }
 
+.matrix-headings {
+  hyphens: auto;
+}
+
 .matrix [role='rowheader'] + * {
   contain: size layout;
-}
-
-.matrix-cell {
-  flex: 1 0 var(--size-target);
-  contain: size layout;
-  padding: 0;
-  border: 0;
-  border-radius: var(--radius-sm);
-  background: none;
-  font: var(--cell-font);
-  letter-spacing: var(--cell-spacing);
-  text-align: center;
-  cursor: pointer;
-}
-
-.matrix-cell:active {
-  opacity: var(--pressed);
-}
-
-.matrix-cell[data-rated='false'] {
-  border: 1px dashed var(--outline);
-}
-
-.matrix-cell[data-ringed='true'] {
-  outline: 2px solid var(--accent);
-  outline-offset: -2px;
 }
 
 /* A row's title reaches behind its scores, which a ring would strike through. Its icon takes it. */

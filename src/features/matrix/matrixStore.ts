@@ -1,0 +1,89 @@
+import { useLayoutEffect, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Cell } from '@/features/domain/cells';
+import type { Board, Hypothesis } from '@/features/domain/schema';
+import { tallyOf, type Tally } from '@/features/domain/scores';
+import { useJournalState } from '@/features/store/state';
+
+import { rowsOf, sameHeadings, type Row } from './rows';
+import { cellBeingRated, createSheets, type MatrixSheet, type Sheets } from './sheets';
+
+export interface MatrixState {
+  /** Always the latest. */
+  board: Board;
+  hypotheses: ReadonlyMap<string, Hypothesis>;
+  /** They keep their places while a cell is being rated, and through a run of keys. */
+  rows: Row[];
+  sheet: MatrixSheet | undefined;
+  /** The cell being rated. */
+  cell: Cell | undefined;
+  /** Cells are being rated by key. */
+  typing: boolean;
+}
+
+/** What one matrix screen shows. Each part selects its own, so that a tap renders only those. */
+export interface Matrix extends StoreApi<MatrixState> {
+  boardId: string;
+  sheets: Sheets;
+  setTyping: (typing: boolean) => void;
+}
+
+type Sources = Pick<MatrixState, 'board' | 'sheet' | 'typing'>;
+
+function stateOf({ board, sheet, typing }: Sources, before?: MatrixState): MatrixState {
+  const cell = cellBeingRated(sheet);
+  const holdStill = cell !== undefined || typing;
+  const unchanged = before && holdStill && sameHeadings(before.board, board);
+  return {
+    board,
+    hypotheses: new Map(board.hypotheses.map((each) => [each.id, each])),
+    rows: unchanged ? before.rows : rowsOf(board, before?.rows, holdStill),
+    sheet,
+    cell,
+    typing,
+  };
+}
+
+export function loadedBoard(boardId: string): Board | undefined {
+  return useJournalState.getState().loaded[boardId]?.board;
+}
+
+function createMatrix(boardId: string): Matrix {
+  const board = loadedBoard(boardId);
+  if (!board) throw new Error('A matrix needs a board that is loaded');
+  const store = createStore(() => stateOf({ board, sheet: undefined, typing: false }));
+  const sheets = createSheets();
+  sheets.subscribe((sheet) => update(store, { sheet }));
+  const setTyping = (typing: boolean): void => update(store, { typing });
+  return { ...store, boardId, sheets, setTyping };
+}
+
+function update(store: StoreApi<MatrixState>, change: Partial<Sources>): void {
+  store.setState((before) => stateOf({ ...before, ...change }, before));
+}
+
+/** Makes a screen's store, and keeps it up with the board. Key the screen by `boardId`. */
+export function useMatrix(boardId: string): Matrix {
+  const [matrix] = useState(() => createMatrix(boardId));
+  useLayoutEffect(() => {
+    const follow = (): void => {
+      const board = loadedBoard(boardId);
+      if (board && board !== matrix.getState().board) update(matrix, { board });
+    };
+    follow();
+    return useJournalState.subscribe(follow);
+  }, [boardId, matrix]);
+  return matrix;
+}
+
+/** Many cells are being rated in a row, and nothing that could move the rows may change size. */
+export function inRun({ sheet, typing }: MatrixState): boolean {
+  return typing || sheet?.on === 'pass';
+}
+
+/** A row's figures, or nothing in the moment between its deletion and its unmounting. */
+export function tallyIn({ board, hypotheses }: MatrixState, id: string): Tally | undefined {
+  const hypothesis = hypotheses.get(id);
+  return hypothesis && tallyOf(board, hypothesis);
+}

@@ -1,0 +1,71 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { makeStyles, radius } from '@/components/theme';
+import { LARGEST_LABEL_SCALE } from '@/features/ratings/sheetRoom';
+import { useWords } from '@/features/vocabulary/useWords';
+import { formatCount } from '@/utils/text';
+
+import { Live } from '../Live';
+import type { Matrix, MatrixState } from '../matrixStore';
+import { passIn } from './passActions';
+
+export function PassHeader({ matrix, onUndo }: { matrix: Matrix; onUndo: () => void }): ReactNode {
+  const words = useWords();
+  const canUndo = useStore(matrix, (state) => passIn(state)?.lastStep !== undefined);
+  const progress = (state: MatrixState): string | undefined => {
+    const pass = passIn(state);
+    const { evidence } = state.board;
+    const column = evidence.findIndex(({ id }) => id === state.cell?.evidenceId);
+    const place = `${words.Evidence} ${column + 1} of ${evidence.length}`;
+    return pass && `${formatCount(pass.cells.length - pass.position)} left · ${place}`;
+  };
+  return (
+    <Row gap="xs">
+      <Column fill gap="xs">
+        <Text
+          testID="pass-progress"
+          variant="small"
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+        >
+          <Live matrix={matrix} text={progress} />
+        </Text>
+        <CellsDone matrix={matrix} />
+      </Column>
+      <IconButton label="Undo" icon={Undo2} disabled={!canUndo} onPress={onUndo} />
+    </Row>
+  );
+}
+
+/** It repeats the words above it, and moves without a render. */
+function CellsDone({ matrix }: { matrix: Matrix }): ReactNode {
+  const styles = useStyles();
+  const done = useSharedValue(0);
+  useEffect(
+    () =>
+      matrix.subscribe((state) => {
+        const pass = passIn(state);
+        if (pass) done.set(pass.position / pass.cells.length);
+      }),
+    [matrix, done],
+  );
+  const fill = useAnimatedStyle(() => ({ transform: [{ scaleX: done.get() }] }));
+  return (
+    <View aria-hidden style={styles.track}>
+      <Animated.View style={[styles.fill, fill]} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  track: { overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.line },
+  fill: { height: 4, transformOrigin: 'left', backgroundColor: colors.accent },
+}));
