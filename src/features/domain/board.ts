@@ -37,14 +37,6 @@ export function falsifyingEvidence(board: Board, hypothesisId: string): Evidence
   return board.evidence.filter((each) => each.falsifiesHypothesisIds.includes(hypothesisId));
 }
 
-export type FalsifierState = 'notSet' | 'notObserved' | 'observed';
-
-/** Linked evidence means observed, even when no falsifier was written down. */
-export function falsifierState(board: Board, hypothesis: Hypothesis): FalsifierState {
-  if (falsifyingEvidence(board, hypothesis.id).length > 0) return 'observed';
-  return hypothesis.falsifier ? 'notObserved' : 'notSet';
-}
-
 /** The title only labels the record, so it can change after a conclusion too. */
 export function renameBoard(board: Board, title: string): Board {
   const checked = checkedText(TEXT_RULES.boardTitle, title, board.title);

@@ -1,6 +1,6 @@
 import { NOW, testId } from '@test/builders';
 
-import { falsifierState } from '@/features/domain/board';
+import { falsifierState } from '@/features/domain/falsifiers';
 import { rateCell } from '@/features/domain/cells';
 import { firstPlaced } from '@/features/domain/rank';
 import { boardSchema } from '@/features/domain/schema';

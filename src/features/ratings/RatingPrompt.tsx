@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { useTextScale } from '@/components/platform/textSize';
 import { Span, Text } from '@/components/Text';
 import { space, typeScale } from '@/components/theme';
+import { useCramped } from '@/components/useCramped';
 import type { Rating } from '@/features/domain/ratings';
 import type { Board } from '@/features/domain/schema';
 import { kindWords } from '@/features/vocabulary/kindWords';
@@ -20,13 +21,13 @@ export interface RatingPromptProps {
   rating: Rating | undefined;
   /** Under the evidence: where and when it was seen. */
   source?: ReactNode;
-  /** Under the hypothesis. */
+  /** Under the hypothesis. It must shrink where room is short. */
   falsifier?: ReactNode;
   /** For a sheet that visits many cells: one height for all, and a way back to each part's top. */
   paging?: { height: number; evidence: Ref<ScrollView>; hypothesis: Ref<ScrollView> };
 }
 
-/** What a cell asks. Its two parts scroll apart, so that neither can push the other out of view. */
+/** What a cell asks. Its parts scroll apart, so that none can push another out of view. */
 export function RatingPrompt({
   kind,
   hypothesis,
@@ -36,6 +37,7 @@ export function RatingPrompt({
   falsifier,
   paging,
 }: RatingPromptProps): ReactNode {
+  const cramped = useCramped();
   return (
     <View style={[styles.prompt, { height: paging?.height }]}>
       <Part ref={paging?.evidence} label={kindWords(kind).howWell}>
@@ -52,12 +54,12 @@ export function RatingPrompt({
         <Text testID="rating-hypothesis" variant="heading">
           {hypothesis}
         </Text>
-        {falsifier}
       </Part>
+      {falsifier}
       {rating?.suggested && (
         <Text variant="small" maxFontSizeMultiplier={LARGEST_LABEL_SCALE} style={styles.suggestion}>
           <Span strong tone="accent">{`Suggested: ${RATING_LABELS[rating.value]}.`}</Span>
-          {' Tap it to agree, or choose another.'}
+          {!cramped && ' Tap it to agree, or choose another.'}
         </Text>
       )}
     </View>

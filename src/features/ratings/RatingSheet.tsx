@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ActionRow } from '@/components/ActionRow';
 import { Button } from '@/components/Button';
 import { tapFeedback } from '@/components/platform/tapFeedback';
+import { useTextScale } from '@/components/platform/textSize';
 import { Sheet } from '@/components/Sheet';
 import { space } from '@/components/theme';
 import { useCramped } from '@/components/useCramped';
@@ -18,10 +19,13 @@ import { RatingPrompt, type RatingPromptProps } from './RatingPrompt';
 import { RatingScale } from './RatingScale';
 import { useSheetRoom } from './sheetRoom';
 
+/** At the usual text size, the height in which a field fits between the prompt and the choices. */
+const ROOM_FOR_MORE = 600;
+
 export interface RatingSheetProps extends RatingPromptProps {
   /** Takes the title's place. */
   header?: ReactNode;
-  /** Just above the choices. */
+  /** Just above the choices, or last where that would push them out of view. */
   children?: ReactNode;
   /** Buttons after Not applicable. */
   actions?: ReactNode;
@@ -33,7 +37,7 @@ export interface RatingSheetProps extends RatingPromptProps {
   onClose: () => void;
 }
 
-/** Rates one cell. It never outgrows the screen, so the choices are always in view. */
+/** Rates one cell. The prompt gives way, so the choices are always in view. */
 export function RatingSheet({
   header,
   children,
@@ -47,6 +51,7 @@ export function RatingSheet({
   const words = useWords();
   const maxHeight = useSheetRoom();
   const cramped = useCramped();
+  const roomy = maxHeight >= ROOM_FOR_MORE * useTextScale();
   const { rating } = prompt;
   // It returns no promise, so the choices take the next tap without waiting for a write.
   const rate = useLatest((value: RatingValue): void => {
@@ -64,7 +69,7 @@ export function RatingSheet({
     >
       <View style={{ maxHeight, gap: space.md }}>
         <RatingPrompt {...prompt} />
-        {children}
+        {roomy && children}
         <RatingScale rating={rating} onRate={rate} />
         <ActionRow>
           <Button
@@ -81,6 +86,7 @@ export function RatingSheet({
           {rating && onClear && <Button testID="rate-clear" label="Clear" onPress={onClear} />}
         </ActionRow>
       </View>
+      {!roomy && children}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { BoardStatus, FalsifierState } from '@/features/domain/board';
+import type { BoardStatus } from '@/features/domain/board';
 import type { RatingValue } from '@/features/domain/ratings';
 import type { Outcome } from '@/features/domain/schema';
 
@@ -21,10 +21,4 @@ export const OUTCOME_LABELS: Record<Outcome, string> = {
   right: 'Right',
   wrong: 'Wrong',
   unclear: 'Unclear',
-};
-
-export const FALSIFIER_LABELS: Record<FalsifierState, string> = {
-  notSet: 'No falsifier set',
-  notObserved: 'Falsifier not observed',
-  observed: 'Falsifier observed',
 };

@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     minHeight: size.target,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
+    paddingTop: 6,
+    paddingBottom: space.xxs,
   },
   bayes: { marginTop: -space.xxs, marginBottom: space.md },
 });

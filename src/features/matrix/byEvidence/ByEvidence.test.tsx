@@ -21,7 +21,7 @@ test('evidence is read in full, rated, sorted, set aside and counted again', asy
   await openMatrix(board);
   await tap('By observation');
   expect(legend()).toHaveTextContent('1 Price · Leads2 Search');
-  expect(screen.getByText('1 · Help desk · alike')).toBeOnTheScreen();
+  expect(screen.getByText('Observation 1 · Help desk · alike')).toBeOnTheScreen();
   expect(screen.getByText('Falsifies 2')).toBeOnTheScreen();
 
   await tap('In the order added');

@@ -6,6 +6,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { shieldLastTap } from '@/components/platform/lastTap';
+import { useTextScale } from '@/components/platform/textSize';
 import { Row } from '@/components/Stack';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
@@ -26,6 +27,8 @@ import { CardCells } from './CardCells';
 
 /** A card's padding and border, on each side. */
 const INSET = 15;
+/** With less than this beside it, the button takes a line of its own. */
+const WORDS_WIDTH = 140;
 
 interface EvidenceCardProps {
   matrix: Matrix;
@@ -44,6 +47,7 @@ export const EvidenceCard = memo(function EvidenceCard({
 }: EvidenceCardProps): ReactNode {
   const { id, title, setAside, falsifiesHypothesisIds } = evidence;
   const words = useWords();
+  const scale = useTextScale();
   const source = describeSource(evidence, useToday());
   const rows = useStore(matrix, (state) => state.rows);
   const falsified = rows.flatMap((row, index) =>
@@ -68,11 +72,11 @@ export const EvidenceCard = memo(function EvidenceCard({
           {title}
         </Text>
       </Tappable>
-      <Row style={styles.facts}>
-        <View style={styles.words}>
+      <Row wrap style={styles.facts}>
+        <View style={[styles.words, { flexBasis: WORDS_WIDTH * scale }]}>
           {setAside && <Badge label="Set aside" />}
           <Text variant="small" tone="muted">
-            {source ? `${column + 1} · ${source}` : place}
+            {source ? `${place} · ${source}` : place}
             {!setAside && (
               <Live
                 matrix={matrix}
@@ -117,16 +121,17 @@ function WhatIf({ matrix, evidence }: Pick<EvidenceCardProps, 'matrix' | 'eviden
 
 // The buttons' touch areas overhang the card's padding and the gaps beside them.
 const styles = StyleSheet.create({
-  card: { gap: space.xxs },
+  card: { gap: space.xs },
   heading: { minHeight: size.target, marginVertical: -space.md, paddingVertical: space.md },
   facts: { pointerEvents: 'box-none' },
   words: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
     pointerEvents: 'none',
   },
-  toggle: { marginVertical: -11, marginEnd: -9, maxWidth: '50%' },
+  toggle: { marginVertical: -11, marginEnd: -9, marginStart: 'auto' },
 });

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/Button';
 import { shieldLastTap } from '@/components/platform/lastTap';
 import { Span, Text } from '@/components/Text';
-import { makeStyles, radius, space } from '@/components/theme';
+import { makeStyles, radius, size, space } from '@/components/theme';
 import type { Board } from '@/features/domain/schema';
 import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
 import { kindWords } from '@/features/vocabulary/kindWords';
@@ -30,6 +30,7 @@ interface FalsifierBoxProps {
   text: ReactNode;
   onLink: (linked: boolean) => void;
   onRateStronglyAgainst: () => void;
+  ref?: Ref<ScrollView>;
 }
 
 /** The hypothesis's falsifier, at the moment when the evidence may be it. Linking rates nothing. */
@@ -39,45 +40,36 @@ export function FalsifierBox({
   text,
   onLink,
   onRateStronglyAgainst,
+  ref,
 }: FalsifierBoxProps): ReactNode {
   const styles = useStyles();
   const words = useWords();
   const link = (linked: boolean): void => {
-    // Another button takes this one's place.
+    // The button turns into its opposite.
     shieldLastTap();
     onLink(linked);
   };
 
-  if (stage === 'unlinked') {
-    return (
-      <View testID="rating-falsifier" style={styles.box}>
+  return (
+    <ScrollView
+      ref={ref}
+      testID="rating-falsifier"
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.box}
+      contentContainerStyle={styles.content}
+    >
+      {stage === 'unlinked' ? (
         <Text variant="small" style={styles.words}>
           <Span tone="muted">{`${kindWords(kind).wrongIf}: `}</Span>
           {text}
         </Text>
-        <Button
-          testID="link-falsifier"
-          label="This is it"
-          accessibilityLabel={`This is it: link this ${words.evidence} as the falsifier`}
-          compact
-          onPress={() => link(true)}
-        />
-      </View>
-    );
-  }
-  return (
-    <View testID="rating-falsifier" style={styles.box}>
-      <Text
-        variant="small"
-        numberOfLines={1}
-        style={stage === 'offering' ? styles.line : styles.words}
-      >
-        <Span strong tone="danger">
+      ) : (
+        <Text variant="small" strong tone="danger" style={stage === 'offering' ? styles.line : styles.words}>
           {describeFalsifier(stage === 'linkedSetAside' ? 'observedSetAside' : 'observed')}
-        </Span>
-        {'  '}
-        {text}
-      </Text>
+        </Text>
+      )}
       {stage === 'offering' && (
         <Button
           label={`Rate ${RATING_LABELS.strongAgainst}`}
@@ -87,25 +79,38 @@ export function FalsifierBox({
           style={styles.offer}
         />
       )}
-      <Button label="Unlink" compact onPress={() => link(false)} />
-    </View>
+      <Button
+        testID="link-falsifier"
+        label={stage === 'unlinked' ? 'This is it' : 'Unlink'}
+        accessibilityLabel={
+          stage === 'unlinked' ? `This is it: link this ${words.evidence} as the falsifier` : undefined
+        }
+        compact
+        onPress={() => link(stage === 'unlinked')}
+      />
+    </ScrollView>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   box: {
+    flexGrow: 0,
+    // It gives way before the titles do.
+    flexShrink: 4,
+    minHeight: size.target + 2 * space.sm + 2,
+    borderWidth: 1,
+    borderRadius: radius.lg,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
+  },
+  content: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
     rowGap: space.xs,
-    marginTop: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderWidth: 1,
-    borderRadius: radius.lg,
-    borderColor: colors.line,
-    backgroundColor: colors.background,
   },
   words: { flexGrow: 1, flexBasis: 150 },
   line: { width: '100%' },

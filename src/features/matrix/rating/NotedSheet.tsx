@@ -92,9 +92,6 @@ export function NotedSheet({
         actions={
           <>
             {!noteCell && <Button label="Note" onPress={onShowNote} />}
-            {noteCell && sheet.rating && (
-              <Button label="Save note" disabled={!typed} onPress={saveNote} />
-            )}
             {actions}
           </>
         }
@@ -117,6 +114,7 @@ export function NotedSheet({
                 field.onChangeText(text);
               }}
             />
+            {sheet.rating && <Button label="Save note" compact disabled={!typed} onPress={saveNote} />}
           </Fragment>
         )}
         {HAS_KEYBOARD && wide && (

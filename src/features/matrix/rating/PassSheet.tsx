@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { ScrollView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -60,11 +60,12 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
   );
   const evidence = useRef<ScrollView>(null);
   const hypothesis = useRef<ScrollView>(null);
+  const falsifier = useRef<ScrollView>(null);
   useEffect(
     () =>
       matrix.subscribe(({ cell }, { cell: before }) => {
         const top = { y: 0, animated: false };
-        if (cell !== before) hypothesis.current?.scrollTo(top);
+        if (cell !== before) for (const part of [hypothesis, falsifier]) part.current?.scrollTo(top);
         if (cell?.evidenceId !== before?.evidenceId) evidence.current?.scrollTo(top);
       }),
     [matrix],
@@ -91,6 +92,7 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
       hypothesis={<HypothesisTitle matrix={matrix} />}
       falsifier={(rate) => (
         <PassFalsifier
+          ref={falsifier}
           matrix={matrix}
           kind={kind}
           onLink={actions.link}
@@ -119,6 +121,7 @@ interface PassFalsifierProps {
   kind: Board['kind'];
   onLink: (linked: boolean) => void;
   onRateStronglyAgainst: () => void;
+  ref: Ref<ScrollView>;
 }
 
 function PassFalsifier({ matrix, ...box }: PassFalsifierProps): ReactNode {

@@ -7,7 +7,7 @@ import { estimateLines } from '../estimateLines';
 
 const { heading, small } = typeScale;
 /** The falsifier's box: its margin, padding and border, and the width that its button takes. */
-const BOX = { height: 26, button: 130 };
+const BOX = { height: 30, button: 130 };
 
 /** Room for a board's longest texts, so that the choices hold still from cell to cell. */
 export function promptHeight(board: Board, screenWidth: number, scale: number): number {
