@@ -1,6 +1,7 @@
 import { boardOf } from '@test/builders';
 import { generateBoard, seededRandom } from '@test/generate';
 
+import { expectAccessible } from './support/accessibility';
 import { cellAt, countBlankRows, expectOrder, openBoard, rowPart } from './support/matrix';
 import { button } from './support/page';
 import { expect, test } from './support/test';
@@ -54,6 +55,21 @@ test('the keyboard walks the grid, rates, and returns to its cell', async ({ pag
   await expect(cellAt(page, board, 1, 98)).toHaveAccessibleName(/: For/);
   await press('ArrowUp', ' ');
   await expect(page.getByRole('dialog', { name: 'Observation 99' })).toBeVisible();
+});
+
+test('By evidence is accessible, and reaches the last of 300 items', async ({ page }) => {
+  const board = generateBoard(seededRandom(1), 8, 300, 0.5);
+  await openBoard(page, board);
+  await button(page, 'By observation').click();
+  await page.getByTestId(`set-aside-${board.evidence[0]!.id}`).click();
+  await expect(page.getByText(/^With it, /)).toBeVisible();
+  await expectAccessible(page);
+  expect(await page.getByTestId(/^evidence-0/).count()).toBeLessThan(20);
+
+  await page.getByRole('searchbox').fill(board.evidence[299]!.title);
+  await cellAt(page, board, 7, 299).press('Enter');
+  await page.getByTestId('rate-strongFor').click();
+  await expect(cellAt(page, board, 7, 299)).toHaveText('++');
 });
 
 test('awkward titles, a small phone and 200% text leave the grid usable', async ({ page }) => {

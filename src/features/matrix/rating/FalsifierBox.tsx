@@ -66,7 +66,12 @@ export function FalsifierBox({
           {text}
         </Text>
       ) : (
-        <Text variant="small" strong tone="danger" style={stage === 'offering' ? styles.line : styles.words}>
+        <Text
+          variant="small"
+          strong
+          tone="danger"
+          style={stage === 'offering' ? styles.line : styles.words}
+        >
           {describeFalsifier(stage === 'linkedSetAside' ? 'observedSetAside' : 'observed')}
         </Text>
       )}
@@ -83,7 +88,9 @@ export function FalsifierBox({
         testID="link-falsifier"
         label={stage === 'unlinked' ? 'This is it' : 'Unlink'}
         accessibilityLabel={
-          stage === 'unlinked' ? `This is it: link this ${words.evidence} as the falsifier` : undefined
+          stage === 'unlinked'
+            ? `This is it: link this ${words.evidence} as the falsifier`
+            : undefined
         }
         compact
         onPress={() => link(stage === 'unlinked')}

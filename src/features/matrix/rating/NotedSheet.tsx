@@ -114,7 +114,9 @@ export function NotedSheet({
                 field.onChangeText(text);
               }}
             />
-            {sheet.rating && <Button label="Save note" compact disabled={!typed} onPress={saveNote} />}
+            {sheet.rating && (
+              <Button label="Save note" compact disabled={!typed} onPress={saveNote} />
+            )}
           </Fragment>
         )}
         {HAS_KEYBOARD && wide && (

@@ -65,7 +65,8 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
     () =>
       matrix.subscribe(({ cell }, { cell: before }) => {
         const top = { y: 0, animated: false };
-        if (cell !== before) for (const part of [hypothesis, falsifier]) part.current?.scrollTo(top);
+        if (cell !== before)
+          for (const part of [hypothesis, falsifier]) part.current?.scrollTo(top);
         if (cell?.evidenceId !== before?.evidenceId) evidence.current?.scrollTo(top);
       }),
     [matrix],
