@@ -78,6 +78,8 @@ export const conclusionSchema = callSchema.extend({
   trueHypothesis: optional(z.union([idField, z.literal('none')])),
 });
 
+export const MAX_BRANCHES = 100;
+
 /** A board's own fields, without what it holds. */
 export const boardFieldsSchema = z.object({
   id: idField,
@@ -97,6 +99,8 @@ export const boardFieldsSchema = z.object({
   exampleId: optional(z.string().max(100)),
   /** Every change raises it, Undo included, so that no clock decides which copy is newer. */
   revision: optional(z.int().min(0)),
+  /** The revisions at which this copy began to go its own way, oldest first. */
+  branches: optional(z.array(z.object({ id: idField, from: z.int().min(0) })).max(MAX_BRANCHES)),
 });
 
 const uncheckedBoardSchema = boardFieldsSchema.extend({

@@ -140,8 +140,8 @@ test('an index that could not be saved is saved at the next checkpoint', async (
 
 describe('undo', () => {
   const restamped = (each) => {
-    const { revision, updatedAt } = shown(each.id);
-    return { ...each, revision, updatedAt };
+    const { revision, branches, updatedAt } = shown(each.id);
+    return { ...each, revision, branches, updatedAt };
   };
 
   test('gives back the first board after any run of edits, and redo the last', async () => {

@@ -1,4 +1,6 @@
+import { nextRevision } from '@/features/domain/revisions';
 import type { Board } from '@/features/domain/schema';
+import { newId } from '@/utils/ids';
 import { isSameData } from '@/utils/sameData';
 
 // Edits share most of a board with the one before, so a step costs little.
@@ -16,7 +18,7 @@ export function startHistory(board: Board): History {
 
 /** `next` as the change that follows `board`. Undo and Redo are changes like any other. */
 function following(board: Board, next: Board, now: Date): Board {
-  return { ...next, revision: (board.revision ?? 0) + 1, updatedAt: now.toISOString() };
+  return { ...next, ...nextRevision(board, newId), updatedAt: now.toISOString() };
 }
 
 /** Undo covers an open board only: it ends at Conclude and starts afresh at Reopen. */
