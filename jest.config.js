@@ -1,7 +1,7 @@
 const android = require('jest-expo/android/jest-preset');
 const ios = require('jest-expo/ios/jest-preset');
 
-const ESM_ONLY = 'hyllama';
+const ESM_ONLY = 'hyllama|@exodus/bytes';
 
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/plugins', '<rootDir>/eval'],
@@ -55,7 +55,11 @@ function phone(displayName, { watchPlugins, ...preset }) {
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
     ],
-    setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/test/setup/phone.ts'],
+    setupFilesAfterEnv: [
+      ...shared.setupFilesAfterEnv,
+      '<rootDir>/test/setup/phone.ts',
+      '<rootDir>/test/setup/decoder.ts',
+    ],
   };
 }
 

@@ -1,5 +1,5 @@
 import { backupText, contentOf } from '@test/backups';
-import { boardOf, concluded, storedRecords } from '@test/builders';
+import { boardOf, concluded, storedRecords, testId } from '@test/builders';
 
 import { expectAccessible } from './support/accessibility';
 import { chooseBackup, downloadFrom } from './support/backups';
@@ -32,19 +32,26 @@ test('A backup imports, exports the same, and Delete all leaves no text behind',
     const text = `\uFEFF${backupText().replaceAll('\n', '\r\n')}`;
     await chooseBackup(page, Buffer.from(text, 'utf16le'), 'Copy of backup.txt');
     await expect(page.getByRole('dialog')).toContainText('To add: 3 boards and 1 template');
+    await screenshots(page, 'import-preview');
     await page.getByTestId('import-confirm').click();
     await expect(page.getByTestId('import-done')).toContainText('Added 3 boards and 1 template.');
     await screenshots(page, 'import-done');
   });
 
   await test.step("a differing board keeps the device's copy by default", async () => {
-    await chooseBackup(
-      page,
-      backupText((b) => (b.boards[0].title = 'Changed elsewhere')),
-    );
+    const changed = backupText((b) => {
+      Object.assign(b.boards[2], { title: 'Changed elsewhere', revision: 9, tags: ['bike'] });
+      Object.assign(b.conclusions[1], { outcome: 'unclear', trueHypothesis: null });
+      b.ratings.pop();
+    });
+    await chooseBackup(page, changed);
+    await expect(page.getByRole('dialog')).toContainText('Newer here');
     await expect(page.getByRole('radio', { name: "Keep this device's" })).toBeChecked();
+    await page.getByTestId('import-use-backup').click();
+    await expect(page.getByTestId('import-erases')).toContainText('erases 1 check-in');
     await expectAccessible(page);
     await screenshots(page, 'import-conflict');
+    await page.getByTestId('import-keep-device').click();
     await page.getByTestId('import-confirm').click();
     await expect(page.getByTestId('import-done')).toContainText(
       "Kept this device's copy of 1 board",
@@ -73,6 +80,7 @@ test('A backup imports, exports the same, and Delete all leaves no text behind',
     const exported = await downloadFrom(page.getByTestId('export-backup'));
     expect(contentOf(exported)).toEqual(contentOf(backupText()));
     await expect(page.getByTestId('export-backup')).toContainText('Last started');
+    await screenshots(page, 'export-kept');
   });
 
   await test.step('Delete all asks first, then clears every store', async () => {
@@ -103,7 +111,7 @@ test('A backup imports, exports the same, and Delete all leaves no text behind',
   });
 });
 
-test('Importing a board that was set aside ends the warnings about it', async ({ page }) => {
+test('Importing a board that was quarantined ends the warnings about it', async ({ page }) => {
   const [{ id }] = JSON.parse(backupText()).boards;
   await seedRecords(page, [[`hypotheses:${id}`, 'garbled']]);
   await page.goto('/settings');
@@ -140,8 +148,41 @@ test('Home reports a damaged board, and offers an export after the first conclus
   await expect(page.getByTestId('toast')).toContainText('leaves out 1 record');
 
   await page.reload();
-  await expect(page.getByTestId(`board-${board.id}`)).toBeVisible();
-  await expect(trouble.or(nudge)).toHaveCount(0);
+  await expect(page.getByTestId('export-kept')).toBeVisible();
+  await expectAccessible(page);
+  await screenshots(page, 'home-export-kept');
+  await page.getByRole('button', { name: 'Yes, I have it' }).click();
+  await expect(trouble.or(nudge).or(page.getByTestId('export-kept'))).toHaveCount(0);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(trouble).toBeVisible();
+});
+
+test('An import that is cut short says so until it is run again', async ({ page }) => {
+  const file = backupText((b) => {
+    b.boards.push(...Array.from({ length: 597 }, () => ({ ...b.boards[0], id: testId() })));
+  });
+  await page.goto('/settings');
+  await chooseBackup(page, file);
+  // The page's writes fail from the 200th on, as if it had died there.
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    let left = 200;
+    IDBObjectStore.prototype.put = function (...record) {
+      if (left-- <= 0) throw new Error('Stopped');
+      return put.apply(this, record);
+    };
+  });
+  await page.getByTestId('import-confirm').click();
+  await expect(page.getByTestId('import-error')).toBeVisible();
+
+  await page.goto('/');
+  await expect(page.getByTestId('import-unfinished')).toContainText('Boards may be missing');
+  await expectAccessible(page);
+  await screenshots(page, 'import-unfinished');
+  await page.getByRole('button', { name: 'Import again' }).click();
+  await chooseBackup(page, file);
+  await expect(page.getByRole('dialog')).toContainText('Already here');
+  await page.getByTestId('import-confirm').click();
+  await expect(page.getByTestId('import-done')).toBeVisible();
+  await expect(page.getByTestId('import-unfinished')).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-import type { TextFile } from '@/features/backup/format/fileText';
+import type { SourceFile } from '@/features/backup/format/fileText';
 import type { ListName } from '@/features/backup/format/records';
 
 import fixture from './fixtures/backup-v2.json';
@@ -13,10 +13,9 @@ export function backupText(edit: (backup: EditableBackup) => unknown = () => und
   return JSON.stringify(backup, null, 2);
 }
 
-/** A file as a phone reads it: as UTF-8, whatever the bytes are. */
-export function textFile(content: string | Buffer): TextFile {
+export function textFile(content: string | Buffer): SourceFile {
   const bytes = Buffer.from(content);
-  return { bytes: bytes.length, read: async () => bytes.toString('utf8') };
+  return { size: bytes.length, read: async () => new Uint8Array(bytes) };
 }
 
 /** A backup's data, without the one field that differs between two exports of it. */

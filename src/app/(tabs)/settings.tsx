@@ -7,8 +7,8 @@ import { SettingsScreen } from '@/features/settings/SettingsScreen';
 export default function SettingsRoute(): ReactNode {
   return (
     <SettingsScreen>
-      <ModelSection />
       <DataSection />
+      <ModelSection />
     </SettingsScreen>
   );
 }

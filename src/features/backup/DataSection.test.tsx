@@ -1,7 +1,15 @@
+import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+import { clearCell } from '@/features/domain/cells';
+import { resolve } from '@/features/domain/conclusion';
+import { editOnceSaved, undo } from '@/features/store/edits';
+import { deleteEverything } from '@/features/store/journal';
+import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { backupText, textFile } from '@test/backups';
+import versionOne from '@test/fixtures/backup-v1.json';
+import fixture from '@test/fixtures/backup-v2.json';
 
 import { deviceFiles } from './files/deviceFiles';
 
@@ -9,36 +17,124 @@ jest.mock('./files/deviceFiles', () => ({
   deviceFiles: { offer: jest.fn(), pick: jest.fn(), clearCache: jest.fn() },
 }));
 const files = jest.mocked(deviceFiles);
+const release = jest.fn();
+const [open, concluded] = fixture.boards;
 
-const press = async (testID: string) => {
-  const target = await screen.findByTestId(testID);
+async function press(name: string | RegExp, role = 'button') {
+  const target = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(target));
-};
+}
 
-test('on a phone, no copy outlives an import or Delete all, and a failed export says so', async () => {
+async function choose(text: string) {
+  files.pick.mockResolvedValue({ ...textFile(text), release });
+  await press(/^Import a backup/);
+}
+
+async function importFile(text: string) {
+  await choose(text);
+  await press('Import');
+  await screen.findByTestId('import-done');
+}
+
+async function exportFile() {
+  await press(/^Export a backup/);
+  await screen.findByText('Did you keep the exported file?');
+  return files.offer.mock.lastCall![1];
+}
+
+const clearFirstCell = () =>
+  act(() => editOnceSaved(open.id, (board) => clearCell(board, fixture.ratings[0])));
+const goHome = () => act(async () => router.navigate('/'));
+
+beforeEach(async () => {
+  [release, files.offer, files.clearCache].forEach((mock) => mock.mockReset());
   renderRouter('./src/app', { initialUrl: '/settings' });
-  const release = jest.fn();
+  await screen.findByTestId('export-backup');
+  await act(deleteEverything);
+});
 
-  files.pick.mockResolvedValue({ ...textFile('{"cut": '), release });
-  await press('import-backup');
+test('no copy outlives an import or Delete all, and a failed export says so', async () => {
+  await choose('{"cut": ');
   expect(await screen.findByTestId('import-error')).toHaveTextContent(/cut off/);
-  expect(release).toHaveBeenCalledTimes(1);
-
-  files.pick.mockResolvedValue({ ...textFile(backupText()), release });
-  await press('import-backup');
-  await press('import-confirm');
-  expect(await screen.findByTestId('import-done')).toHaveTextContent(/Added 3 boards/);
+  await importFile(backupText());
+  expect(screen.getByTestId('import-done')).toHaveTextContent(/Added 3 boards/);
   expect(release).toHaveBeenCalledTimes(2);
 
   files.offer.mockRejectedValue(new Error('Disk full'));
-  await press('export-backup');
+  await press(/^Export a backup/);
   expect(await screen.findByText(/Couldn't export/)).toBeOnTheScreen();
   expect(screen.getByText('Never exported')).toBeOnTheScreen();
 
   files.clearCache.mockClear();
-  await press('delete-all');
-  await press('delete-all-confirm');
-  expect(await screen.findByText('All data deleted.')).toBeOnTheScreen();
+  await press('Delete all data');
+  expect(screen.getByText(/model file stays/)).toBeOnTheScreen();
+  await press('Delete everything');
+  expect(await screen.findByText(/All data deleted/)).toBeOnTheScreen();
   expect(files.clearCache).toHaveBeenCalled();
   expect(useJournalState.getState().summaries).toEqual([]);
+});
+
+test('the preview names what it will add, and the fields that it ignores', async () => {
+  await choose(backupText((b) => (b.hypotheses[1].note = 'Meant as notes')));
+  expect(await screen.findByTestId('import-ignored')).toHaveTextContent(/“note” in hypotheses/);
+  expect(screen.getByText(open.title)).toBeOnTheScreen();
+  expect(screen.getByText('Something stopped working (template)')).toBeOnTheScreen();
+});
+
+test('a board is newer here after an Undo, though the export came from a fast clock', async () => {
+  await importFile(JSON.stringify(versionOne));
+  const now = Date.now();
+  jest.setSystemTime(now + 366 * 86_400_000);
+  await clearFirstCell();
+  const file = await exportFile();
+  jest.setSystemTime(now);
+  await act(() => undo(open.id));
+  await choose(file);
+  expect(await screen.findByText(/^Newer here\s1 rating differs$/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Newer in the backup', false, 50],
+  ['Changed both here and in the backup', true, 50],
+  ["Can't tell which came later", true, undefined],
+])('a differing board may read: %s', async (verdict, changedHere, revision) => {
+  await importFile(backupText());
+  if (changedHere) await clearFirstCell();
+  await choose(backupText((b) => Object.assign(b.boards[0], { title: 'Bread', revision })));
+  expect(await screen.findByText(new RegExp(`^${verdict}`))).toBeOnTheScreen();
+});
+
+test('a check-in is erased only after a warning', async () => {
+  await importFile(backupText());
+  await act(() => editOnceSaved(concluded.id, (b, now) => resolve(b, { outcome: 'right' }, now)));
+  await choose(backupText());
+  expect(await screen.findByText(/Check-in: Right here, none in the backup/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('import-erases')).toBeNull();
+  await press(/^Use the backup's/, 'radio');
+  expect(screen.getByTestId('import-erases')).toHaveTextContent(/erases 1 check-in/);
+  await press('Erase and import');
+  expect(await screen.findByTestId('import-done')).toHaveTextContent(/Replaced 1 board/);
+});
+
+test('an export counts as a backup only once the person says that they kept it', async () => {
+  await importFile(backupText());
+  await exportFile();
+  await press('No');
+  expect(screen.getByText(/not confirmed as kept/)).toBeOnTheScreen();
+  await goHome();
+
+  await exportFile();
+  await press('Yes, I have it');
+  expect(screen.queryByTestId('export-kept')).toBeNull();
+  expect(screen.queryByTestId('export-nudge')).toBeNull();
+});
+
+test('home leads from an unfinished import to finishing it', async () => {
+  await act(() => updateSettings({ unfinishedImports: [fixture.exportedAt] }));
+  await goHome();
+  expect(await screen.findByTestId('import-unfinished')).toHaveTextContent(/2[45] May 2026/);
+  await press('Import again');
+  await importFile(backupText());
+  await goHome();
+  expect(screen.queryByTestId('import-unfinished')).toBeNull();
 });

@@ -10,16 +10,20 @@ import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
-import { useSetting } from '@/features/store/settings';
+import type { Settings } from '@/features/store/repository/settingsSchema';
 import { useJournalState } from '@/features/store/state';
-import { formatDayOf } from '@/utils/days';
+import { dayOf, formatDay, type Day } from '@/utils/days';
 import { percent } from '@/utils/text';
+import { useToday } from '@/utils/useToday';
 
 import { DeleteAllSheet } from './DeleteAllSheet';
+import { ExportKept } from './ExportKept';
 import { EVICTION_NOTE } from './ExportNudge';
 import { ImportSheet } from './ImportSheet';
+import { JournalErased } from './JournalErased';
 import { startExport, useExportProgress } from './startExport';
 import { UnreadableRecords } from './StoreTrouble';
+import { UnfinishedImport } from './UnfinishedImport';
 import { useImport, type ImportResult } from './useImport';
 
 const RESULTS = {
@@ -27,25 +31,33 @@ const RESULTS = {
   error: { testID: 'import-error', title: "Couldn't import", tone: 'warning' },
 } as const satisfies Record<ImportResult['stage'], unknown>;
 
-function exportDetail(progress: number | undefined, lastExportAt: string | undefined): string {
-  if (progress !== undefined) return `Exporting… ${percent(progress * 100)}`;
+function lastExport({ lastExportAt, keptExport }: Settings, today: Day): string {
   if (!lastExportAt) return 'Never exported';
-  return `Last started ${formatDayOf(lastExportAt)}`;
+  const day = dayOf(new Date(lastExportAt));
+  const when = day > today ? `when the clock read ${formatDay(day)}` : formatDay(day);
+  return `Last started ${when}${keptExport?.at === lastExportAt ? '' : ', not confirmed as kept'}`;
 }
 
 /** The part of Settings that exports, imports and deletes the journal. */
 export function DataSection(): ReactNode {
-  const lastExportAt = useSetting('lastExportAt');
+  const settings = useJournalState((state) => state.settings);
+  const erased = useJournalState((state) => state.erased);
+  const today = useToday();
   const evictable = useJournalState((state) => state.evictable);
   const { progress } = useExportProgress();
   const { state, start, confirm, close } = useImport();
   const [deleting, setDeleting] = useState(false);
-  const busy = progress === undefined ? undefined : 'Wait for the export to finish';
+  const exporting = progress === undefined ? undefined : `Exporting… ${percent(progress * 100)}`;
+  const unavailable = erased
+    ? 'Reload the page first'
+    : exporting && 'Wait for the export to finish';
 
   return (
     <>
+      {/* Above the rows that they are about, since what follows those may be off the screen. */}
+      {erased ? <JournalErased /> : <ExportKept />}
+      {!erased && !state && <UnfinishedImport onImport={start} />}
       <Section title="Your data">
-        {/* Above the button that led to it, since what follows that may be off the screen. */}
         {state && 'message' in state && (
           <View role="alert" style={styles.result}>
             <Notice {...RESULTS[state.stage]} message={state.message} onDismiss={close} />
@@ -56,7 +68,7 @@ export function DataSection(): ReactNode {
           icon={Upload}
           trailing={null}
           label="Export a backup"
-          detail={exportDetail(progress, lastExportAt)}
+          detail={exporting ?? lastExport(settings, today)}
           onPress={startExport}
         />
         <ListRow
@@ -65,7 +77,7 @@ export function DataSection(): ReactNode {
           trailing={null}
           label="Import a backup"
           detail="See what would change first"
-          disabledReason={busy}
+          disabledReason={unavailable}
           onPress={start}
         />
         <ListRow
@@ -74,11 +86,11 @@ export function DataSection(): ReactNode {
           trailing={null}
           label="Delete all data"
           danger
-          disabledReason={busy}
+          disabledReason={unavailable}
           onPress={() => setDeleting(true)}
         />
       </Section>
-      <UnreadableRecords />
+      {!erased && <UnreadableRecords />}
       <Text variant="small" tone="muted">
         Your journal stays on this device, outside any cloud backup, so an export is your only other
         copy. The file isn&apos;t encrypted. {evictable && EVICTION_NOTE}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { deleteEverything } from '@/features/store/journal';
 import { useJournalState } from '@/features/store/state';
@@ -30,7 +31,7 @@ export function DeleteAllSheet({ onDeleted, onClose }: DeleteAllSheetProps): Rea
   return (
     <ConfirmSheet
       title="Delete all data?"
-      message={`This removes ${plural(boards, 'board')}, your calibration record, templates, unsaved drafts, reminders and settings from this device. Only a backup that you exported can bring them back.`}
+      message={`This removes ${plural(boards, 'board')}, your calibration record, templates, unsaved text, reminders and settings from this device. Only a backup that you exported can bring them back.`}
       confirmLabel="Delete everything"
       confirmTestID="delete-all-confirm"
       danger
@@ -39,6 +40,11 @@ export function DeleteAllSheet({ onDeleted, onClose }: DeleteAllSheetProps): Rea
         onClose();
       }}
       onClose={onClose}
-    />
+    >
+      <Text tone="muted">
+        The model file stays, if you added one. It holds none of your text, and can be removed under
+        On-device model.
+      </Text>
+    </ConfirmSheet>
   );
 }

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { QuietNote } from '@/components/QuietNote';
-import { dismissNotice, useSetting } from '@/features/store/settings';
+import { dismissNotice } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { useToday } from '@/utils/useToday';
 
-import { isExportDue } from './exportDue';
+import { hasConclusion, isExportDue, OFFERS } from './exportDue';
+import { ExportKept } from './ExportKept';
 import { startExport } from './startExport';
-
-const NOTICE = 'export';
 
 export const EVICTION_NOTE = "This browser won't promise to keep your journal if space runs low.";
 
@@ -16,18 +15,22 @@ export const EVICTION_NOTE = "This browser won't promise to keep your journal if
 export function ExportNudge(): ReactNode {
   const summaries = useJournalState((state) => state.summaries);
   const evictable = useJournalState((state) => state.evictable);
-  const exportedAt = useSetting('lastExportAt');
-  const dismissedAt = useSetting('dismissed')[NOTICE];
+  const erased = useJournalState((state) => state.erased);
+  const settings = useJournalState((state) => state.settings);
   const today = useToday();
+  if (erased) return null;
+  if (settings.unconfirmedExport) return <ExportKept />;
 
-  const neverWarned = evictable && summaries.length > 0 && !exportedAt && !dismissedAt;
-  if (!neverWarned && !isExportDue(summaries, { exportedAt, dismissedAt }, today)) return null;
+  const warned = settings.keptExport ?? settings.dismissed[OFFERS.regular];
+  const mustWarn = evictable && summaries.length > 0 && !warned;
+  if (!mustWarn && !isExportDue(summaries, settings, today)) return null;
+  const offers = hasConclusion(summaries) ? Object.values(OFFERS) : [OFFERS.regular];
   return (
     <QuietNote
       testID="export-nudge"
-      message={evictable ? EVICTION_NOTE : 'Your latest changes exist only on this device.'}
+      message={evictable ? EVICTION_NOTE : 'Your latest changes may exist only on this device.'}
       action={{ label: 'Export a backup', onPress: startExport }}
-      onDismiss={() => dismissNotice(NOTICE)}
+      onDismiss={() => Promise.all(offers.map(dismissNotice))}
     />
   );
 }

@@ -2,14 +2,17 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { formatDayOf } from '@/utils/days';
 
+import { Additions } from './Additions';
+import { lossesIn } from './compareCopies';
 import { Differences } from './Differences';
-import type { ImportPlan, Replacing } from './importPlan';
-import { previewLines } from './importWords';
+import { replacements, type ImportPlan, type Replacing } from './importPlan';
+import { ignoredMessage, previewLines } from './importWords';
 import type { ImportUnderWay } from './useImport';
 
 const WORK = { checking: 'Checking the file…', writing: 'Importing…' };
@@ -31,6 +34,7 @@ export function ImportSheet({ state, onConfirm, onClose }: ImportSheetProps): Re
     );
   }
   const { plan } = state;
+  const losses = lossesIn(replacements(plan.boards, replacing));
   return (
     <Sheet
       title="Import a backup"
@@ -39,8 +43,8 @@ export function ImportSheet({ state, onConfirm, onClose }: ImportSheetProps): Re
         <>
           <Button label="Cancel" onPress={onClose} />
           <Button
-            label="Import"
-            variant="primary"
+            label={losses.length > 0 ? 'Erase and import' : 'Import'}
+            variant={losses.length > 0 ? 'danger' : 'primary'}
             testID="import-confirm"
             onPress={() => onConfirm(plan, replacing)}
           />
@@ -55,7 +59,11 @@ export function ImportSheet({ state, onConfirm, onClose }: ImportSheetProps): Re
           </Text>
         ))}
       </Card>
-      <Differences plan={plan} replacing={replacing} onChange={setReplacing} />
+      {plan.ignored.length > 0 && (
+        <Notice testID="import-ignored" tone="warning" message={ignoredMessage(plan)} />
+      )}
+      <Differences plan={plan} replacing={replacing} losses={losses} onChange={setReplacing} />
+      <Additions plan={plan} />
     </Sheet>
   );
 }

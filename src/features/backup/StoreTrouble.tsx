@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
@@ -9,8 +10,10 @@ import { dismissNotice, useSetting } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { plural } from '@/utils/text';
 
+import { JournalErased } from './JournalErased';
 import { isReplaced } from './leftOut';
 import { startRawExport } from './startExport';
+import { UnfinishedImport } from './UnfinishedImport';
 
 /** Says which records can't be read, and offers them as they are stored. */
 export function UnreadableRecords({ onDismiss }: { onDismiss?: () => unknown }): ReactNode {
@@ -23,7 +26,7 @@ export function UnreadableRecords({ onDismiss }: { onDismiss?: () => unknown }):
   const newer = troubles.filter(({ fault }) => fault === 'newer').length;
   const damaged = troubles.length - newer - replaced;
   const sentences = [
-    damaged > 0 && `Set aside untouched: ${plural(damaged, 'damaged record')}.`,
+    damaged > 0 && `Quarantined, and kept as found: ${plural(damaged, 'damaged record')}.`,
     newer > 0 && `Update the app to open ${plural(newer, 'record')} from a newer version.`,
     replaced > 0 && `Replaced, and kept as found: ${plural(replaced, 'damaged record')}.`,
     mended ? 'Exports leave nothing out.' : 'Everything else is fine.',
@@ -56,14 +59,17 @@ export function StoreTrouble(): ReactNode {
   const troubles = useJournalState((state) => state.troubles);
   const restored = useJournalState((state) => state.restored);
   const seen = wereSeen(troubles, useSetting('dismissed'));
+  const erased = useJournalState((state) => state.erased);
+  if (erased) return <JournalErased />;
   return (
     <>
+      <UnfinishedImport onImport={() => router.navigate('/settings')} />
       {!seen && <UnreadableRecords onDismiss={() => dismissNotice(NOTICE + troubles.length)} />}
       {restored > 0 && (
         <Notice
           testID="store-restored"
           title="Restored from the safety copy"
-          message={`The device's storage had lost ${plural(restored, 'record')}. Check your latest changes, which the copy may lack.`}
+          message={`The device's storage had lost ${plural(restored, 'record')}.`}
           onDismiss={forgetRestored}
         />
       )}

@@ -1,62 +1,73 @@
-import { summarise } from '@/features/domain/summary';
+import { summarise, type BoardSummary } from '@/features/domain/summary';
 import { dateOf } from '@/utils/days';
 import { boardOf, concluded } from '@test/builders';
 
-import { isExportDue } from './exportDue';
+import { exportRecordOf, isExportDue, OFFERS } from './exportDue';
 
 const at = (day: string) => dateOf(day).toISOString();
 const board = boardOf({ H1: '+', H2: '-' });
-const changedOn = (day: string) => summarise({ ...board, updatedAt: at(day) });
-const concludedOn = (day: string) =>
+const changed = (day: string) => summarise({ ...board, updatedAt: at(day) });
+const decided = (day: string) =>
   summarise({ ...concluded(board, { at: dateOf(day) }), updatedAt: at(day) });
+const kept = (day: string, ...summaries: BoardSummary[]) => ({
+  keptExport: exportRecordOf(summaries, at(day)),
+});
+const dismissed = (day: string, offer = OFFERS.regular) => ({ dismissed: { [offer]: at(day) } });
+const [january, july, nextYear] = ['2026-01-01', '2026-07-01', '2027-06-01'];
 
 test.each([
-  ['an empty journal', [], {}, false],
-  ['a change 29 days old', [changedOn('2026-06-02')], {}, false],
-  ['a change 30 days old', [changedOn('2026-06-01'), changedOn('2026-07-01')], {}, true],
-  ['the first conclusion', [concludedOn('2026-07-01')], {}, true],
-  [
-    'the first conclusion, after an export',
-    [concludedOn('2026-07-01')],
-    { exportedAt: at('2026-06-30') },
-    true,
-  ],
+  ['an empty journal', [], kept(january, changed(january)), false],
+  ['a change 29 days old', [changed('2026-06-02')], {}, false],
+  ['a change 30 days old', [changed('2026-06-01'), changed(july)], {}, true],
+  ['the first conclusion', [decided(july)], {}, true],
+  ['the first conclusion, after an export', [decided(july)], kept(july, changed(july)), true],
   [
     'the first conclusion, dismissed',
-    [concludedOn('2026-06-29')],
-    { dismissedAt: at('2026-06-30') },
+    [decided(july)],
+    dismissed(july, OFFERS.firstConclusion),
+    false,
+  ],
+  ['a second conclusion', [decided(january), decided(july)], kept(july, decided(january)), false],
+  ['no change since an old export', [decided(january)], kept(january, decided(january)), false],
+  [
+    'a change since an export 29 days ago',
+    [changed(july)],
+    kept('2026-06-02', changed(january)),
     false,
   ],
   [
-    'a second conclusion',
-    [concludedOn('2026-06-20'), concludedOn('2026-07-01')],
-    { exportedAt: at('2026-06-21') },
-    false,
+    'a change since an export 30 days ago',
+    [changed(july)],
+    kept('2026-06-01', changed(january)),
+    true,
   ],
+  ['an old change, dismissed 29 days ago', [changed(january)], dismissed('2026-06-02'), false],
+  ['an old change, dismissed 30 days ago', [changed(january)], dismissed('2026-06-01'), true],
   [
-    'no change since an old export',
-    [concludedOn('2026-01-01')],
-    { exportedAt: at('2026-01-02') },
-    false,
-  ],
-  [
-    'a board edited daily since an old export',
-    [changedOn('2026-07-01')],
-    { exportedAt: at('2026-06-01') },
+    'a change since an export by a fast clock',
+    [changed(july)],
+    kept(nextYear, changed(nextYear)),
     true,
   ],
   [
-    'an old change, dismissed 29 days ago',
-    [changedOn('2026-01-01')],
-    { dismissedAt: at('2026-06-02') },
+    'no change since an export by a fast clock',
+    [decided(nextYear)],
+    kept(nextYear, decided(nextYear)),
     false,
   ],
   [
-    'an old change, dismissed 30 days ago',
-    [changedOn('2026-01-01')],
-    { dismissedAt: at('2026-06-01') },
+    'a change by a slow clock since an export',
+    [changed('2020-01-01')],
+    kept(january, changed(january)),
     true,
   ],
-])('on 1 July, with %s', (_name, summaries, history, due) => {
-  expect(isExportDue(summaries, history, '2026-07-01')).toBe(due);
+  ['an old change, dismissed by a fast clock', [changed(january)], dismissed(nextYear), true],
+  [
+    'a conclusion by a fast clock, exported since',
+    [decided(nextYear)],
+    kept(july, decided(nextYear)),
+    false,
+  ],
+])('on 1 July, with %s', (_name, summaries, settings, due) => {
+  expect(isExportDue(summaries, { dismissed: {}, ...settings }, july)).toBe(due);
 });

@@ -1,29 +1,42 @@
 import type { BoardSummary } from '@/features/domain/summary';
-import { addDays, dayOf, type Day } from '@/utils/days';
+import type { ExportRecord, Settings } from '@/features/store/repository/settingsSchema';
+import { addDays, dateOf, type Day } from '@/utils/days';
 
 const PATIENCE_DAYS = 30;
 
-function earliest(instants: string[]): string | undefined {
-  return instants.reduce<string | undefined>((a, b) => (a && a < b ? a : b), undefined);
+/** The names under which the two offers are dismissed. */
+export const OFFERS = { regular: 'export', firstConclusion: 'export:conclusion' };
+
+export function hasConclusion(summaries: BoardSummary[]): boolean {
+  return summaries.some(({ status }) => status !== 'open');
+}
+
+/** Every change restamps its board, so it moves this sum whatever the clock says. */
+function checksumOf(summaries: BoardSummary[]): number {
+  // The remainder keeps the sum of 10,000 of them exact.
+  return summaries.reduce((sum, { updatedAt }) => sum + (Date.parse(updatedAt) % 1e11), 0);
+}
+
+export function exportRecordOf(summaries: BoardSummary[], at: string): ExportRecord {
+  return { at, checksum: checksumOf(summaries), hadConclusion: hasConclusion(summaries) };
 }
 
 /** Whether to offer an export: after the first conclusion, and when changes have waited 30 days. */
 export function isExportDue(
   summaries: BoardSummary[],
-  { exportedAt = '', dismissedAt = '' }: { exportedAt?: string; dismissedAt?: string },
+  { keptExport, dismissed }: Pick<Settings, 'keptExport' | 'dismissed'>,
   today: Day,
 ): boolean {
-  const firstConclusion = earliest(
-    summaries.flatMap(({ forecast }) => forecast?.concludedAt ?? []),
-  );
-  if (firstConclusion && firstConclusion > exportedAt && firstConclusion > dismissedAt) return true;
+  if (summaries.length === 0) return false;
+  const offeredForConclusion = keptExport?.hadConclusion || dismissed[OFFERS.firstConclusion];
+  if (!offeredForConclusion && hasConclusion(summaries)) return true;
 
-  const oldestChange = earliest(
-    summaries.map(({ updatedAt }) => updatedAt).filter((at) => at > exportedAt),
-  );
-  if (!oldestChange) return false;
-  const isLongAgo = (instant: string): boolean =>
-    addDays(dayOf(new Date(instant)), PATIENCE_DAYS) <= today;
-  // A board keeps only its latest change, so the wait is counted from the last export.
-  return isLongAgo(exportedAt || oldestChange) && (!dismissedAt || isLongAgo(dismissedAt));
+  const startOf = (days: number): string => dateOf(addDays(today, days)).toISOString();
+  const [from, until] = [startOf(1 - PATIENCE_DAYS), startOf(1)];
+  // A time in the future came from a wrong clock, and may be any age.
+  const isRecent = (instant: string = ''): boolean => from <= instant && instant < until;
+  if (isRecent(dismissed[OFFERS.regular])) return false;
+  if (!keptExport) return !summaries.every(({ updatedAt }) => isRecent(updatedAt));
+  // A board keeps only its latest change, so the wait is counted from the export.
+  return !isRecent(keptExport.at) && keptExport.checksum !== checksumOf(summaries);
 }

@@ -1,10 +1,13 @@
+import { bayesModeOf } from '@/features/domain/posteriors';
 import { readBoards } from '@/features/store/boards';
 import { readRaw } from '@/features/store/journal';
 import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
+import { publishSummaries } from '@/features/store/summaries';
 import type { OnProgress } from '@/utils/batches';
 import { dayOf } from '@/utils/days';
 
+import { exportRecordOf } from './exportDue';
 import type { DeviceFiles } from './files/types';
 import { BackupWriter } from './format/BackupWriter';
 import { flatten } from './format/flatten';
@@ -23,6 +26,7 @@ export interface ExportResult {
 
 export async function exportJournal(files: Files, onProgress?: OnProgress): Promise<ExportResult> {
   const now = new Date();
+  await publishSummaries();
   const { summaries, templates, settings } = useJournalState.getState();
   const { plainEnglish, strictBayes } = settings;
   const exportedAt = now.toISOString();
@@ -39,10 +43,15 @@ export async function exportJournal(files: Files, onProgress?: OnProgress): Prom
   for (let start = 0; start < ids.length; start += BOARDS_AT_ONCE) {
     onProgress?.(start / ids.length);
     const boards = await readBoards(ids.slice(start, start + BOARDS_AT_ONCE));
-    for (const board of boards) await writer.add(flatten(board));
+    for (const board of boards) {
+      await writer.add(flatten({ ...board, bayesMode: bayesModeOf(board, strictBayes) }));
+    }
   }
   const written = await writer.finish();
-  await updateSettings({ lastExportAt: exportedAt });
+  if (!useJournalState.getState().erased) {
+    const unconfirmedExport = exportRecordOf(summaries, exportedAt);
+    await updateSettings({ lastExportAt: exportedAt, unconfirmedExport });
+  }
   return { files: written, leftOut: countLeftOut(useJournalState.getState()) };
 }
 

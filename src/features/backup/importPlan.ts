@@ -1,27 +1,34 @@
 import { MAX_BOARDS } from '@/features/domain/limits';
+import { branched } from '@/features/domain/revisions';
 import type { Board } from '@/features/domain/schema';
-import { templateSchema, type Template } from '@/features/domain/template';
+import type { Template } from '@/features/domain/template';
 import { putBoards, readBoards } from '@/features/store/boards';
 import { BOARD } from '@/features/store/repository/keys';
 import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { putTemplates } from '@/features/store/templates';
 import type { OnProgress } from '@/utils/batches';
+import { newId } from '@/utils/ids';
+import { isSameData } from '@/utils/sameData';
 import { formatCount, plural } from '@/utils/text';
 
 import { flatten } from './format/flatten';
 import { BadBackup } from './format/problems';
 import type { Backup } from './format/records';
 
+export interface Copies<Item> {
+  device: Item;
+  backup: Item;
+}
+
 /** A backup's boards or templates, sorted by what the device already has. */
 export interface Comparison<Item> {
   added: Item[];
   same: number;
-  differing: { device: Item; backup: Item }[];
+  differing: Copies<Item>[];
 }
 
-export interface ImportPlan {
-  exportedAt: string;
+export interface ImportPlan extends Pick<Backup, 'exportedAt' | 'ignored'> {
   boards: Comparison<Board>;
   templates: Comparison<Template>;
   /** Boards whose place is held by a record that this version must not overwrite. */
@@ -33,18 +40,23 @@ export interface ImportPlan {
 /** Of the backup's boards and templates that differ, those chosen to replace the device's. */
 export type Replacing = ReadonlySet<Board | Template>;
 
+/** A board without what can change while everything that the person wrote stays the same. */
+function contentOf(board: Board): unknown {
+  const bayesMode = Boolean(board.conclusion) && board.bayesMode;
+  return flatten({ ...board, bayesMode, updatedAt: '', revision: undefined, branches: undefined });
+}
+
 function compare<Item extends { id: string }>(
   incoming: Item[],
   existing: Item[],
-  contentOf: (item: Item) => unknown,
+  comparedPart: (item: Item) => unknown,
 ): Comparison<Item> {
   const byId = new Map(existing.map((item) => [item.id, item]));
   const result: Comparison<Item> = { added: [], same: 0, differing: [] };
   for (const backup of incoming) {
     const device = byId.get(backup.id);
     if (!device) result.added.push(backup);
-    // Both have been through the same schema, so their keys are in the same order.
-    else if (JSON.stringify(contentOf(device)) === JSON.stringify(contentOf(backup))) result.same++;
+    else if (isSameData(comparedPart(device), comparedPart(backup))) result.same++;
     else result.differing.push({ device, backup });
   }
   return result;
@@ -59,7 +71,7 @@ export async function planImport(backup: Backup, onProgress?: OnProgress): Promi
   const { summaries, templates, troubles } = useJournalState.getState();
   const guarded = new Set(troubles.map(({ key }) => key));
   const writable = backup.boards.filter(({ id }) => !guarded.has(BOARD + id));
-  const boards = compare(writable, existing, flatten);
+  const boards = compare(writable, existing, contentOf);
   const excess = summaries.length + boards.added.length - MAX_BOARDS;
   if (excess > 0) {
     throw new BadBackup(
@@ -68,8 +80,9 @@ export async function planImport(backup: Backup, onProgress?: OnProgress): Promi
   }
   return {
     exportedAt: backup.exportedAt,
+    ignored: backup.ignored,
     boards,
-    templates: compare(backup.templates, templates, (each) => templateSchema.parse(each)),
+    templates: compare(backup.templates, templates, (each) => each),
     blocked: backup.boards.length - writable.length,
     settings: summaries.length + templates.length === 0 ? backup.settings : undefined,
   };
@@ -82,19 +95,32 @@ export function differingCopies({ boards, templates }: ImportPlan): Replacing {
 export function replacements<Item extends Board | Template>(
   { differing }: Comparison<Item>,
   replacing: Replacing,
+): Copies<Item>[] {
+  return differing.filter(({ backup }) => replacing.has(backup));
+}
+
+function incoming<Item extends Board | Template>(
+  comparison: Comparison<Item>,
+  replacing: Replacing,
 ): Item[] {
-  return differing.map(({ backup }) => backup).filter((backup) => replacing.has(backup));
+  return [...comparison.added, ...replacements(comparison, replacing).map(({ backup }) => backup)];
 }
 
 /** Resolves to whether all of it was saved. After a failure, importing again finishes the job. */
 export async function applyImport(
-  { boards, templates, settings }: ImportPlan,
+  { exportedAt, boards, templates, settings }: ImportPlan,
   replacing: Replacing,
   onProgress?: OnProgress,
 ): Promise<boolean> {
-  // Settings go first: on a second try the journal is no longer empty.
-  if (settings && !(await updateSettings(settings))) return false;
-  const incoming = [...templates.added, ...replacements(templates, replacing)];
-  if (incoming.length > 0 && !(await putTemplates(incoming))) return false;
-  return putBoards([...boards.added, ...replacements(boards, replacing)], onProgress);
+  const { unfinishedImports = [] } = useJournalState.getState().settings;
+  const others = unfinishedImports.filter((each) => each !== exportedAt);
+  const newTemplates = incoming(templates, replacing);
+  const newBoards = incoming(boards, replacing).map((board) => branched(board, newId));
+  const saved =
+    // Settings go first: on a second try the journal is no longer empty.
+    (await updateSettings({ ...settings, unfinishedImports: [...others, exportedAt] })) &&
+    (newTemplates.length === 0 || (await putTemplates(newTemplates))) &&
+    (await putBoards(newBoards, onProgress));
+  if (saved) await updateSettings({ unfinishedImports: others });
+  return saved;
 }

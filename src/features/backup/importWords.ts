@@ -1,12 +1,24 @@
-import { plural } from '@/utils/text';
+import { formatCount, listOf, plural } from '@/utils/text';
 
+import { shortQuote } from './format/problems';
 import { replacements, type ImportPlan, type Replacing } from './importPlan';
 
 /** "3 boards and 1 template", or nothing when there are none of either. */
-function counted(boards: number, templates: number): string {
+export function counted(boards: number, templates: number): string {
   return [boards > 0 && plural(boards, 'board'), templates > 0 && plural(templates, 'template')]
     .filter(Boolean)
     .join(' and ');
+}
+
+/** "a, b, c and 4 more". */
+export function firstFew(names: string[], most: number = 3): string {
+  const rest = names.length - most;
+  return listOf(rest > 1 ? [...names.slice(0, most), `${formatCount(rest)} more`] : names);
+}
+
+export function ignoredMessage({ ignored }: ImportPlan): string {
+  const names = ignored.map(({ name, place }) => `${shortQuote(name)} in ${place}`);
+  return `Not part of the backup format, so left out: ${firstFew(names, 12)}.`;
 }
 
 /** What an import will do, a line for each kind of change. */

@@ -2,7 +2,7 @@ import { BOARD, SETTINGS_KEY, TEMPLATES_KEY } from '@/features/store/repository/
 import { originOf, type Trouble } from '@/features/store/repository/records';
 import type { JournalState } from '@/features/store/state';
 
-/** Whether the journal has a sound record in the place of one that was set aside. */
+/** Whether the journal has a sound record in the place of one that was quarantined. */
 export function isReplaced(trouble: Trouble, { summaries, templates }: JournalState): boolean {
   const origin = originOf(trouble);
   if (!origin) return false;

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
 import { renameBoard } from '@/features/domain/board';
+import { bayesModeOf } from '@/features/domain/posteriors';
 import type { Board } from '@/features/domain/schema';
 import { templateFromBoard } from '@/features/domain/template';
 import { readBoards } from '@/features/store/boards';
-import { editOnceSaved } from '@/features/store/edits';
+import { editOnceSaved, undo } from '@/features/store/edits';
 import { deleteEverything, openJournal } from '@/features/store/journal';
 import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
@@ -68,7 +69,16 @@ test('export, wipe and import leave any journal as it was', async () => {
         expect(state().summaries).toEqual([]);
         expect(await importText(before)).toBe(true);
 
-        expect(await readBoards(boards.map(({ id }) => id))).toEqual(boards);
+        expect(await readBoards(boards.map(({ id }) => id))).toEqual(
+          boards.map((board) => ({
+            ...board,
+            bayesMode: bayesModeOf(board, settings.strictBayes),
+            branches:
+              board.revision === undefined
+                ? undefined
+                : [{ id: expect.any(String), from: board.revision }],
+          })),
+        );
         expect(state()).toMatchObject({ settings });
         expect(state().templates).toEqual(templates);
         expect(contentOf(await exported())).toEqual(contentOf(before));
@@ -186,10 +196,47 @@ test('an import interrupted at any write is finished by running it again', async
     if (await importText(backupText())) break;
     interruptions++;
     await openJournal({ store: memoryStore(data), restored: 0 });
+    // The first write is the mark, so no change goes without it.
+    expect(state().settings.unfinishedImports).toEqual(
+      allowed > 0 ? [fixture.exportedAt] : undefined,
+    );
     expect(await importText(backupText())).toBe(true);
+    expect(state().settings.unfinishedImports).toEqual([]);
     expect(contentOf(await exported())).toEqual(contentOf(backupText()));
   }
   expect(interruptions).toBeGreaterThanOrEqual(5);
+});
+
+test('importing another file does not hide an unfinished import', async () => {
+  await open({ settings: { unfinishedImports: [versionOne.exportedAt] } });
+  await importText(backupText());
+  expect(state().settings.unfinishedImports).toEqual([versionOne.exportedAt]);
+});
+
+test('the Bayes switch shows in the export of an open board, and makes no board differ', async () => {
+  const modesIn = (text: string) => JSON.parse(text).boards.map((each: Board) => each.bayesMode);
+  await open();
+  await importText(backupText());
+  const before = await exported();
+  await updateSettings({ strictBayes: false });
+  expect([modesIn(before), modesIn(await exported())]).toEqual([
+    [true, false, false],
+    [false, false, false],
+  ]);
+  await updateSettings({ strictBayes: true });
+  expect(modesIn(await exported())).toEqual([true, false, false]);
+
+  const switchedOff = await planFor(backupText((b) => (b.boards[0].bayesMode = false)));
+  expect(switchedOff.boards).toMatchObject({ same: 3, differing: [] });
+});
+
+test('a change that was undone makes no board differ', async () => {
+  const { id } = fixture.boards[0];
+  await open();
+  await importText(backupText());
+  await editOnceSaved(id, (board) => renameBoard(board, 'Mine'));
+  await undo(id);
+  expect((await planFor(backupText())).boards).toMatchObject({ same: 3, differing: [] });
 });
 
 test('an import that would pass 10,000 boards is refused', async () => {

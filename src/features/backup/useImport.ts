@@ -16,7 +16,7 @@ export type ImportResult = { stage: 'done' | 'error'; message: string };
 
 type ImportState = ImportUnderWay | ImportResult | undefined;
 
-const UNREADABLE = "Couldn't read that file. Check that it is on this device, and is UTF-8 text.";
+const UNREADABLE = "Couldn't read that file. Check that it is on this device.";
 const INTERRUPTED =
   'The import stopped part-way, perhaps for lack of space. What was saved is safe. Import the same file again to finish.';
 

@@ -42,7 +42,7 @@ test("a picked file is read from the app's own copy, which is then deleted", asy
   expect(getDocumentAsync).toHaveBeenCalledWith({
     copyToCacheDirectory: Platform.OS === 'android',
   });
-  expect([picked?.bytes, await picked?.read()]).toEqual([5, 'café']);
+  expect([picked?.size, Buffer.from(await picked!.read()).toString()]).toEqual([5, 'café']);
   picked?.release();
   expect(copy.exists).toBe(false);
 });

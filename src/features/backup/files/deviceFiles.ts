@@ -24,7 +24,7 @@ export const deviceFiles: DeviceFiles = {
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' });
     if (!assets?.[0]) return undefined;
     const copy = new File(assets[0].uri);
-    return { bytes: copy.size, read: () => copy.text(), release: () => copy.delete() };
+    return { size: copy.size, read: () => copy.bytes(), release: () => copy.delete() };
   },
 
   clearCache() {

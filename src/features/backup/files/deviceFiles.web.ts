@@ -11,16 +11,6 @@ function withdraw(url: string): void {
   offered.delete(url);
 }
 
-/** Unlike `Blob.text`, this follows a byte-order mark, so it reads Windows' UTF-16 too. */
-function readText(file: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsText(file);
-  });
-}
-
 export const deviceFiles: DeviceFiles = {
   async offer(name, text) {
     const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
@@ -33,7 +23,11 @@ export const deviceFiles: DeviceFiles = {
     const { assets } = await getDocumentAsync({ base64: false });
     if (!assets?.[0]?.file) return undefined;
     const { file, uri } = assets[0];
-    return { bytes: file.size, read: () => readText(file), release: () => withdraw(uri) };
+    return {
+      size: file.size,
+      read: async () => new Uint8Array(await file.arrayBuffer()),
+      release: () => withdraw(uri),
+    };
   },
 
   clearCache() {

@@ -1,6 +1,6 @@
-import type { TextFile } from '../format/fileText';
+import type { SourceFile } from '../format/fileText';
 
-export interface PickedFile extends TextFile {
+export interface PickedFile extends SourceFile {
   /** Drops the app's copy. The user's own file is never touched. */
   release(): void;
 }

@@ -1,4 +1,3 @@
-import { utf8Length } from './fileText';
 import {
   FORMAT,
   LIST_NAMES,
@@ -10,6 +9,10 @@ import {
 } from './records';
 
 const SEPARATOR = ',\n';
+
+function utf8Length(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
 
 /** `part` counts from 1, and is absent when everything fits in one file. */
 type OnFile = (text: string, part: number | undefined) => Promise<void>;

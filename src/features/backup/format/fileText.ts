@@ -1,47 +1,39 @@
+// Expo's own TextDecoder reads only UTF-8, and Windows tools often save UTF-16.
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
+
 import { BadBackup } from './problems';
 import { MAX_FILE_BYTES } from './records';
 
-const BYTE_ORDER_MARK = '\uFEFF';
-
 export const NOT_A_BACKUP = "This file isn't a backup from this app.";
-const NOT_UTF8 = "The file isn't UTF-8 text. Use the original export, or save it as UTF-8.";
 
-export interface TextFile {
-  bytes: number;
-  read(): Promise<string>;
+export interface SourceFile {
+  size: number;
+  read(): Promise<Uint8Array>;
 }
 
-export function utf8Length(text: string): number {
-  return new TextEncoder().encode(text).length;
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new BadBackup(
+      "The file isn't UTF-8 text. It may be another kind of file, cut off, or saved in another encoding.",
+    );
+  }
 }
 
-/** Readers put U+FFFD in place of bytes that they can't decode, which changes the length. */
-function lostCharacters(text: string, bytes: number): boolean {
-  if (!text.includes('\uFFFD')) return false;
-  const difference = bytes - utf8Length(text);
-  return difference !== 0 && difference !== utf8Length(BYTE_ORDER_MARK);
-}
-
-function parseJson(text: string): unknown {
+export async function readJson(file: SourceFile): Promise<unknown> {
+  if (file.size > MAX_FILE_BYTES) {
+    throw new BadBackup(`The file is too large. A backup is at most ${MAX_FILE_BYTES / 1e6} MB.`);
+  }
+  const text = decode(await file.read()).trim();
+  if (!text) throw new BadBackup('The file is empty.');
   try {
     return JSON.parse(text);
   } catch {
-    // UTF-16 read as UTF-8.
-    if (/^\uFFFD*\0?\{\0/.test(text)) throw new BadBackup(NOT_UTF8);
-    if (!text.startsWith('{')) throw new BadBackup(NOT_A_BACKUP);
-    throw new BadBackup("The file isn't valid JSON. It may be cut off, or damaged by an edit.");
+    throw new BadBackup(
+      text.startsWith('{')
+        ? "The file isn't valid JSON. It may be cut off, damaged by an edit, or not saved as UTF-8."
+        : NOT_A_BACKUP,
+    );
   }
-}
-
-export async function readJson(file: TextFile): Promise<unknown> {
-  if (file.bytes > MAX_FILE_BYTES) {
-    throw new BadBackup(`The file is too large. A backup is at most ${MAX_FILE_BYTES / 1e6} MB.`);
-  }
-  const text = await file.read();
-  // Trimming drops a byte-order mark too.
-  const json = text.trim();
-  if (!json) throw new BadBackup('The file is empty.');
-  const value = parseJson(json);
-  if (lostCharacters(text, file.bytes)) throw new BadBackup(NOT_UTF8);
-  return value;
 }

@@ -1,5 +1,6 @@
 import { statusOf } from '@/features/domain/board';
 import { ratingAt } from '@/features/domain/ratings';
+import { usedBranches } from '@/features/domain/revisions';
 import type { Board, Hypothesis } from '@/features/domain/schema';
 
 import type { Lists, RecordOf } from './records';
@@ -24,7 +25,7 @@ export function flatten(board: Board): Lists {
   const { hypotheses, evidence, conclusion, earlierCalls = [], ...fields } = board;
   const boardId = board.id;
   return {
-    boards: [{ ...fields, status: statusOf(board) }],
+    boards: [{ ...fields, branches: usedBranches(board), status: statusOf(board) }],
     hypotheses: hypotheses.map(({ ratings, ratingNotes, ...kept }) => ({ boardId, ...kept })),
     evidence: evidence.map((item) => ({ boardId, ...item })),
     ratings: hypotheses.flatMap((hypothesis) => ratingsOf(board, hypothesis)),

@@ -20,7 +20,7 @@ export function fieldOf(raw: unknown, name: string): unknown {
   return (raw as Record<string, unknown> | null | undefined)?.[name];
 }
 
-function quote(text: string): string {
+export function shortQuote(text: string): string {
   const shown = Array.from(text.slice(0, 2 * LONGEST_QUOTE))
     .slice(0, LONGEST_QUOTE)
     .join('');
@@ -29,7 +29,7 @@ function quote(text: string): string {
 
 function placeOf({ list, index, raw }: Entry): string {
   const label = fieldOf(raw, 'title') ?? fieldOf(raw, 'name');
-  const title = typeof label === 'string' && label.trim() ? ` (${quote(label)})` : '';
+  const title = typeof label === 'string' && label.trim() ? ` (${shortQuote(label)})` : '';
   return `Record ${formatCount(index + 1)} of "${list}"${title}`;
 }
 
@@ -77,7 +77,7 @@ export function causeOf({ issues: [issue] }: z.ZodError, raw: unknown): string {
   const field = `"${issue.path.join('.')}"`;
   const value = issue.path.reduce((parent, key) => fieldOf(parent, String(key)), raw);
   if (value == null) return `${field} is missing.`;
-  const found = typeof value === 'object' ? 'wrong' : quote(String(value));
+  const found = typeof value === 'object' ? 'wrong' : shortQuote(String(value));
   return `${field} is ${found}. ${expectation(issue)}`;
 }
 

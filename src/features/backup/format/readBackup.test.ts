@@ -46,7 +46,9 @@ describe('a backup that passed through other hands', () => {
   const reversedKeys = (_key: string, value: unknown) =>
     value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
 
-  it.each<[string, string]>([
+  it.each<[string, string | Buffer]>([
+    ['UTF-16', Buffer.from(`\uFEFF${backupText()}`, 'utf16le')],
+    ['big-endian UTF-16', Buffer.from(`\uFEFF${backupText()}`, 'utf16le').swap16()],
     ['a byte-order mark', `\uFEFF${backupText()}`],
     ['CRLF and blank lines', `\r\n${backupText().replaceAll('\n', '\r\n')}\r\n\r\n`],
     ['no indentation', JSON.stringify(fixture)],
@@ -75,6 +77,23 @@ describe('a backup that passed through other hands', () => {
     expect(await read(text)).toEqual(await read(backupText()));
   });
 
+  it('names each field that it ignores, once', async () => {
+    const text = backupText((b) => {
+      for (const hypothesis of b.hypotheses) hypothesis.note = 'Meant as notes';
+      Object.assign(b, { tags: [], empty: null });
+      Object.assign(b.settings as object, { theme: 'dark' });
+      b.ratings[5].constructor = 'Me' as never;
+      b.templates[0].hypotheses = [{ title: 'A', prior: 0.5 }];
+    });
+    expect((await read(text)).ignored).toEqual([
+      { place: 'the file', name: 'tags' },
+      { place: 'settings', name: 'theme' },
+      { place: 'hypotheses', name: 'note' },
+      { place: 'ratings', name: 'constructor' },
+      { place: "a template's hypotheses", name: 'prior' },
+    ]);
+  });
+
   it('keeps a replacement character that the user really wrote', async () => {
     const { boards } = await read(backupText((b) => (b.boards[0].title = 'Why \uFFFD?')));
     expect(boards[0].title).toBe('Why \uFFFD?');
@@ -85,12 +104,13 @@ describe('a wrong file is refused with its cause', () => {
   it.each<[string, string | Buffer, string]>([
     ['empty', ' \n', 'is empty'],
     ['a spreadsheet', 'title,status\nA,open', "isn't a backup"],
-    ['a picture', Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 0xff]), "isn't a backup"],
+    ['a picture', Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 0xff]), 'another kind of file'],
     ['other JSON', '{"name":"x"}', "isn't a backup"],
     ['JSON null', 'null', "isn't a backup"],
     ['cut off', backupText().slice(0, -40), 'cut off'],
     ['Latin-1', Buffer.from(backupText().replace('🍞', ''), 'latin1'), "isn't UTF-8"],
-    ['undecoded UTF-16', Buffer.from(`\uFEFF${backupText()}`, 'utf16le'), "isn't UTF-8"],
+    ['UTF-16 with no mark', Buffer.from(backupText(), 'utf16le'), 'UTF-8'],
+    ['cut off within a character', Buffer.from('{"title": "é').subarray(0, -1), 'cut off'],
     ['newer', backupText((b) => Object.assign(b, { version: 3, boards: {} })), 'newer version'],
     ['no version', backupText((b) => delete b.version), '"version" is missing'],
     ['no list', backupText((b) => Reflect.deleteProperty(b, 'ratings')), '"ratings" is missing'],
@@ -101,7 +121,7 @@ describe('a wrong file is refused with its cause', () => {
   });
 
   it('over 100 MB, without being read', async () => {
-    const file = { bytes: 100_000_001, read: jest.fn() };
+    const file = { size: 100_000_001, read: jest.fn() };
     await expect(readBackup(file)).rejects.toThrow('at most 100 MB');
     expect(file.read).not.toHaveBeenCalled();
   });

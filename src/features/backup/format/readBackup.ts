@@ -4,7 +4,8 @@ import { inBatches, type OnProgress } from '@/utils/batches';
 import { formatCount } from '@/utils/text';
 
 import { assemble, checkedUnique, type BoardEntries } from './assemble';
-import { NOT_A_BACKUP, readJson, type TextFile } from './fileText';
+import { NOT_A_BACKUP, readJson, type SourceFile } from './fileText';
+import { ignoredFields } from './ignoredFields';
 import { BadBackup, badRecord, causeOf, checked, duplicate, fieldOf, type Entry } from './problems';
 import {
   fileSchema,
@@ -64,12 +65,14 @@ function boardsOf(file: BackupFile, onProgress?: OnProgress): Promise<Board[]> {
 }
 
 /** Checks a whole file and gives its contents, or throws a `BadBackup`. It writes nothing. */
-export async function readBackup(source: TextFile, onProgress?: OnProgress): Promise<Backup> {
-  const file = checkedFile(await readJson(source));
+export async function readBackup(source: SourceFile, onProgress?: OnProgress): Promise<Backup> {
+  const json = await readJson(source);
+  const file = checkedFile(json);
   return {
     exportedAt: file.exportedAt,
     settings: file.settings,
     templates: checkedUnique(entriesOf(file, 'templates')),
     boards: await boardsOf(file, onProgress),
+    ignored: ignoredFields(json),
   };
 }

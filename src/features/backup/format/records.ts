@@ -48,6 +48,7 @@ const uncheckedList = z.custom<unknown[]>(Array.isArray, 'It must be a list.');
 
 /** The file's top level. Its records are checked later, a board at a time. */
 export const fileSchema = z.object({
+  format: z.literal(FORMAT),
   // Version 2 only adds optional fields, so one reader serves both.
   version: z.literal([1, VERSION]),
   exportedAt: instantField,
@@ -64,7 +65,13 @@ export const fileSchema = z.object({
 export type BackupFile = z.infer<typeof fileSchema>;
 export type BackupHeader = Pick<BackupFile, 'exportedAt' | 'settings'>;
 
+export interface IgnoredField {
+  place: string;
+  name: string;
+}
+
 export interface Backup extends BackupHeader {
   boards: Board[];
   templates: Template[];
+  ignored: IgnoredField[];
 }
