@@ -14,7 +14,6 @@ import { DESCRIPTION_RULE } from '../pipeline/limits';
 import { Progress } from '../Progress';
 import { proposalOf, proposalWithoutModel, seedOf } from '../review/proposal';
 import { Review } from '../review/Review';
-import { SuggestionStatus } from '../review/SuggestionStatus';
 import { useReview } from '../review/useReview';
 import { DescriptionForm } from './DescriptionForm';
 import { DraftFailure } from './DraftFailure';
@@ -93,7 +92,7 @@ export function Describe({ hasModel, rates, onStartBlank }: DescribeProps): Reac
         control={review}
         justOpened={justEnded}
         notices={notices}
-        status={<SuggestionStatus {...suggesting} {...{ proposal, loaded, rates }} />}
+        suggestions={{ ...suggesting, loaded, rates }}
         onDraftAgain={canRedraft ? () => draft(proposal.description) : undefined}
         onDiscard={() => {
           drafting.forgetFailure();

@@ -4,19 +4,15 @@ import { useLatest } from '@/utils/useLatest';
 
 import type { BoardDrafter } from '../pipeline/contract';
 import { nextRequest, withSuggestions } from '../review/suggestions';
+import type { SuggestionState } from '../review/SuggestionStatus';
 import type { ReviewControl } from '../review/useReview';
-
-export interface Suggesting {
-  status: 'idle' | 'running' | 'stopped';
-  retry: () => void;
-}
 
 /** Has suggestions arrive in the review for as long as it is `allowed`. */
 export function useSuggestions(
   { form, receive }: ReviewControl,
   suggest: BoardDrafter['suggest'],
   allowed: boolean,
-): Suggesting {
+): Pick<SuggestionState, 'status' | 'retry'> {
   const { proposal } = form.values;
   const request = allowed && proposal ? nextRequest(proposal) : undefined;
   const [round, setRound] = useState(0);

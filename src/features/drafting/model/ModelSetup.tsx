@@ -85,7 +85,7 @@ export function ModelSetup({ onSkip }: { onSkip: () => void }): ReactNode {
       <Text tone="muted">
         {intake
           ? 'This happens once, and can take a few minutes. You can use the rest of the app meanwhile.'
-          : `A model is a file that lets this device read your description and suggest ${words.hypotheses}. It works offline, so your words never leave the device.`}
+          : 'A model is a file that lets this device read your description and suggest possible answers. It works offline, so your words never leave the device.'}
       </Text>
       <FileStatus />
       {!intake && recommended && <Steps model={recommended} />}

@@ -15,17 +15,19 @@ import type { OpenSheet } from './ReviewSheets';
 
 interface HypothesisListProps {
   proposal: Proposal;
+  /** Said in the heading, since the progress bar is often out of view. */
+  suggesting: boolean;
   onOpen: (sheet: OpenSheet) => void;
 }
 
-export function HypothesisList({ proposal, onOpen }: HypothesisListProps): ReactNode {
+export function HypothesisList({ proposal, suggesting, onOpen }: HypothesisListProps): ReactNode {
   const words = useWords();
   const { kind, hypotheses, evidence } = proposal;
   const isFull = hypotheses.length >= MAX_HYPOTHESES;
   return (
     <Column gap="sm">
       <PartHeading
-        title={words.Hypotheses}
+        title={suggesting ? `${words.Hypotheses} · suggesting ratings…` : words.Hypotheses}
         action={{
           label: 'Add',
           accessibilityLabel: `Add ${words.hypothesis}`,

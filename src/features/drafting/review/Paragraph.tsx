@@ -47,10 +47,11 @@ export function Paragraph({ proposal, sentences, onToggle }: ParagraphProps): Re
 
   function draw(sentence: Sentence): ReactNode {
     const typed = description.slice(sentence.start, sentence.end);
-    if (sentence.isTooLong) return <Span tone="muted">{typed}</Span>;
+    if (sentence.isTooLong) return <Span tone="muted" style={styles.leftOut}>{typed}</Span>;
     const number = numberOf(sentence);
     return (
       <Span
+        tone={number > 0 ? 'text' : 'muted'}
         role="checkbox"
         aria-checked={number > 0}
         aria-label={number > 0 ? `${words.Evidence} ${number}: ${sentence.title}` : sentence.title}
@@ -93,7 +94,7 @@ export function Paragraph({ proposal, sentences, onToggle }: ParagraphProps): Re
       </Card>
       {tooLong > 0 && (
         <Text variant="small" tone="muted" testID="too-long">
-          {tooLong === 1 ? 'The grey sentence is' : `The ${tooLong} grey sentences are`} left out:{' '}
+          {tooLong === 1 ? 'The crossed-out sentence is' : `The ${tooLong} crossed-out sentences are`} left out:{' '}
           {words.aPiece} holds at most {TEXT_RULES.evidenceTitle.max} characters, and cutting a
           sentence could change its meaning.
         </Text>
@@ -106,6 +107,7 @@ const useStyles = makeStyles(({ colors }) => ({
   // Lines far enough apart for a thumb to tell them apart.
   paragraph: { lineHeight: textSize(typeScale.body.line + 10) },
   sentence: { paddingVertical: space.xs, borderRadius: space.xs },
+  leftOut: { textDecorationLine: 'line-through' },
   marked: { backgroundColor: colors.accentSoft },
   number: { fontSize: textSize(typeScale.caption.size) },
 }));

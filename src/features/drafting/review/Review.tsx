@@ -21,6 +21,7 @@ import { Paragraph } from './Paragraph';
 import type { Proposal } from './proposal';
 import { ReviewSheets, type OpenSheet } from './ReviewSheets';
 import { countCells } from './suggestions';
+import { SuggestionStatus, type SuggestionState } from './SuggestionStatus';
 import { TitleAndKind } from './TitleAndKind';
 import type { ReviewControl } from './useReview';
 
@@ -45,8 +46,7 @@ interface ReviewProps {
   /** Holds the footer's buttons, which have just taken the place of Cancel. */
   justOpened: boolean;
   notices: ReactNode;
-  /** How the suggestions stand. */
-  status: ReactNode;
+  suggestions: SuggestionState;
   /** Absent with no model to draft with. */
   onDraftAgain?: () => void;
   /** Returns to the description. */
@@ -58,7 +58,7 @@ export function Review({
   control: { form, edit, undo },
   justOpened,
   notices,
-  status,
+  suggestions,
   onDraftAgain,
   onDiscard,
 }: ReviewProps): ReactNode {
@@ -122,8 +122,8 @@ export function Review({
         sentences={sentences}
         onMenu={(id) => setSheet({ on: 'menu', axis: 'evidence', id })}
       />
-      <HypothesisList proposal={proposal} onOpen={setSheet} />
-      {status}
+      <HypothesisList proposal={proposal} suggesting={suggestions.status === 'running'} onOpen={setSheet} />
+      <SuggestionStatus proposal={proposal} {...suggestions} />
       {sheet && <ReviewSheets sheet={sheet} proposal={proposal} onEdit={edit} onOpen={setSheet} />}
       {asking === 'menu' && (
         <MenuSheet

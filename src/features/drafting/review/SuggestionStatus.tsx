@@ -9,8 +9,7 @@ import { Progress } from '../Progress';
 import type { Proposal } from './proposal';
 import { countCells, shareAnswered } from './suggestions';
 
-interface SuggestionStatusProps {
-  proposal: Proposal;
+export interface SuggestionState {
   status: 'idle' | 'running' | 'stopped';
   /** From 0 to 1 while the model loads. */
   loaded?: number;
@@ -37,7 +36,7 @@ export function SuggestionStatus({
   loaded,
   rates,
   retry,
-}: SuggestionStatusProps): ReactNode {
+}: SuggestionState & { proposal: Proposal }): ReactNode {
   if (status === 'stopped') {
     return (
       <Problem
