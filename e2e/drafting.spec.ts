@@ -5,6 +5,7 @@ import { ggufFile } from '@test/drafting/gguf';
 
 import { expectAccessible } from './support/accessibility';
 import { chooseModel, editDraft } from './support/drafting';
+import { button, expectFitsSmallPhone } from './support/page';
 import { screenshots } from './support/screenshots';
 import { serveStandIn } from './support/standInEngine';
 import { expect, test } from './support/test';
@@ -16,7 +17,6 @@ const file = (name: string, buffer = ggufFile()) => ({
   buffer,
   mimeType: 'application/octet-stream',
 });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function check(page: Page, name: string) {
   await expectAccessible(page);
@@ -94,6 +94,7 @@ test('A click that was on its way to Cancel as the draft ended saves nothing', a
   await page.mouse.click(x + 0.75 * width, y + height / 2);
   await page.clock.resume();
   await expect(button(page, 'Create board')).toBeEnabled();
+  await expectFitsSmallPhone(page);
   await button(page, 'Back').click();
   await expect(page.getByRole('button', { name: /Start from library/ })).toBeVisible();
 });

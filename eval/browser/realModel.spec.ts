@@ -1,53 +1,85 @@
+import { rmSync } from 'node:fs';
+import { basename } from 'node:path';
+
 import { SITUATION } from '@test/drafting/fixedReply';
 
+import { reachForecast } from '../../e2e/support/conclude';
 import { chooseModel, editDraft } from '../../e2e/support/drafting';
+import { button } from '../../e2e/support/page';
 import { screenshots } from '../../e2e/support/screenshots';
 import { expect, test } from '../../e2e/support/test';
+import { brokenCopies } from './brokenCopies';
 
-const MAX_TRIES = 3;
+const MODEL = process.env.MODEL ?? '';
 const SLOW = { timeout: 600_000 };
+const MINE = 'The starter is hungry';
 
-test('A trained model drafts a board in the browser, offline', async ({
+test('A trained model outlives bad files, and drafts a board that is concluded', async ({
   page,
   context,
   baseURL,
-}) => {
+}, testInfo) => {
   await context.route(
     (url) => url.origin !== baseURL,
     (route) => route.abort(),
   );
   let since = Date.now();
   const lap = (what: string): void => {
-    console.log(`${what} in ${((Date.now() - since) / 1000).toFixed(1)} s`);
+    console.log(`${((Date.now() - since) / 1000).toFixed(1).padStart(6)} s  ${what}`);
     since = Date.now();
   };
+  const problem = page.getByTestId('model-problem');
+  const inUse = page.getByText(basename(MODEL), { exact: true });
+
+  await page.goto('/settings');
+  await chooseModel(page, MODEL);
+  await expect(inUse.or(problem)).toBeVisible(SLOW);
+  await expect(problem).toBeHidden();
+  lap(`Tested and kept the file: ${await page.getByText(/ · Drafts/).innerText()}`);
+
+  const folder = testInfo.outputPath('broken');
+  const { cutOff, unknownArchitecture } = brokenCopies(MODEL, folder);
+  for (const [file, cause] of [
+    [cutOff, /cut off/],
+    [unknownArchitecture, /architecture, “xyz/],
+  ] as const) {
+    await chooseModel(page, file, 'Replace model file');
+    await expect(problem).toContainText(cause, SLOW);
+    lap(`Refused ${basename(file)}: ${await problem.innerText()}`);
+  }
+  rmSync(folder, { recursive: true });
+  await page.reload();
+  await expect(inUse).toBeVisible();
 
   await page.goto('/describe');
-  await chooseModel(page, process.env.MODEL ?? '');
-  await page.getByLabel('Your situation').fill(SITUATION, SLOW);
-  lap('Copied the file');
+  await page.getByLabel('Your situation').fill(SITUATION);
   await expect(page.getByRole('progressbar')).toBeHidden(SLOW);
   lap('Loaded the model');
 
-  const create = page.getByRole('button', { name: 'Create board' });
-  // As a user would. What the model has already read makes a second try quicker.
-  for (let tries = 0; tries < MAX_TRIES && !(await create.isVisible()); tries += 1) {
-    await page.getByRole('button', { name: 'Create from description' }).click();
-    await expect(create.or(page.getByTestId('draft-error'))).toBeVisible(SLOW);
-    lap((await create.isVisible()) ? 'Drafted' : 'Failed to draft');
-  }
+  const create = button(page, 'Create board');
+  await button(page, 'Create from description').click();
+  await expect(create.or(page.getByTestId('draft-error'))).toBeVisible(SLOW);
+  lap((await create.isVisible()) ? 'Opened the review' : 'Failed to draft');
   await expect(create).toBeVisible();
+  const summary = page.getByTestId('suggestion-summary');
+  await expect(summary).toBeVisible(SLOW);
+  lap(await summary.innerText());
+  console.log(await page.getByTestId('proposed-title').innerText());
   for (const row of await page.getByTestId('proposed-hypothesis').allInnerTexts()) {
     console.log(`  ${row.replace(/\s+/g, ' ')}`);
   }
   await screenshots(page, 'drafting-real');
 
-  await editDraft(page, 'The starter is hungry');
+  await editDraft(page, MINE);
   await create.click();
   await expect(page).toHaveURL(/\/board\//);
   await page.reload();
-  await expect(
-    page.getByTestId(/^hypothesis-/).filter({ hasText: 'The starter is hungry' }),
-  ).toBeVisible();
-  await expect(page.getByLabel(/The starter is hungry.*Strongly for$/)).toBeVisible();
+  await expect(page.getByLabel(new RegExp(`${MINE}.*Strongly for$`))).toBeVisible();
+  await button(page, 'Conclude').click();
+  await reachForecast(page, MINE);
+  await page.getByRole('slider').fill('70');
+  await button(page, '1 week').click();
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('conclusion')).toContainText(MINE);
+  lap('Reviewed, created and concluded');
 });

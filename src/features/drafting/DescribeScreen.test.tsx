@@ -53,7 +53,10 @@ async function edit(item: string, title: string) {
 }
 
 async function createBoard() {
-  const ids = () => journal().boards.summaries().map(({ id }) => id);
+  const ids = () =>
+    journal()
+      .boards.summaries()
+      .map(({ id }) => id);
   const before = ids();
   await press('Create board');
   await wait(100);

@@ -10,7 +10,10 @@ function probe(): void {
   void updateSettings({ aiAvailable: device.canRunModel() });
 }
 
-/** Keeps `aiAvailable` true to the device. Apple Intelligence can be switched while the app is away. */
+/**
+ * Keeps `aiAvailable` true to the device, since Apple Intelligence can be switched while the app is
+ * away, and follows whether a model may be loaded just now.
+ */
 export function useAiAvailability(): void {
   useEffect(probe, []);
   useEffect(() => onForeground(probe), []);

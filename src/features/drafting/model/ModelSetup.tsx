@@ -1,5 +1,4 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -69,12 +68,7 @@ export function ModelSetup({ onSkip }: { onSkip: () => void }): ReactNode {
         <>
           <Button label="Start without a model" onPress={onSkip} />
           {!intake && (
-            <Button
-              label="Choose model file"
-              icon={FolderOpen}
-              variant="primary"
-              onPress={chooseModelFile}
-            />
+            <Button label="Choose model file" variant="primary" onPress={chooseModelFile} />
           )}
         </>
       }

@@ -47,7 +47,12 @@ export function Paragraph({ proposal, sentences, onToggle }: ParagraphProps): Re
 
   function draw(sentence: Sentence): ReactNode {
     const typed = description.slice(sentence.start, sentence.end);
-    if (sentence.isTooLong) return <Span tone="muted" style={styles.leftOut}>{typed}</Span>;
+    if (sentence.isTooLong)
+      return (
+        <Span tone="muted" style={styles.leftOut}>
+          {typed}
+        </Span>
+      );
     const number = numberOf(sentence);
     return (
       <Span
@@ -94,9 +99,11 @@ export function Paragraph({ proposal, sentences, onToggle }: ParagraphProps): Re
       </Card>
       {tooLong > 0 && (
         <Text variant="small" tone="muted" testID="too-long">
-          {tooLong === 1 ? 'The crossed-out sentence is' : `The ${tooLong} crossed-out sentences are`} left out:{' '}
-          {words.aPiece} holds at most {TEXT_RULES.evidenceTitle.max} characters, and cutting a
-          sentence could change its meaning.
+          {tooLong === 1
+            ? 'The crossed-out sentence is'
+            : `The ${tooLong} crossed-out sentences are`}{' '}
+          left out: {words.aPiece} holds at most {TEXT_RULES.evidenceTitle.max} characters, and
+          cutting a sentence could change its meaning.
         </Text>
       )}
     </Column>

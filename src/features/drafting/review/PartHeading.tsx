@@ -35,5 +35,5 @@ export function PartHeading({ title, action, children }: PartHeadingProps): Reac
 const styles = StyleSheet.create({
   line: { justifyContent: 'space-between', marginTop: space.xs },
   // Its touch area overhangs, so that the line is no taller than its words.
-  action: { marginVertical: -space.sm, marginEnd: -space.sm, flexShrink: 1 },
+  action: { marginTop: -space.sm, marginBottom: -space.xs, marginEnd: -space.sm, flexShrink: 1 },
 });

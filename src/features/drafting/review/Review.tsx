@@ -122,7 +122,11 @@ export function Review({
         sentences={sentences}
         onMenu={(id) => setSheet({ on: 'menu', axis: 'evidence', id })}
       />
-      <HypothesisList proposal={proposal} suggesting={suggestions.status === 'running'} onOpen={setSheet} />
+      <HypothesisList
+        proposal={proposal}
+        suggesting={suggestions.status === 'running'}
+        onOpen={setSheet}
+      />
       <SuggestionStatus proposal={proposal} {...suggestions} />
       {sheet && <ReviewSheets sheet={sheet} proposal={proposal} onEdit={edit} onOpen={setSheet} />}
       {asking === 'menu' && (

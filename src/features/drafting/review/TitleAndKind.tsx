@@ -29,7 +29,7 @@ export function TitleAndKind({
 }: TitleAndKindProps): ReactNode {
   const title = proposal.title.trim();
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row gap="xxs" style={styles.line}>
         <Column fill>
           <Text variant="title" level={2} tone={title ? 'text' : 'muted'} testID="proposed-title">
