@@ -16,40 +16,43 @@ type Line = string | false;
 
 const isLine = (line: Line): line is string => line !== false;
 
-function sides(label: string, here: string = 'none', there: string = 'none'): Line {
-  return here !== there && `${label}: ${here} here, ${there} in the backup`;
+function ofBoth<Item, Part>(
+  { device, backup }: Copies<Item>,
+  part: (item: Item) => Part,
+): Copies<Part> {
+  return { device: part(device), backup: part(backup) };
 }
 
 function listDifferences<Item extends { title: string }>(
   label: string,
-  { device, backup }: Copies<Item[]>,
+  lists: Copies<Item[]>,
   keyOf: (item: Item) => string,
 ): Line[] {
-  const [here, there] = [device, backup].map((all) => new Map(all.map((x) => [keyOf(x), x])));
+  const { device, backup } = ofBoth(
+    lists,
+    (all) => new Map(all.map((item) => [keyOf(item), item])),
+  );
+  const onlyHere = lists.device.filter((item) => !backup.has(keyOf(item)));
+  const onlyThere = lists.backup.filter((item) => !device.has(keyOf(item)));
+  const edited = lists.device.filter((item) => !isSameData(item, backup.get(keyOf(item)) ?? item));
   const named = (which: string, items: Item[]): Line =>
-    items.length > 0 && `${label} ${which}: ${firstFew(items.map((x) => shortQuote(x.title)))}`;
+    items.length > 0 &&
+    `${label} ${which}: ${firstFew(items.map(({ title }) => shortQuote(title)))}`;
   return [
-    named(
-      'only here',
-      device.filter((item) => !there?.has(keyOf(item))),
-    ),
-    named(
-      'only in the backup',
-      backup.filter((item) => !here?.has(keyOf(item))),
-    ),
-    named(
-      'with other details',
-      device.filter((x) => !isSameData(x, there?.get(keyOf(x)) ?? x)),
-    ),
+    named('only here', onlyHere),
+    named('only in the backup', onlyThere),
+    named('with other details', edited),
   ];
 }
 
-function countDifferingCells({ device, backup }: Copies<Board>): number {
-  const [here, there] = [device, backup].map(
-    (board) => new Map(flatten(board).ratings?.map((x) => [x.hypothesisId + x.evidenceId, x])),
+function countDifferingCells(copies: Copies<Board>): number {
+  const { device, backup } = ofBoth(
+    copies,
+    (board) =>
+      new Map(flatten(board).ratings?.map((cell) => [cell.hypothesisId + cell.evidenceId, cell])),
   );
-  const cells = new Set([...(here?.keys() ?? []), ...(there?.keys() ?? [])]);
-  return [...cells].filter((cell) => !isSameData(here?.get(cell), there?.get(cell))).length;
+  const cells = new Set([...device.keys(), ...backup.keys()]);
+  return [...cells].filter((cell) => !isSameData(device.get(cell), backup.get(cell))).length;
 }
 
 /** What was stated on concluding, which no later edit changes. */
@@ -65,32 +68,36 @@ function checkInOf(conclusion: Conclusion | undefined): unknown {
   return { outcome, outcomeNote, falsifierAppeared, trueHypothesis };
 }
 
-function recordDifferences({ device, backup }: Copies<Board>): Line[] {
-  const differ = (label: string, detailOf: (board: Board) => unknown, show: Show): Line =>
-    !isSameData(detailOf(device), detailOf(backup)) &&
-    (sides(label, show(device), show(backup)) || `${label}: the details differ`);
-  type Show = (board: Board) => string | undefined;
-  const conclusion: Show = (board) =>
-    board.conclusion &&
-    `${shortQuote(hypothesisOf(board, board.conclusion.hypothesisId).title)} at ${board.conclusion.confidence}%`;
+function describeConclusion(board: Board): string | undefined {
+  if (!board.conclusion) return undefined;
+  const { hypothesisId, confidence } = board.conclusion;
+  return `${shortQuote(hypothesisOf(board, hypothesisId).title)} at ${confidence}%`;
+}
+
+function recordDifferences(copies: Copies<Board>): Line[] {
+  const line = (
+    label: string,
+    gistOf: (board: Board) => string | undefined,
+    detailOf: (board: Board) => unknown = gistOf,
+  ): Line => {
+    if (isSameData(detailOf(copies.device), detailOf(copies.backup))) return false;
+    const { device = 'none', backup = 'none' } = ofBoth(copies, gistOf);
+    return `${label}: ${device === backup ? 'the details differ' : `${device} here, ${backup} in the backup`}`;
+  };
+  const bothConcluded = Boolean(copies.device.conclusion && copies.backup.conclusion);
   return [
-    differ('Conclusion', (board) => callOf(board.conclusion), conclusion),
-    differ(
+    line('Conclusion', describeConclusion, ({ conclusion }) => callOf(conclusion)),
+    line(
       'Check-in',
-      (board) => checkInOf(board.conclusion),
-      (board) => board.conclusion?.outcome && OUTCOME_LABELS[board.conclusion.outcome],
+      ({ conclusion }) => conclusion?.outcome && OUTCOME_LABELS[conclusion.outcome],
+      ({ conclusion }) => checkInOf(conclusion),
     ),
-    device.conclusion && backup.conclusion
-      ? sides(
-          'Check-in date',
-          formatDay(device.conclusion.checkInDate),
-          formatDay(backup.conclusion.checkInDate),
-        )
-      : false,
-    differ(
+    bothConcluded &&
+      line('Check-in date', ({ conclusion }) => conclusion && formatDay(conclusion.checkInDate)),
+    line(
       'Earlier calls',
-      (board) => board.earlierCalls ?? [],
-      (board) => board.earlierCalls?.length.toString(),
+      ({ earlierCalls }) => earlierCalls?.length.toString(),
+      ({ earlierCalls }) => earlierCalls ?? [],
     ),
   ];
 }
@@ -103,27 +110,17 @@ function orElse(lines: Line[]): string[] {
 /** What differs between two copies of a board, a line for each kind of thing. */
 export function boardDifferences(copies: Copies<Board>, words: Words): string[] {
   const { device, backup } = copies;
-  const both = <T>(part: (board: Board) => T): Copies<T> => ({
-    device: part(device),
-    backup: part(backup),
-  });
   const unrated = ({ ratings, ratingNotes, ...row }: Hypothesis): typeof row => row;
+  const hypotheses = ofBoth(copies, (board) => board.hypotheses.map(unrated));
+  const evidence = ofBoth(copies, (board) => board.evidence);
   const cells = countDifferingCells(copies);
   return orElse([
     device.title !== backup.title && `Title in the backup: ${quoted(backup.title)}`,
     device.question !== backup.question && 'The question differs',
     device.description !== backup.description && 'The description differs',
     device.kind !== backup.kind && `A choice only ${device.kind ? 'here' : 'in the backup'}`,
-    ...listDifferences(
-      words.Hypotheses,
-      both((x) => x.hypotheses.map(unrated)),
-      (x) => x.id,
-    ),
-    ...listDifferences(
-      words.AllEvidence,
-      both((x) => x.evidence),
-      (x) => x.id,
-    ),
+    ...listDifferences(words.Hypotheses, hypotheses, ({ id }) => id),
+    ...listDifferences(words.AllEvidence, evidence, ({ id }) => id),
     cells > 0 && plural(cells, 'rating differs', 'ratings differ'),
     ...recordDifferences(copies),
   ]);
@@ -143,7 +140,8 @@ export function lossesIn(replaced: Copies<Board>[]): string[] {
   for (const { device, backup } of replaced) {
     // A conclusion that the backup holds as an earlier call was reopened, not lost.
     const kept = [backup.conclusion, ...(backup.earlierCalls ?? [])].map(callOf);
-    const isLost = (call: Conclusion): boolean => !kept.some((x) => isSameData(x, callOf(call)));
+    const isLost = (call: Conclusion): boolean =>
+      !kept.some((each) => isSameData(each, callOf(call)));
     const checkIn = checkInOf(device.conclusion);
     if (checkIn && !isSameData(checkIn, checkInOf(backup.conclusion))) checkIns++;
     if (device.conclusion && isLost(device.conclusion)) conclusions++;

@@ -4,6 +4,7 @@ import { generateBoard, generateJournal, seededRandom } from '@test/generate';
 
 import { rateCell } from '@/features/domain/cells';
 import {
+  MAX_EARLIER_CALLS,
   MAX_EVIDENCE,
   MAX_HYPOTHESES,
   MAX_RATING_NOTES_LENGTH,
@@ -63,6 +64,16 @@ test('the largest board that the rules allow fits in one file', () => {
   );
   const full = {
     ...plain,
+    earlierCalls: Array.from({ length: MAX_EARLIER_CALLS }, () => ({
+      ...{
+        hypothesisId: plain.id,
+        hypothesisTitle: 'A',
+        confidence: 50,
+        checkInDate: '2026-07-01',
+      },
+      ...{ concludedAt: plain.createdAt, reopenedAt: plain.createdAt },
+      ...{ preMortem: text, rightIf: text, reason: text, reopenNote: text },
+    })),
     evidence: plain.evidence.map((item) => ({ ...item, source: text })),
     hypotheses: plain.hypotheses.map((hypothesis, row) => ({
       ...hypothesis,
