@@ -130,7 +130,7 @@ test('Answers survive Back, a reload and a failed write, and a double tap saves 
   await page.getByRole('slider').fill('85');
   await button(page, '1 year').click();
   await button(page, 'Back').click();
-  await expect.poll(async () => (await storedValues(page)).join()).toMatch(/"step":2.*checkInDate/);
+  await expect.poll(async () => (await storedValues(page)).join()).toMatch(/"step":\{"typed":2/);
 
   await page.reload();
   await expect(page.getByRole('textbox', { name: 'Pre-mortem' })).toHaveValue(ARGUMENT);
@@ -152,9 +152,9 @@ test('Answers survive Back, a reload and a failed write, and a double tap saves 
   await expect(page.getByTestId('conclusion')).toContainText('85% sure');
   await expect(page.getByTestId('toast')).toContainText('Concluded.');
 
-  // Reopen keeps the pre-mortem, and none of the other answers.
-  await button(page, 'Reopen').click();
-  await button(page, 'Reopen').click();
+  // The same choice after Reopen starts from its pre-mortem, and with no confidence.
+  await page.getByTestId('reopen').click();
+  await page.getByTestId('reopen-confirm').click();
   await button(page, 'Conclude').click();
   await radio(page, SEARCH).click();
   await button(page, 'Next').dblclick();
@@ -166,7 +166,7 @@ test('Answers survive Back, a reload and a failed write, and a double tap saves 
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', 'Not set');
 });
 
-test('A wrong call shows the steel-man, moves the score and can be corrected', async ({ page }) => {
+test('A wrong call shows the steel-man, moves the score and can be edited', async ({ page }) => {
   const board = concluded(churnBoard(), { confidence: 70 });
   const later = concluded(boardOf({ Yes: '+', No: '-' }, { title: 'Take the Lisbon offer?' }));
   await page.clock.setFixedTime(new Date('2026-08-01T12:00:00Z'));
@@ -178,7 +178,7 @@ test('A wrong call shows the steel-man, moves the score and can be corrected', a
   await expect(page.getByRole('dialog')).toContainText('would flatter your calibration');
   await expectAccessible(page);
   await screenshots(page, 'reopen');
-  await button(page, 'Check in').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Check in' }).click();
   await expect(button(page, 'Save')).toBeDisabled();
   await screenshots(page, 'check-in');
   await radio(page, 'Wrong').click();
@@ -209,11 +209,11 @@ test('A wrong call shows the steel-man, moves the score and can be corrected', a
   await expect(card).toContainText(/70% sureWrong.*It was the invoices/);
   await expect(button(page, 'Reopen')).toHaveCount(0);
   await card.getByText('Pre-mortem').click();
-  await expect(page.getByRole('dialog')).toContainText(STEEL_MAN);
+  await expect(page.getByText(STEEL_MAN).last()).toBeVisible();
   await expectAccessible(page);
   await screenshots(page, 'record');
-  await page.keyboard.press('Escape');
-  await button(page, 'Correct outcome').click();
+  await page.reload();
+  await button(page, 'Edit outcome').click();
   await expect(page.getByRole('textbox')).toHaveValue('It was the invoices.');
   await radio(page, 'Unclear').click();
   await button(page, 'Save').click();

@@ -1,5 +1,6 @@
 import type { Call } from '@/features/domain/calibration';
 import { conclude, reopen, resolve, type OutcomeInput } from '@/features/domain/conclusion';
+import { ruleOut } from '@/features/domain/hypotheses';
 import type { Board } from '@/features/domain/schema';
 import { addDays, dayOf } from '@/utils/days';
 
@@ -76,4 +77,44 @@ export function checkedIn(board: Board, outcome: OutcomeInput['outcome'], truth?
   const trueHypothesis = truth && idOf(board, truth);
   const at = daysAfter(new Date(board.conclusion?.concludedAt ?? NOW), 30);
   return resolve(board, { outcome, trueHypothesis }, at);
+}
+
+const YEAR = recordOf('55: 1 of 2; 65: 3 of 5; 70: 7 of 8; 80: 5 of 8; 90: 1 of 5');
+const RIVALS = { 'Demand fell': '+ ++ 0', 'The price put them off': '- + 0', 'A fault': '-- - +' };
+
+/** The nth miss of the year: six override the leader, four miss the board and two were ruled out. */
+function plantedMiss(board: Board, confidence: number, n: number, at: Date): Board {
+  const doubted = ruleOut(board, idOf(board, 'A fault'), ARGUMENT, at);
+  const call = called(
+    doubted,
+    [[n < 6 ? 'The price put them off' : 'Demand fell', confidence]],
+    at,
+  );
+  const truth = n < 3 ? 'Demand fell' : n < 7 ? 'none' : n < 9 ? 'A fault' : undefined;
+  const missed = checkedIn(call, 'wrong', truth);
+  const outcomeNote = `What happened in miss ${n + 1}.`;
+  return resolve(missed, { ...missed.conclusion, outcome: 'wrong', outcomeNote }, at);
+}
+
+/**
+ * 30 decisions, "Decision 1" onward, with habits planted: sure calls that miss, overrides that
+ * always do, truths left off the board or ruled out, and two first calls that were wrong.
+ */
+export function plantedYear(): Board[] {
+  const start = (index: number): [Board, Date] => [
+    boardOf(RIVALS, { title: `Decision ${index + 1}` }),
+    daysAfter(NOW, 11 * index - 360),
+  ];
+  let misses = 0;
+  const scored = YEAR.map(({ confidence, hit }, index) => {
+    const [board, at] = start(index);
+    if (!hit) return plantedMiss(board, confidence, misses++, at);
+    const first: [string, number][] = index < 3 ? [['The price put them off', 85]] : [];
+    return checkedIn(called(board, [...first, ['Demand fell', confidence]], at), 'right');
+  });
+  const unscored = (index: number): Board => {
+    const [board, at] = start(index);
+    return called(board, [['Demand fell', 70]], at);
+  };
+  return [...scored, checkedIn(unscored(28), 'unclear'), reopen(unscored(29), NOW)];
 }

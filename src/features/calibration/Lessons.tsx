@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { space } from '@/components/theme';
 import { formatBrier } from '@/features/domain/brier';
 import type { Decision } from '@/features/domain/calibration';
 import { firstCalls, lessonsOf } from '@/features/domain/lessons';
@@ -31,7 +33,9 @@ export function Lessons({ record }: { record: Decision[] }): ReactNode {
   const leaderless = record.length - followed.length - overrode.length;
   const ofMisses = ({ length }: Decision[]): string =>
     `${formatCount(length)} of ${plural(misses.length, 'miss', 'misses')}`;
+  const truth = misses.some(({ board }) => board.kind === 'choice') ? 'answer' : 'truth';
   const first = firstCalls(record);
+  const scores = `${first.length > 0 ? formatBrier(first) : 'None settled'}, final ${formatBrier(record)}`;
 
   return (
     <>
@@ -52,15 +56,15 @@ export function Lessons({ record }: { record: Decision[] }): ReactNode {
           onOpen={openRecord}
           testID="lesson-overrode"
         />
+        <Text variant="small" testID="following-moral" style={styles.moral}>
+          {followingMoral(followed, overrode)}
+          {leaderless > 0 ? ` ${plural(leaderless, 'decision')} had no leader.` : ''}
+        </Text>
       </Section>
-      <Text variant="small" tone="muted" testID="following-moral">
-        {followingMoral(followed, overrode)}
-        {leaderless > 0 ? ` ${plural(leaderless, 'decision')} had no leader.` : ''}
-      </Text>
       {misses.length > 0 && (
-        <Section title="Where the truth was">
+        <Section title={`Where the ${truth} was`}>
           <LessonRow
-            label="The truth was not on your board"
+            label={`The ${truth} was not on your board`}
             figure={ofMisses(offBoard)}
             meaning={`At check-in you said that none of your ${words.hypotheses} was the answer.`}
             decisions={offBoard}
@@ -81,8 +85,8 @@ export function Lessons({ record }: { record: Decision[] }): ReactNode {
         <Section title="Changing your mind">
           <LessonRow
             label="Brier score of your first calls"
-            figure={`${first.length > 0 ? formatBrier(first) : 'None settled'}, final ${formatBrier(record)}`}
-            meaning={`${describeFirstCalls(record)} Lower is better.`}
+            figure={scores}
+            meaning={`${scores}. Lower is better. ${describeFirstCalls(record)}`}
             decisions={revised}
             onOpen={openRecord}
             testID="lesson-first-calls"
@@ -93,3 +97,5 @@ export function Lessons({ record }: { record: Decision[] }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ moral: { paddingVertical: space.md } });

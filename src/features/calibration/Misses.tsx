@@ -17,10 +17,16 @@ interface MissesProps {
   onOpen: (boardId: string) => void;
 }
 
-function Excerpt({ label, text }: { label: string; text: string | undefined }): ReactNode {
+interface ExcerptProps {
+  label: string;
+  text: string | undefined;
+  testID?: string;
+}
+
+function Excerpt({ label, text, testID }: ExcerptProps): ReactNode {
   if (!text) return null;
   return (
-    <Column gap="xxs">
+    <Column gap="xxs" testID={testID}>
       <Text variant="small" tone="muted">
         {label}
       </Text>
@@ -40,7 +46,7 @@ function MissCards({ misses, onOpen }: MissesProps): ReactNode {
         <Badge label={`${confidence}% · ${OUTCOME_LABELS.wrong}`} tone="danger" />
       </Row>
       <Excerpt label="Your call" text={leader} />
-      <Excerpt label="You feared" text={texts?.get(id)?.preMortem} />
+      <Excerpt label="You feared" text={texts?.get(id)?.preMortem} testID="feared" />
       <Excerpt label="What happened" text={texts?.get(id)?.outcomeNote} />
     </Card>
   ));

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { space } from '@/components/theme';
 import { formatBrier } from '@/features/domain/brier';
 import { totalsOf, type Call, type Decision } from '@/features/domain/calibration';
 import { firstCalls } from '@/features/domain/lessons';
@@ -21,7 +22,7 @@ interface BrierCardProps {
 export function BrierCard({ decisions, withFirstCalls, leftOut }: BrierCardProps): ReactNode {
   const first = withFirstCalls ? firstCalls(decisions) : [];
   return (
-    <Card>
+    <Card style={styles.scores}>
       <Figure
         value={formatBrier(decisions)}
         label="Brier score"
@@ -77,5 +78,6 @@ export function ConfidenceSplit({ calls }: { calls: Call[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  scores: { gap: space.md },
   half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

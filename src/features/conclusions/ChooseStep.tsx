@@ -18,12 +18,12 @@ import { Question } from './Question';
 function choiceFor(row: RankedRow, leader: Hypothesis | undefined): Choice<string> {
   const { hypothesis, tally, rank, tied } = row;
   const mark = tied ? ', tied' : hypothesis === leader ? ', leads' : '';
-  const facts = [rank ? `Rank ${rank}${mark}` : 'Ruled out', describeScores(tally)];
-  if (rank && tally.unrated > 0) facts.push(ratedShare(tally));
+  const scores = `${rank ? `Rank ${rank}${mark}` : 'Ruled out'} · ${describeScores(tally)}`;
+  const detail = rank && tally.unrated > 0 ? `${scores}\n${ratedShare(tally)}` : scores;
   return {
     value: hypothesis.id,
     label: hypothesis.title,
-    detail: facts.join(' · '),
+    detail,
     disabled: !rank,
   };
 }

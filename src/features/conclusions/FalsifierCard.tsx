@@ -10,7 +10,9 @@ import { Span, Text } from '@/components/Text';
 import { falsifyingEvidence, isActive } from '@/features/domain/board';
 import { falsifierState, wasObserved } from '@/features/domain/falsifiers';
 import type { Board, Hypothesis } from '@/features/domain/schema';
+import { FalsifierActions } from '@/features/ratings/FalsifierActions';
 import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
+import { kindWords } from '@/features/vocabulary/kindWords';
 import { useWords } from '@/features/vocabulary/useWords';
 
 interface FalsifierCardProps {
@@ -28,15 +30,15 @@ export function FalsifierCard({ board, hypothesis, chosen }: FalsifierCardProps)
       <Text strong>{hypothesis.title}</Text>
       {hypothesis.falsifier ? (
         <Text variant="small">
-          <Span tone="muted">Wrong if: </Span>
+          <Span tone="muted">{`${kindWords(board.kind).wrongIf}: `}</Span>
           {hypothesis.falsifier}
         </Text>
       ) : null}
-      {falsifyingEvidence(board, hypothesis.id).map(({ id, title }) => (
+      {falsifyingEvidence(board, hypothesis.id).map(({ id, title, setAside }) => (
         <Row key={id} style={styles.evidence}>
           <Icon icon={CornerDownRight} tone="danger" size={16} />
           <Text variant="small">
-            <Span tone="muted">{`Linked ${words.evidence}: `}</Span>
+            <Span tone="muted">{`Linked ${words.evidence}${setAside ? ', set aside' : ''}: `}</Span>
             {title}
           </Text>
         </Row>
@@ -46,6 +48,7 @@ export function FalsifierCard({ board, hypothesis, chosen }: FalsifierCardProps)
         <Badge label={describeFalsifier(state)} tone={wasObserved(state) ? 'danger' : 'muted'} />
         {!isActive(hypothesis) && <Badge label="Ruled out" />}
       </Row>
+      <FalsifierActions board={board} hypothesis={hypothesis} />
     </Card>
   );
 }

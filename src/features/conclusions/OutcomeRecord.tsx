@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Labelled } from '@/components/Labelled';
 import { rowStyle } from '@/components/ListRow';
+import { useTextScale } from '@/components/platform/textSize';
 import { Section } from '@/components/Section';
 import { ShowMore } from '@/components/ShowMore';
 import { Row } from '@/components/Stack';
@@ -30,6 +31,7 @@ export function SteelMan({ hypothesis }: { hypothesis: Hypothesis }): ReactNode 
 
 function Objections({ board, truth }: { board: Board; truth: Hypothesis }): ReactNode {
   const objections = objectionsTo(board, truth);
+  const cell = { width: size.control * useTextScale(), flexShrink: 0 };
   return (
     <ShowMore items={objections}>
       {(shown) => (
@@ -40,8 +42,8 @@ function Objections({ board, truth }: { board: Board; truth: Hypothesis }): Reac
             </Row>
           )}
           {shown.map(({ evidence: { id, title }, rating }) => (
-            <Row key={id} testID={`objection-${id}`} style={rowStyle}>
-              <RatingCell rating={rating} label={describeRating(rating)} style={styles.cell} />
+            <Row key={id} gap="md" testID={`objection-${id}`} style={rowStyle}>
+              <RatingCell rating={rating} label={describeRating(rating)} style={cell} />
               <Labelled label={title} detail={truth.ratingNotes?.[id]} strong={false} />
             </Row>
           ))}
@@ -80,5 +82,4 @@ export function OutcomeRecord({ board, conclusion }: ConcludedProps): ReactNode 
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  cell: { minWidth: size.control, flexShrink: 0 },
 });

@@ -41,7 +41,7 @@ const FINDING = {
   truth: 'What was true',
   /** Marks one hypothesis. */
   theTruth: 'Turned out true',
-  againstTruth: 'What you counted against the truth',
+  againstTruth: 'What counted against the truth',
 };
 
 export type KindWords = typeof FINDING;
@@ -79,7 +79,7 @@ const CHOICE: KindWords = {
   wasTrue: 'would have been better?',
   truth: 'What would have been better',
   theTruth: 'Better in hindsight',
-  againstTruth: 'What you counted against the better choice',
+  againstTruth: 'What counted against the better choice',
 };
 
 /** The words that differ between finding out what is true and choosing what to do. */
