@@ -56,8 +56,3 @@ export function setKind(board: Board, kind: Board['kind']): Board {
 export function dismissLesson(board: Board): Board {
   return { ...board, exampleId: undefined };
 }
-
-/** A concluded board keeps the mode that it was concluded in. */
-export function setBayesMode(board: Board, bayesMode: boolean): Board {
-  return board.conclusion || board.bayesMode === bayesMode ? board : { ...board, bayesMode };
-}

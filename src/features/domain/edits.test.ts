@@ -6,7 +6,14 @@ import { clearCell, rateCell } from './cells';
 import { copyBoard } from './copy';
 import { addEvidence, deleteEvidence, editEvidence, setDateObserved } from './evidence';
 import { falsifierState } from './falsifiers';
-import { addHypotheses, deleteHypothesis, editHypothesis, reinstate, ruleOut } from './hypotheses';
+import {
+  addHypotheses,
+  deleteHypothesis,
+  duplicateHypothesis,
+  editHypothesis,
+  reinstate,
+  ruleOut,
+} from './hypotheses';
 import { ratingAt } from './ratings';
 import { boardSchema } from './schema';
 import { tallyOf } from './scores';
@@ -65,6 +72,19 @@ test('ruling out needs a steel-man, which reinstating keeps', () => {
   });
 });
 
+test('a duplicate has the ratings, notes and falsifier of its original, and is in play', () => {
+  const noted = rateCell(board, { hypothesisId: a, evidenceId: e1 }, 'for', 'Why');
+  const linked = editEvidence(noted, e2, { falsifiesHypothesisIds: [a] });
+  const id = testId();
+  const split = boardSchema.parse(
+    duplicateHypothesis(ruleOut(linked, a, ARGUMENT, NOW), a, 'A2', id),
+  );
+  expect(split.hypotheses[2]).toEqual({ ...noted.hypotheses[0], id, title: 'A2', order: 2 });
+  expect(split.evidence[1].falsifiesHypothesisIds).toEqual([a, id]);
+  const full = addHypotheses(board, many(28), testId);
+  expect(() => duplicateHypothesis(full, a, 'A2', id)).toThrow('at most 30');
+});
+
 test('a list that would pass a limit is refused whole, with the limit named', () => {
   expect(addHypotheses(board, many(28), testId).hypotheses).toHaveLength(30);
   expect(() => addHypotheses(board, many(29), testId)).toThrow(/at most 30 .* room for 28/);
@@ -83,7 +103,7 @@ test('a copy is open, with the same reasoning and none of the ids', () => {
   const noted = rateCell(board, { hypothesisId: a, evidenceId: e1 }, 'for', 'Why');
   const original = concluded(editEvidence(noted, e1, { falsifiesHypothesisIds: [b] }));
   const copy = boardSchema.parse(copyBoard(original, { now: NOW, newId: testId, bayesMode: true }));
-  expect(copy).toMatchObject({ title: 'A hard call (copy)', bayesMode: true });
+  expect(copy).toMatchObject({ title: 'A hard call (copy)' });
   expect(copy.conclusion).toBeUndefined();
   expect(values(copy)).toEqual(values(original));
   expect(copy.hypotheses[0].ratingNotes).toEqual({ [copy.evidence[0].id]: 'Why' });
