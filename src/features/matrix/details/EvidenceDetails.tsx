@@ -13,8 +13,10 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { columnOf, hypothesisOf } from '@/features/domain/board';
 import { setEvidenceAside } from '@/features/domain/evidence';
+import { standingOf } from '@/features/domain/standing';
+import { namedFirst } from '@/features/domain/whatIf';
 import { editAtOnce } from '@/features/store/edits';
-import { describeWhatIf } from '@/features/vocabulary/describeWhatIf';
+import { describeFirst, describeWhatIf } from '@/features/vocabulary/describeWhatIf';
 import { useWords } from '@/features/vocabulary/useWords';
 import { formatDay } from '@/utils/days';
 import { plural } from '@/utils/text';
@@ -31,10 +33,8 @@ export function EvidenceDetails({ board, evidence, open, onClose }: EvidenceShee
   const column = columnOf(board, id);
   const pass = startPass(board, [id]);
   const falsified = falsifiesHypothesisIds.map((each) => hypothesisOf(board, each).title);
-  const whatIf = describeWhatIf(board, evidence);
-  const effect = whatIf
-    ? `${whatIf}.`
-    : `${setAside ? 'With' : 'Without'} it, the lead stays as it is.`;
+  const unchanged = describeFirst(namedFirst(standingOf(board)), 'would still');
+  const effect = `${describeWhatIf(board, evidence) ?? `${setAside ? 'With' : 'Without'} it, ${unchanged}`}.`;
   const toggle = async (): Promise<void> => {
     onClose();
     const saved = await editAtOnce(board.id, (latest) => setEvidenceAside(latest, id, !setAside));

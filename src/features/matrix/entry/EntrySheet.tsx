@@ -1,10 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { shieldLastTap } from '@/components/platform/lastTap';
+import { useTextScale } from '@/components/platform/textSize';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
@@ -19,6 +20,9 @@ import { ListPreview } from './ListPreview';
 import { TablePreview } from './TablePreview';
 import { useEntry } from './useEntry';
 
+/** Two lines: a table is read in its preview, which needs the room. */
+const FOLDED_HEIGHT = 68;
+
 /** Takes one title after another, or a pasted list or table. */
 export function EntrySheet({
   kind,
@@ -27,6 +31,7 @@ export function EntrySheet({
   onClose,
 }: BoardSheetProps & { kind: EntryKind }): ReactNode {
   const words = useWords();
+  const scale = useTextScale();
   const field = useRef<TextInput>(null);
   const { form, titles, table, error, added, add, swap } = useEntry(kind, board, (shown) =>
     shown ? open({ on: 'board', kind: kind.sheet }) : onClose(),
@@ -43,7 +48,7 @@ export function EntrySheet({
 
   return (
     <FormSheet
-      title={say(words, kind.title)}
+      title={table ? 'Add a table' : say(words, kind.title)}
       form={form}
       onClose={onClose}
       footer={
@@ -103,7 +108,7 @@ export function EntrySheet({
         autoFocus
         enterKeyHint="next"
         maxLength={isList || table || error ? undefined : kind.rule.max}
-        style={table && styles.folded}
+        style={table && { maxHeight: FOLDED_HEIGHT * scale }}
         value={form.values.text}
         onChangeText={(text) => form.change(text ? { text } : { text, isSwapped: false })}
         onSubmitEditing={add}
@@ -114,6 +119,3 @@ export function EntrySheet({
     </FormSheet>
   );
 }
-
-// A table is read in its preview, which needs the room.
-const styles = StyleSheet.create({ folded: { maxHeight: 68 } });

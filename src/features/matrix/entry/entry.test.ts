@@ -7,6 +7,8 @@ test.each([
   ['- one\r\n\r\n- two\r•\tthree\u2028  - four\n', ['one', 'two', 'three', 'four']],
   ['1. one\n2) two\n(3) three\n4.1. four\n5.', ['one', 'two', 'three', 'four']],
   ['a) one\nB. two\n(iii) three', ['one', 'two', 'three']],
+  ['1. one\n2. two\ne. coli', ['one', 'two', 'e. coli']],
+  ['c. three\nd. four', ['three', 'four']],
   ['- [x] one\n- [ ] two', ['one', 'two']],
   [
     '•\tone\r\no\ttwo\r\n\uf0a7\tthree\r\n\uf0b7 four\r\nplain',
@@ -36,6 +38,7 @@ test.each([
 test.each([
   [['> 50% churned', '+ 3 points', 'e. coli found', 'Plain', '- 12% margin', 'o well']],
   [['- 12% margin', 'Plain']],
+  [['E. coli', 'S. aureus', 'A. baumannii']],
   [['-5% margin', '3.5 stars', '2019. A bad year', 'E. coli']],
   [['2*3*4 is 24', 'max_retry_count is 0', '5 * 3 * 2', '"Never"', '"No," said Ann']],
 ])('the lines %j stay whole', (lines) => {

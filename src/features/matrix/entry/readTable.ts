@@ -36,9 +36,10 @@ export function readTable(text: string): Table | undefined {
 
 function isTable(heading: string[], body: string[][]): boolean {
   // Word puts a tab after each bullet, and a list of languages may well hold a "C".
-  const isList = [heading, ...body].every(
-    ([first = '', ...rest]) => rest.length === 0 || (rest.length === 1 && LIST_MARKER.test(first)),
-  );
+  const isList = [heading, ...body].every((row) => {
+    const [first = '', ...rest] = row.slice(row.findIndex(Boolean));
+    return rest.length === 0 || (rest.length === 1 && LIST_MARKER.test(first));
+  });
   if (isList || body.length === 0) return false;
   const cells = body.flatMap((row) => row.slice(1));
   if (cells.some(readRating)) return true;

@@ -57,9 +57,23 @@ function unmarked(items: string[]): string[] {
   const sign = [...new Set(items.map(signOf))].find(
     (each) => each && most((item) => signOf(item) === each),
   );
-  const counted = most((item) => COUNTER.test(item));
+  const letters = new Set(items.map(letterOf));
+  const isCounter = (item: string): boolean => COUNTER.test(item) && !isInitial(item, letters);
+  const counted = most(isCounter);
   return items.map((item) => {
     if (sign && signOf(item) === sign) return item.replace(SIGN, '');
-    return item.replace(counted && COUNTER.test(item) ? COUNTER : BULLET, '');
+    return item.replace(counted && isCounter(item) ? COUNTER : BULLET, '');
   });
+}
+
+/** The place in the alphabet of an item's letter, from 1, or 0 when it has none. */
+function letterOf(item: string): number {
+  const letter = /^\(?([a-z])[.)]/.exec(item.toLowerCase())?.[1];
+  return letter ? letter.charCodeAt(0) - 'a'.charCodeAt(0) + 1 : 0;
+}
+
+/** "E. coli" beside "S. aureus" is no lettered list: its letter neither starts nor continues one. */
+function isInitial(item: string, letters: Set<number>): boolean {
+  const letter = letterOf(item);
+  return /^[b-hj-z]\.\s+\S/i.test(item) && !letters.has(letter - 1) && !letters.has(letter + 1);
 }

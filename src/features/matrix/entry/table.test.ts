@@ -72,6 +72,7 @@ test.each([
   '•\tGo\n•\tC\n•\tRust',
   '1.\tGo\n2.\tC',
   'o\tSub\nPlain',
+  '•\tOne\n\t-\tSub',
   'Gutter\tTiles\nPipe',
   '',
 ])('%j is not a table', (text) => {
