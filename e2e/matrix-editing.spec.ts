@@ -210,7 +210,7 @@ test('a concluded board can be read but not changed', async ({ page }) => {
   const board = concluded(rateCell(open, cell, 'for', 'Seen twice'));
   const editing = page.getByRole('button', { name: /^(Add|Rate|Edit|Delete|Undo|Conclude$|For$)/ });
   await openBoard(page, board);
-  await expect(button(page, 'Reopen')).toBeVisible();
+  await expect(page.getByTestId('reopen')).toBeVisible();
   await expect(editing).toHaveCount(0);
   for (const [opener, text] of [
     [cellAt(page, board, 0, 0), 'Seen twice'],

@@ -1,12 +1,10 @@
 import { ARGUMENT, boardOf, concluded, NOW } from '@test/builders';
-import { router } from 'expo-router';
+import { latest as latestOf, openMatrix } from '@test/matrix';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
 
 import { rateCell } from '@/features/domain/cells';
 import { setFalsifierLink } from '@/features/domain/falsifiers';
 import { ruleOut } from '@/features/domain/hypotheses';
-import { putBoards } from '@/features/store/boards';
 import { undo } from '@/features/store/edits';
 import { deleteEverything, journal } from '@/features/store/journal';
 
@@ -15,13 +13,8 @@ jest.setTimeout(300_000);
 
 /** Opens a board's screen, and gives a way to read the board as it then is. */
 async function show(board) {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  renderRouter('./src/app');
-  await screen.findByRole('button', { name: 'New board' });
-  await act(() => putBoards([board]));
-  await act(async () => router.push(`/board/${board.id}`));
-  await screen.findByRole('button', { name: 'Board options' });
-  return () => journal().loaded.get(board.id).latest.board;
+  await openMatrix(board);
+  return () => latestOf(board);
 }
 
 async function tap(target) {
