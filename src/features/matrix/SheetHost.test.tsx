@@ -62,6 +62,19 @@ test('a table is pasted on an empty board, swapped, and added as one undo step',
   expect(latest()).toMatchObject({ hypotheses: [], evidence: [] });
 });
 
+test('a table that could not be saved comes back in its sheet', async () => {
+  const latest = await show(boardOf({}));
+  const text = '\tA\tB\nRain\tC\tI';
+  await press('Add star');
+  await type('Title', text);
+  jest.spyOn(journal().boards, 'save').mockRejectedValueOnce(new Error('The disk is full'));
+  await pressId('entry-confirm');
+  expect(await screen.findByTestId('entry-text')).toHaveDisplayValue(text);
+  expect(latest().hypotheses).toEqual([]);
+  await pressId('entry-confirm');
+  expect(latest().hypotheses).toHaveLength(2);
+});
+
 test('a table past a limit names the limit, and adds nothing', async () => {
   const latest = await show(boardOf({}));
   await press('Add star');
@@ -125,7 +138,7 @@ test('a falsifier is set and linked in place, and the old rating is shown before
   await press('Save');
   await press('Link observation');
   await press('E1', 'checkbox');
-  expect(screen.getByText(/It is now Strongly for.*“Fits well”/)).toBeOnTheScreen();
+  expect(screen.getByText(/Current rating: Strongly for.*“Fits well”/)).toBeOnTheScreen();
   expect(rowsOf(latest())).toEqual(rowsOf(board));
   await press('Also rate Strongly against');
   await press('Done');
@@ -145,7 +158,7 @@ test('the evidence editor refuses an unseen title, and shows a rating before rep
   await type('Title', 'Rain');
   await type('Source', 'The surveyor');
   await press('This is the falsifier for A', 'checkbox');
-  expect(screen.getByText('It is now Strongly for.')).toBeOnTheScreen();
+  expect(screen.getByText('Current rating: Strongly for.')).toBeOnTheScreen();
   await press('Also rate that cell Strongly against', 'checkbox');
   await press('Save');
   expect(latest().evidence[0]).toMatchObject({

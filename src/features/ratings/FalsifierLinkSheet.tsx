@@ -92,7 +92,7 @@ function Link({
       {linked && (
         <Column gap="xs" style={styles.offer}>
           <Text variant="small" tone="muted">
-            {offer ?? `It is rated ${RATING_LABELS.strongAgainst}.`}
+            {offer ?? `Current rating: ${RATING_LABELS.strongAgainst}.`}
           </Text>
           {offer && (
             <Button

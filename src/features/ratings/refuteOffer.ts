@@ -9,10 +9,9 @@ import { quoted } from '@/utils/text';
 export function refuteOffer(board: Board, { hypothesisId, evidenceId }: Cell): string | undefined {
   const { ratings, ratingNotes } = hypothesisOf(board, hypothesisId);
   const rating = ratingAt(ratings, columnOf(board, evidenceId));
-  if (!rating) return 'It is unrated now.';
-  if (rating.value === 'strongAgainst') return undefined;
+  if (rating?.value === 'strongAgainst') return undefined;
   const note = ratingNotes?.[evidenceId];
-  const now = `It is now ${describeRating(rating)}.`;
+  const now = `Current rating: ${describeRating(rating)}.`;
   return note ? `${now} Its note would go with that rating: ${quoted(note)}` : now;
 }
 
