@@ -1,7 +1,7 @@
 const android = require('jest-expo/android/jest-preset');
 const ios = require('jest-expo/ios/jest-preset');
 
-const ESM_ONLY = 'hyllama|@exodus/bytes';
+const ESM_ONLY = 'hyllama|@exodus/bytes|@shopify/flash-list';
 
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/plugins', '<rootDir>/eval'],

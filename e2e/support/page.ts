@@ -13,7 +13,8 @@ export async function expectFitsSmallPhone(page: Page): Promise<void> {
       elements
         .filter((element) => {
           const { left, right } = element.getBoundingClientRect();
-          return left < 0 || right > innerWidth;
+          const shown = element.checkVisibility({ visibilityProperty: true });
+          return shown && (left < 0 || right > innerWidth);
         })
         .map(({ outerHTML }) => outerHTML),
     );

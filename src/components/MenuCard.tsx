@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
 import { IconButton } from './IconButton';
-import { menuLabel, type MenuItemProps } from './menuItem';
+import { menuLabel } from './menuItem';
 import { Text } from './Text';
 import { space } from './theme';
 
-interface MenuCardProps extends MenuItemProps {
+interface MenuCardProps {
+  title: string;
+  onPress: () => void;
+  onMenu: () => void;
+  testID?: string;
   children: ReactNode;
 }
 

@@ -8,12 +8,18 @@ const FIRST_PAGE = 20;
 
 interface ShowMoreProps<Item> {
   items: Item[];
+  /** How many show before the first press. */
+  first?: number;
   children: (shown: Item[]) => ReactNode;
 }
 
 /** A long list inside a sheet, where a virtualised one can't go. Each press doubles what shows. */
-export function ShowMore<Item>({ items, children }: ShowMoreProps<Item>): ReactNode {
-  const [limit, setLimit] = useState(FIRST_PAGE);
+export function ShowMore<Item>({
+  items,
+  first = FIRST_PAGE,
+  children,
+}: ShowMoreProps<Item>): ReactNode {
+  const [limit, setLimit] = useState(first);
   return (
     <>
       {children(items.slice(0, limit))}

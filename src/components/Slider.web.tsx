@@ -30,7 +30,8 @@ export function Slider({
       // Not `onChange`, which React skips when the value equals the resting one.
       onInput={choose}
       onChange={choose}
-      // Pressing the resting thumb changes nothing, yet chooses the middle.
+      // Pressing the resting thumb changes nothing, yet chooses the middle. A touch sends no click.
+      onPointerUp={choose}
       onClick={choose}
       onKeyDown={(event) => {
         if (event.key === 'Enter' || event.key === ' ') choose(event);

@@ -60,4 +60,5 @@ const useStyles = makeStyles(({ colors }) => ({
   accent: { color: colors.accent },
   onAccent: { color: colors.onAccent },
   danger: { color: colors.danger },
+  positive: { color: colors.positive },
 }));

@@ -6,8 +6,9 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Shell } from './platform/Shell';
-import { TapShield } from './platform/TapShield';
+import { useWindowSetup } from './platform/useWindowSetup';
+import { Shell } from './Shell';
+import { TapShield } from './TapShield';
 import { ThemeContext, themes, type Theme } from './theme';
 import { useAppFonts } from './useAppFonts';
 
@@ -29,6 +30,7 @@ interface UiProviderProps {
 export function UiProvider({ ready = true, children }: UiProviderProps): ReactNode {
   const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
   const shown = useAppFonts() && ready;
+  useWindowSetup(theme);
 
   useEffect(() => {
     if (shown) SplashScreen.hide();

@@ -16,6 +16,8 @@ const darkColors = {
   accentSoft: '#2E2A1F',
   danger: '#FFC3A3',
   dangerSoft: '#4A2B1E',
+  positive: '#B5D6FF',
+  positiveSoft: '#1D3558',
   scrim: '#000000',
 };
 
@@ -32,6 +34,8 @@ const lightColors: typeof darkColors = {
   accentSoft: '#F8EBCB',
   danger: '#8F3408',
   dangerSoft: '#FCE1D0',
+  positive: '#164A94',
+  positiveSoft: '#D9E8FB',
   scrim: '#171B28',
 };
 
@@ -50,7 +54,7 @@ export const themes: Record<Theme['scheme'], Theme> = {
     colors: darkColors,
     scale: {
       strongPositive: { fill: '#7DB8FF', glyph: '#071527' },
-      positive: { fill: '#1D3558', glyph: '#B5D6FF' },
+      positive: { fill: darkColors.positiveSoft, glyph: darkColors.positive },
       neutral: { fill: darkColors.sunken, glyph: darkColors.muted },
       negative: { fill: darkColors.dangerSoft, glyph: darkColors.danger },
       strongNegative: { fill: '#FF9A62', glyph: '#261003' },
@@ -61,7 +65,7 @@ export const themes: Record<Theme['scheme'], Theme> = {
     colors: lightColors,
     scale: {
       strongPositive: { fill: '#1D5BB5', glyph: '#FFFFFF' },
-      positive: { fill: '#D9E8FB', glyph: '#164A94' },
+      positive: { fill: lightColors.positiveSoft, glyph: lightColors.positive },
       neutral: { fill: lightColors.sunken, glyph: lightColors.muted },
       negative: { fill: lightColors.dangerSoft, glyph: lightColors.danger },
       strongNegative: { fill: '#B4430C', glyph: '#FFFFFF' },
@@ -70,7 +74,7 @@ export const themes: Record<Theme['scheme'], Theme> = {
 };
 
 /** The colours that text and icons may take. */
-export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger';
+export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'positive';
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 9, md: 12, lg: 14, sheet: 22, round: 999 } as const;

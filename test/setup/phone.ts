@@ -1,4 +1,6 @@
 import 'react-native-mmkv-storage/jest/mmkvJestSetup';
+import '@shopify/flash-list/jestSetup';
+import './portals';
 
 import { library as mockNotifications } from '../fakeNotifications';
 

@@ -1,10 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import {
-  startTransition,
   use,
   useEffect,
   useImperativeHandle,
-  useOptimistic,
   useRef,
   useState,
   type ComponentType,
@@ -27,11 +25,7 @@ export function Input({
   return use(SheetContext) ? <SheetInput {...rest} /> : <TextInput {...rest} />;
 }
 
-/**
- * A sheet's content hears of its owner's state one render late. In that render the field would be
- * set back to its old text, which drops keys and moves the caret, so it shows the new text at once.
- */
-function SheetInput({ ref, value, onChangeText, autoFocus, ...rest }: InputProps): ReactNode {
+function SheetInput({ ref, autoFocus, ...rest }: InputProps): ReactNode {
   const field = useRef<TextInput>(null);
   useImperativeHandle(ref, () => field.current as TextInput);
 
@@ -42,18 +36,5 @@ function SheetInput({ ref, value, onChangeText, autoFocus, ...rest }: InputProps
     if (waiting) void KeyboardController.dismiss().then(() => field.current?.focus());
   }, [waiting]);
 
-  const [shown, show] = useOptimistic(value);
-  const change = (text: string): void => {
-    onChangeText?.(text);
-    startTransition(() => show(text));
-  };
-  return (
-    <LiftingInput
-      ref={field}
-      autoFocus={autoFocus && !waiting}
-      value={shown}
-      onChangeText={change}
-      {...rest}
-    />
-  );
+  return <LiftingInput ref={field} autoFocus={autoFocus && !waiting} {...rest} />;
 }

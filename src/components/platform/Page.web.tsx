@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { isShown } from './isShown.web';
 import type { PageProps } from './types';
 
 export function Page({ title, style, ...rest }: PageProps): ReactNode {
@@ -16,7 +17,7 @@ export function Page({ title, style, ...rest }: PageProps): ReactNode {
   // The control that led here has gone. Keyboard and screen reader start from the top of the page.
   useEffect(() => {
     const { activeElement, body } = document;
-    const stranded = activeElement === body || activeElement?.getClientRects().length === 0;
+    const stranded = activeElement === body || !activeElement || !isShown(activeElement);
     if (focused && stranded) page.current?.focus({ preventScroll: true });
   }, [focused]);
 

@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { TextInput, type HostInstance, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import type { AboveKeyboardProps, KeyboardScrollProps } from './types';
+
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+export function focusedField(): HostInstance | null {
+  return TextInput.State.currentlyFocusedInput();
+}
 
 /** For a list, whose last rows the keyboard would otherwise cover. */
 export const DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'on-drag';

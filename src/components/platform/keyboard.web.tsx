@@ -5,6 +5,12 @@ import type { AboveKeyboardProps, KeyboardScrollProps } from './types';
 
 // A browser keeps the focused field in view by itself.
 
+export { Fragment as KeyboardProvider } from 'react';
+
+export function focusedField(): Element | null {
+  return document.querySelector('input:focus, textarea:focus');
+}
+
 export const DISMISS_MODE: ScrollViewProps['keyboardDismissMode'] = 'none';
 
 export function KeyboardScroll({ clearance: _clearance, ...rest }: KeyboardScrollProps): ReactNode {

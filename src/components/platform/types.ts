@@ -57,10 +57,3 @@ export interface DayInputProps {
   describedBy: string;
   testID?: string;
 }
-
-export interface SheetLayerProps extends ChildrenProps {
-  label: string;
-  /** Escape, Android Back or the screen reader's way out. */
-  onRequestClose: () => void;
-  testID?: string;
-}

@@ -16,7 +16,7 @@ body
   outline-offset: -2px;
 }
 
-body [role='main']:focus-visible {
+body :is([role='main'], [role='dialog']):focus-visible {
   outline: none;
 }
 
@@ -28,32 +28,19 @@ body textarea {
   field-sizing: content;
 }
 
-.toasts {
-  position: fixed;
-  inset: 0 0 auto;
-  z-index: 2;
-  pointer-events: none;
-}
-
-.tap-shield {
-  position: fixed;
-  z-index: 2;
-}
-
-body .sheet {
-  position: fixed;
-  inset: 0;
-  z-index: 1;
-  outline: none;
+/* A covered list keeps its size, as on a phone. With rows of no height, all of them would fit. */
+[style*='display: none']:has([data-testid='list']) {
+  display: flex !important;
+  visibility: hidden;
 }
 
 /* A field that takes focus while the sheet slides in would scroll a box that only hides overflow. */
-.sheet [style*='overflow: hidden'] {
+[role='dialog'] [style*='overflow: hidden'] {
   overflow: clip !important;
 }
 
 /* Keeps a focused field clear of the buttons that are pinned over the sheet's content. */
-.sheet * {
+[role='dialog'] * {
   scroll-margin-bottom: 96px;
 }
 

@@ -8,12 +8,12 @@ import { useLatest } from '@/utils/useLatest';
 import { ActionRow, InActionRow } from '../ActionRow';
 import { IconButton } from '../IconButton';
 import { shieldLastTap } from '../platform/lastTap';
-import { SheetLayer } from '../platform/SheetLayer';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { size, space } from '../theme';
 import { PinnedFooterContext, SheetContentContext, SheetContext } from './context';
 import { SheetFrame } from './SheetFrame';
+import { SheetLayer } from './SheetLayer';
 
 /** Buttons that need more of the screen's height than this scroll with the content. */
 const MOST_PINNED = 0.2;
@@ -81,19 +81,15 @@ export function BaseSheet({
   );
 
   return (
-    <SheetLayer label={title} onRequestClose={requestClose} testID={testID}>
-      <SheetContext value={requestClose}>
-        <SheetContentContext value={content}>
-          <PinnedFooterContext value={pinned ? buttons : null}>
-            <SheetFrame
-              swipeToClose={swipeToClose}
-
-              onSwipedAway={requestClose}
-            />
-          </PinnedFooterContext>
-        </SheetContentContext>
-      </SheetContext>
-    </SheetLayer>
+    <SheetContentContext value={content}>
+      <PinnedFooterContext value={pinned ? buttons : null}>
+        <SheetLayer label={title} requestClose={requestClose} testID={testID}>
+          <SheetContext value={requestClose}>
+            <SheetFrame swipeToClose={swipeToClose} onSwipedAway={requestClose} />
+          </SheetContext>
+        </SheetLayer>
+      </PinnedFooterContext>
+    </SheetContentContext>
   );
 }
 

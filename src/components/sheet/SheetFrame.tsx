@@ -5,14 +5,13 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { use, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DRAG_BY_CONTENT } from '../platform/SheetLayer';
-import { SheetScroll } from '../platform/SheetScroll';
 import { makeStyles, radius, size, space } from '../theme';
 import { PinnedFooterContext, SheetContentContext, SheetContext } from './context';
+import { SheetScroll } from './SheetScroll';
 
 // Reanimated skips the motion by itself under Reduce Motion.
 const MOTION = { duration: 180 };
@@ -34,7 +33,8 @@ export function SheetFrame({ swipeToClose, onSwipedAway }: SheetFrameProps): Rea
       accessibilityLabel={null}
       animationConfigs={MOTION}
       enablePanDownToClose={swipeToClose}
-      enableContentPanningGesture={DRAG_BY_CONTENT}
+      // With a mouse, dragging the content selects text.
+      enableContentPanningGesture={Platform.OS !== 'web'}
       keyboardBlurBehavior="restore"
       topInset={insets.top + space.lg}
       containerStyle={{ marginHorizontal: Math.max(0, (width - size.column) / 2) }}

@@ -4,10 +4,11 @@ import {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
-import { TextInput, View, type ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
+import { focusedField } from '../platform/keyboard';
+import type { ChildrenProps } from '../platform/types';
 import { space } from '../theme';
-import type { ChildrenProps } from './types';
 
 /** A sheet changes its height over many frames. */
 const SETTLE_MS = 80;
@@ -25,7 +26,7 @@ export function SheetScroll({ children }: ChildrenProps): ReactNode {
   const { animatedLayoutState } = useBottomSheetInternal();
 
   const reveal = (): void => {
-    const field = TextInput.State.currentlyFocusedInput();
+    const field = focusedField();
     const frame = scroll.current?.getNativeScrollRef()?.getBoundingClientRect();
     if (!field || !frame || !content.current?.contains(field)) return;
     // Negative in a sheet that has no footer.

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { shieldLastTap } from './lastTap';
+import { shieldLastTap } from './platform/lastTap';
 import { TapShield } from './TapShield';
 
 test('the spot just tapped is covered once something arrives there, and only briefly', () => {

@@ -1,14 +1,13 @@
+import { isShown } from './isShown.web';
+
 const dialogs: HTMLElement[] = [];
 /** Where focus returns when a dialog's own opener was in a dialog that it replaced. */
 let openerOnPage: Element | null = null;
 
 function disableAllButTop(): void {
-  const layers = [document.getElementById('root'), ...dialogs];
+  const layers = [document.getElementById('app'), ...dialogs];
   layers.forEach((layer, index) => {
-    if (!layer) return;
-    const covered = index < layers.length - 1;
-    layer.inert = covered;
-    layer.ariaHidden = covered ? 'true' : null;
+    if (layer) layer.inert = index < layers.length - 1;
   });
 }
 
@@ -27,7 +26,7 @@ function wrapTab(dialog: HTMLElement, event: KeyboardEvent): void {
 /** The dialog may have removed its own opener, as Delete does. */
 function placeOnPage(): Element | undefined {
   const places = [openerOnPage, ...document.querySelectorAll('[role=main]')];
-  return places.find((place) => place?.getClientRects().length) ?? undefined;
+  return places.find((place) => place && isShown(place)) ?? undefined;
 }
 
 /** Keeps keyboard and screen reader inside a browser dialog until the returned function is called. */
@@ -44,7 +43,8 @@ export function holdFocus(
     if (!event.repeat) onEscape();
   };
 
-  if (opener?.closest('#root')) openerOnPage = opener;
+  dialog.tabIndex = -1;
+  if (opener?.closest('#app')) openerOnPage = opener;
   dialogs.push(dialog);
   disableAllButTop();
   if (!dialog.contains(document.activeElement)) dialog.focus({ preventScroll: true });
