@@ -1,19 +1,28 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/list/List';
 import { SearchField } from '@/components/SearchField';
-import { createSearch } from '@/features/domain/search';
+import { Segmented } from '@/components/Segmented';
+import { BOARD_STATUSES } from '@/features/domain/board';
 import type { BoardSummary } from '@/features/domain/summary';
+import { useBoardSearch } from '@/features/store/useBoardSearch';
+import { STATUS_LABELS } from '@/features/vocabulary/labels';
 import { useWords } from '@/features/vocabulary/useWords';
 import { useToday } from '@/utils/useToday';
 
+import { dueFirst, hidesNewBoard, withStatus, type StatusFilter } from './arrange';
 import { BoardCard } from './BoardCard';
 import { BoardMenu } from './BoardMenu';
-import { BoardResult } from './BoardResult';
 import { DueBanner } from './DueBanner';
 import { MatchCount } from './MatchCount';
+
+const FILTERS = [
+  { value: 'all', label: 'All' } as const,
+  ...BOARD_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] })),
+];
 
 interface BoardListProps {
   summaries: BoardSummary[];
@@ -23,36 +32,59 @@ interface BoardListProps {
 export function BoardList({ summaries, notices }: BoardListProps): ReactNode {
   const words = useWords();
   const today = useToday();
-  const [query, setQuery] = useState('');
-  const searching = query !== '';
-  // It remembers its last matches, so it must outlast the query.
-  const search = useMemo(() => createSearch(summaries), [summaries]);
-  const found = search(query);
   const [managed, setManaged] = useState<BoardSummary>();
-  const Board = searching ? BoardResult : BoardCard;
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<StatusFilter>('all');
+  const searching = query !== '';
+  const { found, complete } = useBoardSearch(summaries, query);
+  const shown = withStatus(searching ? found : dueFirst(summaries, today), filter);
+
+  // A search or a filter gives way to a new board that it would hide.
+  const [seen, setSeen] = useState({ summaries, resets: 0 });
+  if (seen.summaries !== summaries && complete) {
+    const hidden = hidesNewBoard(seen.summaries, summaries, shown);
+    setSeen({ summaries, resets: seen.resets + Number(hidden) });
+    if (hidden) setQuery('');
+    if (hidden) setFilter('all');
+  }
+
+  const mixed = filter !== 'all' || summaries.some(({ status }) => status !== 'open');
+  const empty =
+    filter === 'all' ? (
+      <EmptyState
+        icon={SearchX}
+        title="No boards match"
+        message={`Search looks in titles, questions, ${words.hypotheses}, ${words.allEvidence}, pre-mortems and outcome notes. Try fewer words.`}
+      />
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        title={`No ${filter} boards${searching ? ' match' : ''}`}
+        message="The filter hides your other boards."
+      >
+        <Button label="Show all" onPress={() => setFilter('all')} />
+      </EmptyState>
+    );
 
   return (
     <>
       <List
-        items={found}
-        searching={searching}
-        renderItem={(summary) => <Board summary={summary} today={today} onMenu={setManaged} />}
+        key={seen.resets}
+        items={shown}
+        renderItem={(summary) => <BoardCard summary={summary} today={today} onMenu={setManaged} />}
         header={
           <>
             <SearchField label="Search boards" onChangeText={(text) => setQuery(text.trim())} />
-            {searching && <MatchCount count={found.length} />}
             {/* These make way, so that results start well above a keyboard. */}
             {!searching && <DueBanner summaries={summaries} today={today} />}
             {!searching && notices}
+            {mixed && (
+              <Segmented label="Status" options={FILTERS} value={filter} onChange={setFilter} />
+            )}
+            {searching && <MatchCount count={complete ? shown.length : undefined} />}
           </>
         }
-        empty={
-          <EmptyState
-            icon={SearchX}
-            title="No boards match"
-            message={`Search looks in titles, questions and ${words.hypotheses}. Try fewer words.`}
-          />
-        }
+        empty={complete ? empty : undefined}
       />
       {managed && <BoardMenu summary={managed} onClose={() => setManaged(undefined)} />}
     </>

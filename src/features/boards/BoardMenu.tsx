@@ -5,14 +5,15 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { MenuSheet } from '@/components/MenuSheet';
-import { PromptSheet } from '@/components/PromptSheet';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
-import { renameBoard, type BoardStatus } from '@/features/domain/board';
-import { checksFor, TEXT_RULES } from '@/features/domain/limits';
+import type { BoardStatus } from '@/features/domain/board';
 import type { BoardSummary } from '@/features/domain/summary';
+import { RenameSheet } from '@/features/forms/RenameSheet';
 import { deleteBoard, duplicateBoard } from '@/features/store/boards';
-import { editOnceSaved } from '@/features/store/edits';
-import { textKeeper } from '@/features/store/textKeeper';
+import { useJournalState } from '@/features/store/state';
+import { useBoard } from '@/features/store/useBoard';
 import { quoted } from '@/utils/text';
 
 const ALSO_LOST: Record<BoardStatus, string> = {
@@ -20,6 +21,19 @@ const ALSO_LOST: Record<BoardStatus, string> = {
   concluded: ' Its check-in goes too, so it will never count toward your calibration.',
   resolved: ' It also leaves your calibration record, so your curve and score may change.',
 };
+
+/** The question is not in a summary, so the board is read first. */
+function Rename({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
+  const presence = useBoard(id);
+  const board = useJournalState((state) => state.loaded[id]?.board);
+  if (board) return <RenameSheet board={board} onClose={onClose} />;
+  if (presence === 'loading') return null;
+  return (
+    <Sheet title="Rename board" onClose={onClose}>
+      <Text>This board could not be read. Open it to see what you can do.</Text>
+    </Sheet>
+  );
+}
 
 interface BoardMenuProps {
   summary: BoardSummary;
@@ -29,30 +43,14 @@ interface BoardMenuProps {
 export function BoardMenu({ summary: { id, title, status }, onClose }: BoardMenuProps): ReactNode {
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
 
-  const finish = async (work: Promise<unknown>, message: string): Promise<boolean> => {
-    if (!(await work)) return false;
+  const finish = async (work: Promise<unknown>, message: string): Promise<void> => {
+    if (!(await work)) return;
     onClose();
     showToast(message);
-    return true;
   };
 
   if (step === 'rename') {
-    return (
-      <PromptSheet
-        title="Rename board"
-        label="Title"
-        initialValue={title}
-        keeper={textKeeper(`title:${id}`, title)}
-        {...checksFor(TEXT_RULES.boardTitle)}
-        onSubmit={(text) =>
-          finish(
-            editOnceSaved(id, (board) => renameBoard(board, text)),
-            'Board renamed',
-          )
-        }
-        onClose={onClose}
-      />
-    );
+    return <Rename id={id} onClose={onClose} />;
   }
   if (step === 'delete') {
     return (

@@ -4,8 +4,9 @@ import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { plural } from '@/utils/text';
 
-export function MatchCount({ count }: { count: number }): ReactNode {
-  const result = `${plural(count, 'board')} found`;
+/** Has no count until all of the text has been read. */
+export function MatchCount({ count }: { count: number | undefined }): ReactNode {
+  const result = count === undefined ? 'Searching…' : `${plural(count, 'board')} found`;
   useAnnouncement(result);
   return (
     <Text testID="search-result" variant="small" tone="muted">

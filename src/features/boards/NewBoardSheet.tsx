@@ -1,17 +1,24 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
-import { useSinglePress } from '@/components/useSinglePress';
 import type { Example } from '@/features/domain/example';
-import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import { textProblem } from '@/features/domain/limits';
+import type { BoardSeed } from '@/features/domain/seed';
+import { FormNotice } from '@/features/forms/FormNotice';
+import { PurposePicker } from '@/features/forms/PurposePicker';
+import {
+  NEW_BOARD_RULES,
+  useNewBoardForm,
+  withAnswers,
+  type NewBoardValues,
+} from '@/features/forms/useNewBoardForm';
 import { createBoard } from '@/features/store/boards';
 import { useTemplates } from '@/features/store/templates';
-import { useDraft } from '@/features/store/useDraft';
 
-import { chosenSource, EMPTY_FORM, listSources, newBoardFormSchema, seedOf } from './newBoardForm';
+import { BLANK_SEED, chosenSource, listSources } from './newBoardSources';
 import { StartPicker } from './StartPicker';
 
 interface NewBoardSheetProps {
@@ -19,24 +26,35 @@ interface NewBoardSheetProps {
   onClose: () => void;
 }
 
+function problemsIn({ title, question = '' }: BoardSeed): (string | undefined)[] {
+  return [
+    textProblem(NEW_BOARD_RULES.title, title),
+    textProblem(NEW_BOARD_RULES.question, question),
+  ];
+}
+
 /** Closing it asks nothing, since what was typed is here again next time. */
 export function NewBoardSheet({ examples, onClose }: NewBoardSheetProps): ReactNode {
   const sources = listSources(useTemplates(), examples);
-  const { value: form, set, discard } = useDraft('new-board', newBoardFormSchema, EMPTY_FORM);
-  const [tried, setTried] = useState(false);
-  const source = chosenSource(form, sources);
-  const titleProblem = textProblem(TEXT_RULES.boardTitle, form.title);
-  const questionProblem = textProblem(TEXT_RULES.note, form.question);
-
-  const { press: create } = useSinglePress(async () => {
-    setTried(true);
-    if (titleProblem || questionProblem || !source) return;
-    const id = await createBoard(seedOf(form, source), form.origin);
-    if (!id) return;
-    discard();
-    onClose();
-    router.push(`/board/${id}`);
+  const seedOf = (values: NewBoardValues): BoardSeed =>
+    withAnswers(chosenSource(values, sources)?.seed ?? BLANK_SEED, values);
+  const form = useNewBoardForm({
+    hasProblem: (values) =>
+      !chosenSource(values, sources) || problemsIn(seedOf(values)).some(Boolean),
+    save: async (values) => {
+      const id = await createBoard(seedOf(values), values.origin);
+      if (!id) return false;
+      onClose();
+      router.push(`/board/${id}`);
+      return true;
+    },
   });
+  const { values } = form;
+  const source = chosenSource(values, sources);
+  const seed = seedOf(values);
+  const [titleProblem, questionProblem] = form.tried ? problemsIn(seed) : [];
+  const type = (field: 'title' | 'question', text: string): void =>
+    form.change({ [field]: text === (source?.seed[field] ?? '') ? undefined : text });
 
   return (
     <Sheet
@@ -47,31 +65,47 @@ export function NewBoardSheet({ examples, onClose }: NewBoardSheetProps): ReactN
           label="Create board"
           variant="primary"
           disabledReason={source ? undefined : 'Choose another way to start'}
-          onPress={create}
+          onPress={form.submit}
         />
       }
     >
+      <FormNotice form={form} />
       <TextField
         label="Title"
-        placeholder="Take the offer, or stay?"
+        placeholder={seed.kind === 'choice' ? 'Take the offer, or stay?' : 'Why is the wall damp?'}
         autoFocus
+        multiline
         enterKeyHint="done"
-        maxLength={TEXT_RULES.boardTitle.max}
-        value={form.title}
-        onChangeText={(title) => set({ ...form, title })}
-        onSubmitEditing={create}
-        error={tried ? titleProblem : undefined}
+        maxLength={NEW_BOARD_RULES.title.max}
+        value={seed.title}
+        onChangeText={(text) => type('title', text)}
+        onSubmitEditing={form.submit}
+        error={titleProblem}
       />
+      {!seed.exampleId && (
+        <PurposePicker value={values.purpose} onChange={(purpose) => form.change({ purpose })} />
+      )}
       <TextField
         label="Question (optional)"
         placeholder="What exactly do you need to know?"
         multiline
-        maxLength={TEXT_RULES.note.max}
-        value={form.question}
-        onChangeText={(question) => set({ ...form, question })}
-        error={tried ? questionProblem : undefined}
+        maxLength={NEW_BOARD_RULES.question.max}
+        value={seed.question ?? ''}
+        onChangeText={(text) => type('question', text)}
+        error={questionProblem}
       />
-      <StartPicker form={form} sources={sources} onChange={set} />
+      <StartPicker
+        values={values}
+        sources={sources}
+        // A field that was emptied follows the new start.
+        onChange={(start) =>
+          form.change({
+            ...start,
+            title: values.title || undefined,
+            question: values.question || undefined,
+          })
+        }
+      />
     </Sheet>
   );
 }

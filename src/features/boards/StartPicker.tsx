@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Select } from '@/components/Select';
 import { Column } from '@/components/Stack';
+import type { NewBoardValues } from '@/features/forms/useNewBoardForm';
 import { useWords } from '@/features/vocabulary/useWords';
 
-import { chosenSource, withStart, type NewBoardForm, type Sources } from './newBoardForm';
+import { chosenSource, type Sources } from './newBoardSources';
 
 const ORIGINS = [
   { value: 'blank', label: 'Blank' },
@@ -20,15 +21,15 @@ const SHELVES = {
 } as const;
 
 interface StartPickerProps {
-  form: NewBoardForm;
+  values: NewBoardValues;
   sources: Sources;
-  onChange: (form: NewBoardForm) => void;
+  onChange: (start: Pick<NewBoardValues, 'origin' | 'sourceId'>) => void;
 }
 
-export function StartPicker({ form, sources, onChange }: StartPickerProps): ReactNode {
+export function StartPicker({ values, sources, onChange }: StartPickerProps): ReactNode {
   const words = useWords();
-  const { origin } = form;
-  const source = chosenSource(form, sources);
+  const { origin } = values;
+  const source = chosenSource(values, sources);
   const shelf = origin === 'blank' ? undefined : SHELVES[origin];
   const noTemplates = `No templates yet. Choose “Save as template” in the menu of any ${words.matrix}.`;
   return (
@@ -37,9 +38,7 @@ export function StartPicker({ form, sources, onChange }: StartPickerProps): Reac
         label="Start from"
         options={ORIGINS}
         value={origin}
-        onChange={(chosen) =>
-          onChange(withStart(form, { origin: chosen, sourceId: undefined }, sources))
-        }
+        onChange={(chosen) => onChange({ origin: chosen, sourceId: undefined })}
         hint={source ? undefined : noTemplates}
       />
       {shelf && source && (
@@ -48,7 +47,7 @@ export function StartPicker({ form, sources, onChange }: StartPickerProps): Reac
             label={shelf.label}
             options={sources[origin].map(({ id, label }) => ({ value: id, label }))}
             value={source.id}
-            onChange={(sourceId) => onChange(withStart(form, { origin, sourceId }, sources))}
+            onChange={(sourceId) => onChange({ origin, sourceId })}
           />
           <Button
             variant="quiet"

@@ -16,12 +16,11 @@ test.each([
 });
 
 test.each([
-  ['Open', board, '2026-06-02'],
-  ['Concluded · 0%', concluded(board, { confidence: 0 }), '2026-06-02'],
-  ['Concluded · 80% · due', concluded(board), '2026-08-01'],
-  ['Resolved · Wrong', concluded(board, { outcome: 'wrong' }), '2026-08-01'],
-])('the status reads "%s"', (text, each, today) => {
-  expect(statusText(summarise(each), today)).toBe(text);
+  ['Open', board],
+  ['Concluded · 0%', concluded(board, { confidence: 0 })],
+  ['Resolved · Wrong', concluded(board, { outcome: 'wrong' })],
+])('the status reads "%s"', (text, each) => {
+  expect(statusText(summarise(each))).toBe(text);
 });
 
 test.each([

@@ -1,20 +1,32 @@
-import { TEXT_RULES, textProblem } from './limits';
+import { distinctName } from './distinctName';
+import { TEXT_RULES } from './limits';
 import type { Board } from './schema';
 import type { NewBoardContext } from './seed';
 
-/** The same reasoning as a new open board, sharing no id with the original. */
-export function copyBoard(board: Board, { now, newId, bayesMode }: NewBoardContext): Board {
+function copyTitle(title: string, taken: string[]): string {
+  const original = title.replace(/ \(copy( \d+)?\)$/, '');
+  return distinctName(TEXT_RULES.boardTitle, original, [title, ...taken], (count) =>
+    count > 1 ? ` (copy ${count})` : ' (copy)',
+  );
+}
+
+/** The same reasoning as a new open board, sharing no id, and no title with those `taken`. */
+export function copyBoard(
+  board: Board,
+  { now, newId }: NewBoardContext,
+  taken: string[] = [],
+): Board {
   const ids = new Map([...board.hypotheses, ...board.evidence].map(({ id }) => [id, newId()]));
   const renamed = (id: string): string => ids.get(id) ?? id;
-  const title = `${board.title} (copy)`;
   return {
     id: newId(),
-    title: textProblem(TEXT_RULES.boardTitle, title) ? board.title : title,
+    title: copyTitle(board.title, taken),
     question: board.question,
     origin: board.origin,
     kind: board.kind,
     description: board.description,
-    bayesMode,
+    exampleId: board.exampleId,
+    bayesMode: false,
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
     hypotheses: board.hypotheses.map((hypothesis) => ({

@@ -22,7 +22,7 @@ export function FormNotice<Values>({ form }: { form: Form<Values> }): ReactNode 
       <Notice
         tone="warning"
         testID="text-not-kept"
-        message="The device may be out of space. This text will be lost if the app closes, so copy it somewhere safe."
+        message="This text is not being kept, and will be lost if the app closes. The device may be out of space."
       />
     );
   }

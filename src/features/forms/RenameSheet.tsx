@@ -13,8 +13,7 @@ import { useForm } from './useForm';
 const schema = z.object({ title: z.string(), question: z.string() });
 
 function renamed(board: Board, { title, question }: z.infer<typeof schema>): Board {
-  const next = renameBoard(board.conclusion ? board : setQuestion(board, question), title);
-  return next.title === board.title && next.question === board.question ? board : next;
+  return renameBoard(board.conclusion ? board : setQuestion(board, question), title);
 }
 
 interface RenameSheetProps {

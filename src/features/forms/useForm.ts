@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { z } from 'zod';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
@@ -76,12 +76,18 @@ function openForm<Values extends object>(options: FormOptions<Values>): StoreApi
   return createStore<FormState>(() => ({ ...UNTOUCHED, key: keyOf(options), fields, restored }));
 }
 
-function isValid<Values>({ rules = {}, hasProblem }: FormOptions<Values>, values: Values): boolean {
-  const broken = (Object.keys(rules) as (keyof Values)[]).some((name) => {
-    const rule = rules[name];
-    return rule && textProblem(rule, String(values[name] ?? ''));
-  });
-  return !broken && !hasProblem?.(values);
+function problemOf<Values>(
+  { rules, saved }: FormOptions<Values>,
+  values: Values,
+  name: keyof Values,
+): string | undefined {
+  const rule = rules?.[name];
+  return rule && textProblem(rule, String(values[name] ?? ''), String(saved[name] ?? ''));
+}
+
+function isValid<Values>(options: FormOptions<Values>, values: Values): boolean {
+  const names = Object.keys(options.rules ?? {}) as (keyof Values)[];
+  return !names.some((name) => problemOf(options, values, name)) && !options.hasProblem?.(values);
 }
 
 /**
@@ -99,8 +105,12 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
     const failed = !(await journal().unsaved.keep(options, without(next, notKept)));
     if (failed === store.getState().atRisk) return;
     store.setState({ atRisk: failed });
-    if (failed) showToast('What you type here is not being kept.', 'error');
+    if (failed) showToast("Couldn't store what you typed.", 'error');
   };
+
+  // Restored text may have lasted in memory alone, and fields that have lapsed must not return.
+  const keepRestored = useEffectEvent(() => keep(store.getState().fields));
+  useEffect(() => void keepRestored(), [store]);
 
   const change: Form<Values>['change'] = useLatest((changes) => {
     const before = latest();
@@ -139,13 +149,12 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
   const dirty = stage !== 'saved' && Object.keys(standing(fields, saved)).length > 0;
   const field = (name: keyof Values): TextFieldBinding => {
     const rule = rules?.[name];
-    const value = String(values[name] ?? '');
     return {
-      value,
+      value: String(values[name] ?? ''),
       onChangeText: (text) => change({ [name]: text } as Partial<Values>),
       minLength: rule && rule.min > 1 ? rule.min : undefined,
       maxLength: rule?.max,
-      error: rule && tried ? textProblem(rule, value) : undefined,
+      error: tried ? problemOf(options, values, name) : undefined,
     };
   };
   const valid = isValid(options, values);

@@ -37,7 +37,10 @@ export function duplicateBoard(id: string): Promise<string | undefined> {
   return attempt(async () => {
     const board = await journal().boards.read(id);
     if (!board) throw new Refusal(BOARD_GONE);
-    return addBoard((context) => copyBoard(board, context));
+    const titles = journal()
+      .boards.summaries()
+      .map(({ title }) => title);
+    return addBoard((context) => copyBoard(board, context, titles));
   }, undefined);
 }
 

@@ -16,7 +16,10 @@ function changeTemplates(change: (templates: Template[]) => Template[]): Promise
 }
 
 export function saveAsTemplate(board: Board, name: string): Promise<boolean> {
-  return changeTemplates((all) => [...all, templateFromBoard(board, name, newId(), new Date())]);
+  return changeTemplates((all) => [
+    ...all,
+    templateFromBoard(board, name, newId(), new Date(), all),
+  ]);
 }
 
 /** Stores templates as they are, in the place of any with the same id. */

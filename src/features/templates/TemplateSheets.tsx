@@ -4,15 +4,14 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { startFromHome } from '@/components/goBack';
 import { MenuSheet } from '@/components/MenuSheet';
-import { PromptSheet } from '@/components/PromptSheet';
-import { checksFor, TEXT_RULES } from '@/features/domain/limits';
-import { seedFromTemplate, type Template } from '@/features/domain/template';
-import { createBoard } from '@/features/store/boards';
+import { TEXT_RULES } from '@/features/domain/limits';
+import type { Template } from '@/features/domain/template';
+import { PromptSheet } from '@/features/forms/PromptSheet';
 import { deleteTemplate, renameTemplate } from '@/features/store/templates';
-import { textKeeper } from '@/features/store/textKeeper';
 import { quoted } from '@/utils/text';
+
+import { StartSheet } from './StartSheet';
 
 export type TemplateStep = 'menu' | 'use' | 'rename' | 'delete';
 
@@ -26,18 +25,6 @@ interface TemplateSheetsProps {
 export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps): ReactNode {
   const { id, name } = template;
   const close = (): void => onStep(undefined);
-  const closeIfSaved = (saved: boolean): boolean => {
-    if (saved) close();
-    return saved;
-  };
-
-  const start = async (title: string): Promise<boolean> => {
-    const boardId = await createBoard({ ...seedFromTemplate(template), title }, 'template');
-    if (!boardId) return false;
-    close();
-    startFromHome(`/board/${boardId}`);
-    return true;
-  };
 
   switch (step) {
     case 'menu':
@@ -53,27 +40,16 @@ export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps):
         />
       );
     case 'use':
-      return (
-        <PromptSheet
-          title="New board from template"
-          label="Title"
-          initialValue={name}
-          keeper={textKeeper(`board-from:${id}`, name)}
-          submitLabel="Create board"
-          {...checksFor(TEXT_RULES.boardTitle)}
-          onSubmit={start}
-          onClose={close}
-        />
-      );
+      return <StartSheet template={template} onClose={close} />;
     case 'rename':
       return (
         <PromptSheet
           title="Rename template"
-          label="Name"
-          initialValue={name}
-          keeper={textKeeper(`name:${id}`, name)}
-          {...checksFor(TEXT_RULES.templateName)}
-          onSubmit={(text) => renameTemplate(id, text).then(closeIfSaved)}
+          name="name"
+          owner={{ template: id }}
+          field={{ label: 'Name', rule: TEXT_RULES.templateName }}
+          saved={name}
+          onSave={(text) => renameTemplate(id, text)}
           onClose={close}
         />
       );
@@ -84,7 +60,7 @@ export function TemplateSheets({ template, step, onStep }: TemplateSheetsProps):
           message={`${quoted(name)} will be deleted for good. Boards made from it stay as they are.`}
           confirmLabel="Delete template"
           danger
-          onConfirm={() => deleteTemplate(id).then(closeIfSaved)}
+          onConfirm={async () => (await deleteTemplate(id)) && close()}
           onClose={close}
         />
       );

@@ -1,0 +1,111 @@
+import { boardOf, concluded, daysAfter } from '@test/builders';
+import { press, type } from '@test/drive';
+import { router } from 'expo-router';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+
+import type { Board } from '@/features/domain/schema';
+import { putBoards } from '@/features/store/boards';
+
+const daysAgo = (days: number) => daysAfter(new Date(), -days);
+const made = (title: string) => boardOf({ A: '+', B: '-' }, { title });
+
+/** The latest updated first. */
+const boards = [
+  made('Damp patch'),
+  boardOf({ A: '+', B: '-' }, { title: 'Drafted', suggested: [[true], [true]] }),
+  concluded(made('Not yet due'), { at: daysAgo(1) }),
+  concluded(made('Went well'), { at: daysAgo(90), outcome: 'right' }),
+  concluded(made('Went badly'), { at: daysAgo(90), outcome: 'wrong' }),
+  concluded(made('Move to Lisbon?'), { at: daysAgo(30) }),
+].map((board, index): Board => ({ ...board, updatedAt: daysAgo(index).toISOString() }));
+
+async function openHome() {
+  const app = renderRouter('./src/app');
+  await screen.findByRole('button', { name: 'New board' });
+  await act(() => putBoards(boards));
+  return app;
+}
+
+/** From top to bottom, since the list reuses its rows in any order. */
+function titles() {
+  const top = (row: ReturnType<typeof screen.getByTestId>): number =>
+    row.props.index ?? top(row.parent!);
+  return screen
+    .queryAllByRole('button', { name: /^Options for / })
+    .sort((a, b) => top(a) - top(b))
+    .map((button) => button.props.accessibilityLabel.replace('Options for ', ''));
+}
+
+const card = (index: number) => screen.getByTestId(`board-${boards[index].id}`);
+
+test('a due check-in comes first, and each card says what its board needs', async () => {
+  await openHome();
+  expect(titles()).toEqual([5, 0, 1, 2, 3, 4].map((index) => boards[index].title));
+  expect(card(5)).toHaveTextContent(/Check-in due today/);
+  expect(card(1)).toHaveTextContent(/^Drafted2 suggestions to review/);
+  expect(card(2)).toHaveTextContent(/Check-in on \d/);
+  expect(card(3)).toHaveTextContent(/^Went wellAResolved · Right/);
+  expect(card(4)).toHaveTextContent(/Resolved · Wrong/);
+});
+
+test('the filter narrows the list and the search, and says when it hides everything', async () => {
+  const app = await openHome();
+  await press('Resolved', 'radio');
+  expect(titles()).toEqual(['Went well', 'Went badly']);
+  await type('Search boards', 'lisbon');
+  await screen.findByText('No resolved boards match');
+  await press('Show all');
+  expect(screen.getByTestId('search-result')).toHaveTextContent('1 board found');
+  await press(/^Move to Lisbon/);
+  expect(app.getPathname()).toBe(`/board/${boards[5].id}`);
+});
+
+test('search finds the words of a pre-mortem', async () => {
+  await openHome();
+  await type('Search boards', 'easiest');
+  await screen.findByText('4 boards found');
+});
+
+test('a search or a filter gives way to a new board only if it would hide it', async () => {
+  await openHome();
+  await type('Search boards', 'lisbon');
+  await press('Options for Move to Lisbon?');
+  await press('Duplicate');
+  await screen.findByText('2 boards found');
+
+  await press('New board');
+  await type('Title', 'Something else');
+  await press('Create board');
+  await act(async () => router.back());
+  await screen.findByText('Something else');
+  expect(screen.queryByTestId('search-result')).toBeNull();
+
+  await press('Resolved', 'radio');
+  await press('Options for Went well');
+  await press('Duplicate');
+  await screen.findByText('Went well (copy)');
+  expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+});
+
+test('the menu renames and deletes, and a rename with no change moves nothing', async () => {
+  await openHome();
+  const before = titles();
+  await press('Options for Drafted');
+  await press('Rename');
+  await type('Title', 'Drafted ');
+  await press('Save');
+  expect(titles()).toEqual(before);
+
+  await press('Options for Went badly');
+  await press('Rename');
+  await type('Title', 'A lesson');
+  expect(screen.queryByLabelText('Question')).toBeNull();
+  await press('Save');
+  expect(titles().slice(0, 2)).toEqual(['Move to Lisbon?', 'A lesson']);
+
+  await press('Options for A lesson');
+  await press('Delete');
+  expect(screen.getByText(/leaves your calibration record/)).toBeOnTheScreen();
+  await press('Delete board');
+  expect(titles()).toEqual(before.slice(0, -1));
+});
