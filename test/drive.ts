@@ -14,3 +14,11 @@ export async function type(label: string, text: string) {
 export async function select(label: string, value: string) {
   await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value));
 }
+
+type Element = ReturnType<typeof screen.getByTestId>;
+
+/** From top to bottom, since a `List` reuses its rows in any order. */
+export function inListOrder(elements: Element[]) {
+  const indexOf = (each: Element): number => each.props.index ?? indexOf(each.parent!);
+  return [...elements].sort((a, b) => indexOf(a) - indexOf(b));
+}

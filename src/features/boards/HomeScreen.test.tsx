@@ -1,5 +1,5 @@
 import { boardOf, concluded, daysAfter } from '@test/builders';
-import { press, type } from '@test/drive';
+import { inListOrder, press, type } from '@test/drive';
 import { router } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 
@@ -26,15 +26,10 @@ async function openHome() {
   return app;
 }
 
-/** From top to bottom, since the list reuses its rows in any order. */
-function titles() {
-  const top = (row: ReturnType<typeof screen.getByTestId>): number =>
-    row.props.index ?? top(row.parent!);
-  return screen
-    .queryAllByRole('button', { name: /^Options for / })
-    .sort((a, b) => top(a) - top(b))
-    .map((button) => button.props.accessibilityLabel.replace('Options for ', ''));
-}
+const titles = () =>
+  inListOrder(screen.queryAllByRole('button', { name: /^Options for / })).map(({ props }) =>
+    props.accessibilityLabel.replace('Options for ', ''),
+  );
 
 const card = (index: number) => screen.getByTestId(`board-${boards[index].id}`);
 
