@@ -1,5 +1,6 @@
 import { openJournal } from '@/features/store/journal';
 import { SAFETY_COPY_POLICY } from '@/features/store/repository/copyPolicy';
+import type { KeyValueStore } from '@/features/store/storage/keyValue';
 import { withSafetyCopy } from '@/features/store/storage/safetyCopy';
 import type { OnProgress } from '@/utils/batches';
 
@@ -11,7 +12,8 @@ export class PhoneDisk {
   main: Map<string, string>;
   copy = new Map<string, string>();
   /** Sees each change to either store before it is made, and may throw to fail it. */
-  beforeChange: (key: string, value: string | null) => void = () => undefined;
+  beforeChange: (key: string, value: string | null, file: 'main' | 'copy') => void = () =>
+    undefined;
   /** The keys that the journal has read since the last launch. */
   reads: string[] = [];
   private launches = 0;
@@ -23,12 +25,12 @@ export class PhoneDisk {
   /** Kills the running app, if any, and starts it again. */
   async launch(onProgress?: OnProgress): Promise<void> {
     const launch = ++this.launches;
-    const guard = (key: string, value: string | null): void => {
-      if (launch !== this.launches) throw new Error('Killed');
-      this.beforeChange(key, value);
-    };
-    const [main, copy] = [memoryStore(this.main, guard), memoryStore(this.copy, guard)];
-    const storage = await withSafetyCopy(main, copy, SAFETY_COPY_POLICY);
+    const open = (file: 'main' | 'copy'): KeyValueStore =>
+      memoryStore(this[file], (key, value) => {
+        if (launch !== this.launches) throw new Error('Killed');
+        this.beforeChange(key, value, file);
+      });
+    const storage = await withSafetyCopy(open('main'), open('copy'), SAFETY_COPY_POLICY);
     const get = (key: string): Promise<string | undefined> => {
       this.reads.push(key);
       return storage.store.get(key);

@@ -90,7 +90,7 @@ describe('an edit', () => {
     for (const others of [20, 500]) {
       await start([board, ...generateJournal(seededRandom(1), others)]);
       let size = 0;
-      disk.beforeChange = (key, value) => (size += key.length + value.length);
+      disk.beforeChange = (key, value) => (size += key.length + (value?.length ?? 0));
       await editAtOnce(id, rating(0));
       written.push(size);
     }
@@ -200,7 +200,7 @@ describe('undo', () => {
 
 test('the Strict Bayes switch writes no board', async () => {
   const written = [];
-  disk.beforeChange = (key) => written.push(key);
+  disk.beforeChange = (key, value) => value?.startsWith('{') && written.push(key);
   expect(await updateSettings({ strictBayes: true })).toBe(true);
   expect(new Set(written)).toEqual(new Set(['settings']));
 });

@@ -1,7 +1,12 @@
 import { Refusal } from '@/features/domain/refusal';
 
+import { StorageErased } from './storage/keyValue';
+
 const STORAGE_FAILED =
   "Couldn't save that change. The device may be out of space. Everything saved before is safe.";
+
+const STORAGE_ERASED =
+  'Not saved: the browser has erased this journal. Before you reload, go to Boards and export what is left.';
 
 export const BOARD_GONE = 'That board is no longer in the journal.';
 
@@ -15,9 +20,14 @@ export function onFailure(listener: (message: string) => void): () => void {
   return () => listeners.delete(listener);
 }
 
+function messageFor(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  return error instanceof StorageErased ? STORAGE_ERASED : STORAGE_FAILED;
+}
+
 /** Many writes may be under way when the disk fills, and actions that overlap say so once. */
 export function reportFailure(error: unknown): void {
-  const message = error instanceof Refusal ? error.message : STORAGE_FAILED;
+  const message = messageFor(error);
   if ([...underWay].some((reported) => reported.has(message))) return;
   for (const reported of underWay) reported.add(message);
   for (const listener of listeners) listener(message);

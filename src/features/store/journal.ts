@@ -11,7 +11,7 @@ import { Records, type Trouble } from './repository/records';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from './repository/settingsSchema';
 import { SavedValue } from './savedValue';
 import { useJournalState } from './state';
-import type { DeviceStorage } from './storage/keyValue';
+import { StorageErased, type DeviceStorage } from './storage/keyValue';
 
 interface OpenJournal {
   storage: DeviceStorage;
@@ -44,8 +44,8 @@ export async function openJournal(storage: DeviceStorage, onProgress?: OnProgres
     records.read(TEMPLATES_KEY, templatesSchema),
   ]);
   // Now, or the next template or setting to be saved would take the place of all the others.
-  const mended = await storage.mend?.();
-  if (mended) return openJournal({ ...storage, restored: storage.restored + mended });
+  const mended = useJournalState.getState().troubles.length > 0 && (await storage.mend?.());
+  if (mended) return openJournal({ ...storage, restored: storage.restored + mended }, onProgress);
   current = {
     storage,
     store,
@@ -63,22 +63,32 @@ export async function openJournal(storage: DeviceStorage, onProgress?: OnProgres
     ),
     loaded: new Map(),
   };
-  setState({ summaries: boards.summaries(), loaded: {}, restored: storage.restored });
+  setState({
+    summaries: boards.summaries(),
+    loaded: {},
+    restored: storage.restored,
+    erased: false,
+  });
   void storage.persistent?.then((granted) => setState({ evictable: !granted }));
+  void storage.erased?.then(() => {
+    if (boards !== journal().boards) return;
+    boards.fallBackTo([...journal().loaded.values()].map(({ latest }) => latest.board));
+    setState({ erased: true, summaries: boards.summaries(), troubles: [] });
+  });
 }
 
 /** Does the work that taps put off. Call it when the app goes to the background. */
 export async function checkpoint(): Promise<void> {
   const { boards, storage } = journal();
   await boards.saveIndex();
-  // The main store has everything, and the next checkpoint tries again.
-  await storage.checkpoint?.().catch(() => undefined);
+  await storage.checkpoint?.();
 }
 
 /** Clears every record, unsaved form and undo step, the safety copy and whatever was quarantined. */
 export function deleteEverything(): Promise<boolean> {
   return attempt(async () => {
     const { storage, store, settings, loaded } = journal();
+    if (useJournalState.getState().erased) throw new StorageErased();
     const { aiAvailable } = settings.latest;
     store.end();
     loaded.clear();

@@ -1,9 +1,11 @@
+import phoneFiles from '@test/fixtures/phone-files-v1.json';
 import version1 from '@test/fixtures/stored-journal-v1.json';
 import { PhoneDisk } from '@test/phoneDisk';
 
 import { ratingAt } from '@/features/domain/ratings';
 
 import { readBoards } from './boards';
+import { journal } from './journal';
 import { useJournalState } from './state';
 
 // The fixture is what a released app wrote. Never edit it: migrate it.
@@ -36,4 +38,92 @@ test('a journal stored by version 1 opens whole', async () => {
     { value: 'strongFor', suggested: true },
     undefined,
   ]);
+});
+
+describe("a phone's two files, as version 1 left them,", () => {
+  const { firstCheckpoint, secondCheckpoint, killedAfterEdits } = phoneFiles;
+  const fileOf = (records: object) => new Map<string, string>(Object.entries(records));
+  const dataUnder = (prefix, records) =>
+    [...fileOf(records)]
+      .filter(([key]) => key.startsWith(prefix))
+      .map(([, text]) => JSON.parse(text).data);
+
+  async function expectToHold(disk, records) {
+    await disk.launch();
+    const { summaries, templates, settings } = useJournalState.getState();
+    const boards = await readBoards(summaries.map(({ id }) => id));
+    expect(new Set(boards)).toEqual(new Set(dataUnder('hypotheses:', records)));
+    expect([templates]).toEqual(dataUnder('templates', records));
+    expect([settings]).toMatchObject(dataUnder('settings', records));
+    expect(useJournalState.getState().troubles).toEqual([]);
+    expect(JSON.stringify([[...disk.main], [...disk.copy]])).not.toMatch(/private worry/i);
+  }
+
+  describe.each([
+    ['after a checkpoint', secondCheckpoint.main, secondCheckpoint.copy, secondCheckpoint],
+    ['after further edits', killedAfterEdits.main, killedAfterEdits.copy, killedAfterEdits],
+    ['with the copy rolled back', killedAfterEdits.main, firstCheckpoint.copy, killedAfterEdits],
+    ['with the copy emptied', killedAfterEdits.main, {}, killedAfterEdits],
+    // Version 1 copied only at a checkpoint.
+    [
+      'with the main one rolled back',
+      firstCheckpoint.main,
+      killedAfterEdits.copy,
+      secondCheckpoint,
+    ],
+    ['with the main one emptied', {}, killedAfterEdits.copy, secondCheckpoint],
+  ])('%s', (_, main, copy, whole) => {
+    const phone = () => Object.assign(new PhoneDisk(), { main: fileOf(main), copy: fileOf(copy) });
+
+    test.each(['main', 'copy'])(
+      'open whole, and again if the %s file then goes back',
+      async (file) => {
+        const disk = phone();
+        await expectToHold(disk, whole.main);
+        disk[file] = phone()[file];
+        await expectToHold(disk, whole.main);
+        disk[file] = new Map();
+        await expectToHold(disk, whole.main);
+      },
+    );
+
+    test('open whole after a first launch that stopped at any write', async () => {
+      for (let room = 0, stopped = true; stopped; room++) {
+        const disk = phone();
+        let writes = 0;
+        disk.beforeChange = () => {
+          if (writes++ >= room) throw new Error('Killed');
+        };
+        await disk.launch();
+        stopped = writes > room;
+        disk.free();
+        await expectToHold(disk, whole.main);
+      }
+    });
+  });
+
+  test('keep a deletion that followed the checkpoint to which the main one rolled back', async () => {
+    const disk = new PhoneDisk();
+    disk.main = fileOf(firstCheckpoint.main);
+    disk.copy = fileOf({ ...secondCheckpoint.copy, commit: firstCheckpoint.copy.commit });
+    await disk.launch();
+    const titles = useJournalState.getState().summaries.map(({ title }) => title);
+    expect(titles.sort()).toEqual(['Damp wall', 'The car', 'The lease, imported again']);
+  });
+
+  test('give back a board that was deleted, imported again, and then lost', async () => {
+    const { main, copy } = secondCheckpoint;
+    const disk = Object.assign(new PhoneDisk(), { main: fileOf(main), copy: fileOf(copy) });
+    await disk.launch();
+    for (const [key, text] of disk.main) if (text.includes('imported again')) disk.main.delete(key);
+    await expectToHold(disk, main);
+  });
+
+  test('keep unsaved text', async () => {
+    const disk = Object.assign(new PhoneDisk(), { main: fileOf(killedAfterEdits.main) });
+    await disk.launch();
+    expect(journal().unsaved.read({ name: 'description', owner: 'none' })).toMatchObject({
+      text: { typed: 'The boiler cuts out at night.' },
+    });
+  });
 });

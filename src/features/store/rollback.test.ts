@@ -6,6 +6,7 @@ import { renameBoard } from '@/features/domain/board';
 import { deleteBoard, putBoards, readBoards } from './boards';
 import { editOnceSaved } from './edits';
 import { checkpoint, journal } from './journal';
+import { updateSettings } from './settings';
 import { useJournalState } from './state';
 
 const state = useJournalState.getState;
@@ -18,6 +19,7 @@ const secretKey = `hypotheses:${secret.id}`;
 const remove = () => deleteBoard(secret.id);
 const importAgain = () => putBoards([{ ...secret, title: 'Imported' }]);
 const renameOther = () => editOnceSaved(other.id, (each) => renameBoard(each, 'Renamed'));
+const plainEnglish = () => updateSettings({ plainEnglish: true });
 
 let disk;
 const stored = () => JSON.stringify([[...disk.main], [...disk.copy]]);
@@ -64,6 +66,12 @@ describe.each(['main', 'copy'])('when the %s store alone rolls back', (store) =>
       expect(titles()).toEqual(['Imported', 'Other']),
     ));
 
+  test('every acknowledged edit is there, with no checkpoint', () =>
+    afterEachRollback(store, [renameOther, importAgain, plainEnglish], () => {
+      expect(titles()).toEqual(['Imported', 'Renamed']);
+      expect(state().settings.plainEnglish).toBe(true);
+    }));
+
   test('the launch mends it, so that the other store can be lost next', () =>
     afterEachRollback(store, [remove], async () => {
       const next = store === 'main' ? 'copy' : 'main';
@@ -88,13 +96,38 @@ test('a deletion that is made again takes no earlier edit with it', async () => 
 });
 
 test('a deletion that the copy could not take reaches it at the next checkpoint', async () => {
-  disk.beforeChange = (key, value) => {
-    if (key === secretKey && value !== null) throw new Error('No space left');
+  disk.beforeChange = (_key, _value, file) => {
+    if (file === 'copy') throw new Error('No space left');
   };
   expect(await remove()).toBe(true);
   disk.free();
   await checkpoint();
   expect(stored()).not.toMatch(/secret/i);
+});
+
+test.each([
+  ['edit', () => editOnceSaved(secret.id, (each) => renameBoard(each, 'Secret 2')), 'Secret 2'],
+  ['launch', () => disk.launch(), 'Secret'],
+])('an edit that the copy could not take reaches it at the next %s', async (_, next, title) => {
+  disk.beforeChange = (_key, _value, file) => {
+    if (file === 'copy') throw new Error('No space left');
+  };
+  expect(await renameOther()).toBe(true);
+  disk.free();
+  await next();
+  disk.main.clear();
+  await disk.launch();
+  expect(titles()).toEqual(['Renamed', title]);
+});
+
+test('a usual launch reads no board from either file', async () => {
+  await renameOther();
+  await checkpoint();
+  const reads = [jest.spyOn(disk.main, 'get'), jest.spyOn(disk.copy, 'get')];
+  await disk.launch();
+  const keys = reads.flatMap((read) => read.mock.calls.flat());
+  expect(keys).toContain('boards');
+  expect(keys.filter((key) => key.startsWith('hypotheses:'))).toEqual([]);
 });
 
 test('a board whose deletion failed is still protected', async () => {
@@ -119,7 +152,7 @@ test('deleting a restored board takes the damaged form that was quarantined', as
   expect(state().troubles).toEqual([]);
 });
 
-describe('a deletion that version 1.0.0 recorded, in the copy alone,', () => {
+describe('a deletion that format 1 recorded in the copy alone', () => {
   test('survives a rollback of the copy', async () => {
     const copy = new Map(disk.copy);
     disk.main.delete(secretKey);

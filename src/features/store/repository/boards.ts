@@ -23,6 +23,7 @@ export class Boards {
   private readonly writeCounts = new Map<string, number>();
   private readonly deleting = new Set<string>();
   private readonly writes = new Set<Promise<unknown>>();
+  private inMemory: Map<string, Board> | undefined;
   private readonly pages: TextPages;
 
   private constructor(private readonly records: Records) {
@@ -64,6 +65,7 @@ export class Boards {
   }
 
   async read(id: string): Promise<Board | undefined> {
+    if (this.inMemory) return this.inMemory.get(id);
     const board = await this.records.read(BOARD + id, boardSchema, (found) => found.id === id);
     if (!board && this.index.has(id)) this.list(id, undefined);
     return board;
@@ -94,6 +96,12 @@ export class Boards {
       id,
       write.then(() => this.list(id, undefined)),
     ).finally(() => this.deleting.delete(id));
+  }
+
+  /** Storage is gone, so these are now the only boards. */
+  fallBackTo(boards: Board[]): void {
+    this.inMemory = new Map(boards.map((board) => [board.id, board]));
+    for (const id of [...this.index.keys()]) this.list(id, this.inMemory.get(id));
   }
 
   /** False from the moment that its deletion starts, when saving it would bring it back. */

@@ -68,10 +68,8 @@ export class Records {
   private async quarantine(key: string, text: string): Promise<void> {
     const place = `${QUARANTINE}${Date.now()}:${key}`;
     try {
-      await this.store.write([
-        [place, text],
-        [key, null],
-      ]);
+      await this.store.write([[place, text]]);
+      await (this.store.drop?.(key) ?? this.store.write([[key, null]]));
     } catch {
       // It stays where it is, guarded from writes, and the next launch tries again.
       return;

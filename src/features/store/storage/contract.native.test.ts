@@ -2,8 +2,11 @@ import 'fake-indexeddb/auto';
 
 import { testId } from '@test/builders';
 import { memoryStore } from '@test/memoryStore';
+import { forceCloseDatabase } from 'fake-indexeddb';
+import { deleteDB } from 'idb';
 
 import { openIndexedDb } from './indexedDb';
+import { StorageErased } from './keyValue';
 import { openMmkv } from './mmkv';
 import { withSafetyCopy } from './safetyCopy';
 
@@ -58,6 +61,32 @@ describe.each([
       undefined,
       ['b'],
     ]);
+  });
+});
+
+describe('IndexedDB', () => {
+  test('says when its database is deleted, and stores nothing more', async () => {
+    const [name, onErased] = [testId(), jest.fn()];
+    const store = await openIndexedDb(name, onErased);
+    await store.clear();
+    expect(onErased).not.toHaveBeenCalled();
+    await deleteDB(name);
+    await expect(store.write([['a', '1']])).rejects.toThrow(StorageErased);
+    expect(onErased).toHaveBeenCalledTimes(1);
+  });
+
+  test('carries on when only its connection is dropped', async () => {
+    const [name, onErased] = [testId(), jest.fn()];
+    const opening = jest.spyOn(indexedDB, 'open');
+    const store = await openIndexedDb(name, onErased);
+    await store.write([['a', '1']]);
+    const database = opening.mock.results[0].value.result;
+    await new Promise((closed) => {
+      database.addEventListener('close', closed);
+      forceCloseDatabase(database);
+    });
+    expect(await store.get('a')).toBe('1');
+    expect(onErased).not.toHaveBeenCalled();
   });
 });
 

@@ -1,3 +1,4 @@
+import { claimJournal } from './browserLock';
 import { openIndexedDb } from './indexedDb';
 import { UnsupportedHost, type OpenDeviceStorage } from './keyValue';
 
@@ -12,28 +13,9 @@ export const openDeviceStorage: OpenDeviceStorage = async (onInUse) => {
       'A browser can keep this journal only on a secure page. Open it over https, or on localhost.',
     );
   }
-  await (claim ??= claimJournal(onInUse));
-  return { store: await openIndexedDb(NAME), restored: 0, persistent: navigator.storage.persist() };
+  await (claim ??= claimJournal(NAME, onInUse));
+  let onErased = (): void => undefined;
+  const erased = new Promise<void>((resolve) => (onErased = resolve));
+  const store = await openIndexedDb(NAME, onErased);
+  return { store, restored: 0, erased, persistent: navigator.storage.persist() };
 };
-
-/** Two tabs would save over each other, so only the one that holds the lock opens the journal. */
-function claimJournal(onInUse: (takeOver: () => void) => void): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const hold = (): Promise<never> => {
-      resolve();
-      return new Promise(() => undefined);
-    };
-    const request = (options: LockOptions, granted: (lock: Lock | null) => unknown): void => {
-      navigator.locks.request(NAME, options, granted).catch((error: DOMException) => {
-        // Another tab took over. Starting again drops this tab's stale state and joins the queue.
-        if (error.name === 'AbortError') window.location.reload();
-        else reject(error);
-      });
-    };
-    request({ ifAvailable: true }, (lock) => {
-      if (lock) return hold();
-      request({}, hold);
-      return onInUse(() => request({ steal: true }, hold));
-    });
-  });
-}

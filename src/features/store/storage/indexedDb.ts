@@ -1,31 +1,85 @@
-import { openDB } from 'idb';
+import { deleteDB, openDB, type IDBPDatabase } from 'idb';
 
-import type { KeyValueStore } from './keyValue';
+import { StorageErased, type Change, type KeyValueStore } from './keyValue';
 
 const RECORDS = 'records';
 
-export async function openIndexedDb(name: string): Promise<KeyValueStore> {
-  const database = await openDB<{ [RECORDS]: { key: string; value: string } }>(name, 1, {
-    upgrade: (created) => created.createObjectStore(RECORDS),
-  });
+type Database = IDBPDatabase<{ [RECORDS]: { key: string; value: string } }>;
+
+async function write(database: Database, changes: readonly Change[]): Promise<void> {
+  const transaction = database.transaction(RECORDS, 'readwrite');
+  const requests: Promise<unknown>[] = [transaction.done];
+  try {
+    for (const [key, value] of changes) {
+      const { store } = transaction;
+      requests.push(value === null ? store.delete(key) : store.put(value, key));
+    }
+    // Without this the commit waits for a reply to the page, and a reload would drop it.
+    transaction.commit();
+  } catch {
+    transaction.abort();
+  }
+  await Promise.all(requests);
+}
+
+/**
+ * Chromium keeps cleared text in its files until it compacts them, and it compacts when a database
+ * is deleted. The first deletion moves its log into a table, the second rewrites the table without
+ * the text, and the third removes the old table.
+ */
+async function deleteWithoutTrace(name: string): Promise<void> {
+  const spare = `${name}-spare`;
+  for (const each of [spare, name, spare]) {
+    (await openDB(each)).close();
+    await deleteDB(each);
+  }
+}
+
+/** `onErased` hears if the browser clears the database. From then on, every call fails. */
+export async function openIndexedDb(name: string, onErased?: () => void): Promise<KeyValueStore> {
+  async function connect(): Promise<{ database: Database; isNew: boolean }> {
+    let isNew = false;
+    const database: Database = await openDB(name, 1, {
+      upgrade(created) {
+        isNew = true;
+        created.createObjectStore(RECORDS);
+      },
+      blocking: () => reconnect(database),
+      terminated: () => reconnect(database),
+    });
+    return { database, isNew };
+  }
+
+  /** A browser may also drop a connection and keep the data. */
+  function reconnect(lost: Database): void {
+    lost.close();
+    connection = connect().then(({ database, isNew }) => {
+      if (!isNew) return database;
+      database.close();
+      onErased?.();
+      throw new StorageErased();
+    });
+    connection.catch(() => undefined);
+  }
+
+  let connection = connect().then(({ database }) => database);
+  await connection;
   return {
-    get: (key) => database.get(RECORDS, key),
-    keys: () => database.getAllKeys(RECORDS),
-    clear: () => database.clear(RECORDS),
-    async write(changes) {
-      const transaction = database.transaction(RECORDS, 'readwrite');
-      const requests: Promise<unknown>[] = [transaction.done];
-      try {
-        for (const [key, value] of changes) {
-          const { store } = transaction;
-          requests.push(value === null ? store.delete(key) : store.put(value, key));
-        }
-        // Without this the commit waits for a reply to the page, and a reload would drop it.
-        transaction.commit();
-      } catch {
-        transaction.abort();
-      }
-      await Promise.all(requests);
+    get: (key) => connection.then((database) => database.get(RECORDS, key)),
+    keys: () => connection.then((database) => database.getAllKeys(RECORDS)),
+    write: (changes) => connection.then((database) => write(database, changes)),
+    async clear() {
+      const before = connection;
+      const cleared = before.then(async (database) => {
+        await database.clear(RECORDS);
+        database.close();
+        await deleteWithoutTrace(name);
+      });
+      connection = Promise.allSettled([cleared]).then(async () => {
+        (await before).close();
+        return (await connect()).database;
+      });
+      await Promise.all([cleared, connection]);
     },
   };
 }

@@ -7,6 +7,8 @@ export interface KeyValueStore {
   keys(): Promise<string[]>;
   /** Applies the changes in order. One that fails stops the rest, so put what matters last. */
   write(changes: readonly Change[]): Promise<void>;
+  /** Removes a damaged record without deleting it, so that a safety copy can give it back. */
+  drop?(key: string): Promise<void>;
   /** Removes everything, leaving no text behind. */
   clear(): Promise<void>;
 }
@@ -15,12 +17,14 @@ export interface DeviceStorage {
   store: KeyValueStore;
   /** How many records were brought back from the safety copy while opening. */
   restored: number;
-  /** Brings the safety copy up to date, where there is one. */
+  /** Gives a phone's two files what a full disk kept from them. */
   checkpoint?: () => Promise<void>;
-  /** Brings back from the safety copy what has been quarantined since opening. Resolves to how many. */
+  /** Brings back from the safety copy what has been dropped since opening. Resolves to how many. */
   mend?: () => Promise<number>;
   /** Whether a browser agrees not to evict the data. The user may be asked, so it can be slow. */
   persistent?: Promise<boolean>;
+  /** Resolves if a browser clears the storage while it is open. Every later call fails. */
+  erased?: Promise<void>;
 }
 
 /** Waits while another browser tab has the journal, and gives `onInUse` a way to take it over. */
@@ -28,3 +32,6 @@ export type OpenDeviceStorage = (onInUse: (takeOver: () => void) => void) => Pro
 
 /** Storage can't work here at all. The message tells the user what would. */
 export class UnsupportedHost extends Error {}
+
+/** The browser cleared the storage while it was open. */
+export class StorageErased extends Error {}
