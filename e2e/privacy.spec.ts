@@ -1,9 +1,12 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
 
 import { ARGUMENT } from '@test/builders';
 
 import { radio } from './support/conclude';
+import { storedValues } from './support/journal';
 import { button } from './support/page';
 import { expect, test } from './support/test';
 
@@ -95,3 +98,55 @@ test('Markup stays text, and no typed text reaches the console, an address or a 
 
   expect(exposed.filter((text) => text.includes('secret'))).toEqual([]);
 });
+
+function filesHolding(folder: string, text: string): string[] {
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) => {
+    const file = join(folder, name);
+    if (!statSync(file, { throwIfNoEntry: false })?.isFile()) return false;
+    const bytes = readFileSync(file);
+    return bytes.includes(text, 0, 'utf8') || bytes.includes(text, 0, 'utf16le');
+  });
+}
+
+for (const restart of [false, true]) {
+  test(`Delete all data leaves no typed text in the browser's files${restart ? ', after a restart' : ''}`, async ({
+    playwright,
+    launchOptions,
+    baseURL,
+    viewport,
+  }, testInfo) => {
+    // No run of it repeats, so compression leaves it readable.
+    const secret = 'Qz7xKp2vWm9j';
+    const profile = testInfo.outputPath('profile');
+    const start = async () => {
+      const options = { ...launchOptions, baseURL, viewport };
+      const context = await playwright.chromium.launchPersistentContext(profile, options);
+      const page = await context.newPage();
+      await page.goto('/');
+      return page;
+    };
+
+    let page = await start();
+    await button(page, 'New board').click();
+    // A curly quote makes the browser store the text as UTF-16.
+    await page.getByRole('textbox', { name: 'Title' }).fill(`${secret} won’t`);
+    await button(page, 'Create board').click();
+    await button(page, 'Add observation').click();
+    await page.getByTestId('entry-text').fill(secret);
+    await expect
+      .poll(async () => (await storedValues(page)).filter((text) => text.includes(secret)).length)
+      .toBeGreaterThan(1);
+    expect(filesHolding(profile, secret)).not.toEqual([]);
+    if (restart) {
+      await page.context().close();
+      page = await start();
+    }
+
+    await page.goto('/settings');
+    await button(page, 'Delete all data').click();
+    await page.getByTestId('delete-all-confirm').click();
+    await expect(page.getByTestId('toast')).toContainText('deleted');
+    await page.context().close();
+    expect(filesHolding(profile, secret)).toEqual([]);
+  });
+}

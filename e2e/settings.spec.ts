@@ -53,8 +53,8 @@ test('Without on-device AI, Strict Bayes says why it is off; the rest fits a sma
   page,
 }) => {
   await page.addInitScript(() => Reflect.deleteProperty(globalThis, 'WebAssembly'));
-  // As a backup from another device leaves them.
-  const board = { ...boardOf({ H1: '+ +', H2: '0 -' }), bayesMode: true };
+  // As a backup from another device leaves the switch.
+  const board = boardOf({ H1: '+ +', H2: '0 -' });
   await openBoard(page, board, { strictBayes: true });
   await rowPart(page, board, 0, 'row-menu').click();
   await button(page, 'Edit').click();

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { boardOf, storedRecords } from '@test/builders';
+import version1 from '@test/fixtures/browser-store-v1.json';
 
 import { expectAccessible } from './support/accessibility';
-import { seedJournal, seedRecords } from './support/journal';
+import { seedJournal, seedRecords, storedValues } from './support/journal';
 import { cellAt, openBoard, rowPart } from './support/matrix';
 import { button } from './support/page';
 import { screenshots } from './support/screenshots';
@@ -30,6 +31,71 @@ test('one tab has the journal at a time', async ({ page, context }) => {
 
   await second.close();
   await expect(card(page)).toBeVisible();
+});
+
+test('a reload keeps the journal in its tab, and a tab in the background waits', async ({
+  page,
+  context,
+}) => {
+  await seedJournal(page, { boards: [board] });
+  await page.goto('/');
+  await expect(card(page)).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(inUse(second)).toBeVisible();
+
+  await page.reload();
+  await expect(card(page)).toBeVisible();
+  await expect(inUse(second)).toBeVisible();
+  await second.reload();
+  await expect(inUse(second)).toBeVisible();
+
+  // Under automation every tab counts as in view.
+  const setHidden = (value: boolean) =>
+    second.evaluate((hidden) => {
+      Object.defineProperty(document, 'hidden', { value: hidden, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await setHidden(true);
+  await page.close();
+  await expect
+    .poll(() => second.evaluate(() => navigator.locks.query()))
+    .toEqual({ held: [], pending: [] });
+  await expect(inUse(second)).toBeVisible();
+  await setHidden(false);
+  await expect(card(second)).toBeVisible();
+});
+
+test('storage that is cleared under the app is reported as gone', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const other = boardOf({}, { title: 'Never opened' });
+  await seedJournal(page, { boards: [board, other] });
+  await page.goto('/');
+  await card(page).click();
+  await cellAt(page, board, 1, 0).click();
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Storage.clearDataForOrigin', { origin: baseURL, storageTypes: 'all' });
+  await page.getByTestId('rate-for').click();
+  await expect(page.getByTestId('toast')).toContainText('the browser has erased this journal');
+  await screenshots(page, 'erased');
+
+  await page.keyboard.press('Escape');
+  await button(page, 'Back').click();
+  await expect(page.getByTestId(/^board-[0-9]/)).toHaveCount(1);
+  await expect(card(page)).toBeVisible();
+  expect(await storedValues(page)).toEqual([]);
+});
+
+test('what version 1 stored in a browser opens, and is searched', async ({ page }) => {
+  await seedRecords(page, Object.entries(version1));
+  await page.goto('/');
+  const cards = page.getByTestId(/^board-[0-9a-f]{8}/);
+  await expect(cards).toHaveText([/Damp wall/, /café’s oven/]);
+  await page.getByRole('searchbox').fill('new element fixed');
+  await expect(cards).toHaveText([/café’s oven/]);
 });
 
 test('a full disk is reported, and what was typed can be saved later', async ({

@@ -1,11 +1,13 @@
+import browserStore from '@test/fixtures/browser-store-v1.json';
 import phoneFiles from '@test/fixtures/phone-files-v1.json';
 import version1 from '@test/fixtures/stored-journal-v1.json';
+import { memoryStore } from '@test/memoryStore';
 import { PhoneDisk } from '@test/phoneDisk';
 
 import { ratingAt } from '@/features/domain/ratings';
 
 import { readBoards } from './boards';
-import { journal } from './journal';
+import { journal, openJournal } from './journal';
 import { useJournalState } from './state';
 
 // The fixture is what a released app wrote. Never edit it: migrate it.
@@ -40,13 +42,31 @@ test('a journal stored by version 1 opens whole', async () => {
   ]);
 });
 
+const fileOf = (records: object) => new Map<string, string>(Object.entries(records));
+const dataUnder = (prefix, records) =>
+  [...fileOf(records)]
+    .filter(([key]) => key.startsWith(prefix))
+    .map(([, text]) => JSON.parse(text).data);
+
+test('what version 1 left in a browser opens whole, with its unsaved text', async () => {
+  await openJournal({ store: memoryStore(fileOf(browserStore)), restored: 0 });
+  const { summaries, settings, troubles } = useJournalState.getState();
+  const boards = await readBoards(summaries.map(({ id }) => id));
+  expect(boards.map(({ title }) => title)).toEqual([
+    'Damp wall',
+    'Why won’t the café’s oven heat?',
+  ]);
+  expect(new Set(boards)).toEqual(new Set(dataUnder('hypotheses:', browserStore)));
+  expect([[settings], troubles]).toMatchObject([dataUnder('settings', browserStore), []]);
+  expect(
+    journal().unsaved.read({ name: 'add-evidence', owner: { board: boards[0].id } }),
+  ).toMatchObject({
+    text: { typed: 'The plaster is salty' },
+  });
+});
+
 describe("a phone's two files, as version 1 left them,", () => {
   const { firstCheckpoint, secondCheckpoint, killedAfterEdits } = phoneFiles;
-  const fileOf = (records: object) => new Map<string, string>(Object.entries(records));
-  const dataUnder = (prefix, records) =>
-    [...fileOf(records)]
-      .filter(([key]) => key.startsWith(prefix))
-      .map(([, text]) => JSON.parse(text).data);
 
   async function expectToHold(disk, records) {
     await disk.launch();
