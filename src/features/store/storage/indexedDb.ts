@@ -3,6 +3,8 @@ import { deleteDB, openDB, type IDBPDatabase } from 'idb';
 import { StorageErased, type Change, type KeyValueStore } from './keyValue';
 
 const RECORDS = 'records';
+const RETRIES = 50;
+const RETRY_MS = 100;
 
 type Database = IDBPDatabase<{ [RECORDS]: { key: string; value: string } }>;
 
@@ -35,6 +37,18 @@ async function deleteWithoutTrace(name: string): Promise<void> {
   }
 }
 
+/** A database can't be opened while the browser is still clearing it. */
+async function retrying<T>(task: () => Promise<T>): Promise<T> {
+  for (let retry = 0; retry < RETRIES; retry++) {
+    try {
+      return await task();
+    } catch {
+      await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    }
+  }
+  return task();
+}
+
 /** `onErased` hears if the browser clears the database. From then on, every call fails. */
 export async function openIndexedDb(name: string, onErased?: () => void): Promise<KeyValueStore> {
   async function connect(): Promise<{ database: Database; isNew: boolean }> {
@@ -53,7 +67,7 @@ export async function openIndexedDb(name: string, onErased?: () => void): Promis
   /** A browser may also drop a connection and keep the data. */
   function reconnect(lost: Database): void {
     lost.close();
-    connection = connect().then(({ database, isNew }) => {
+    connection = retrying(connect).then(({ database, isNew }) => {
       if (!isNew) return database;
       database.close();
       onErased?.();
