@@ -1,16 +1,32 @@
 import browserStore from '@test/fixtures/browser-store-v1.json';
 import phoneFiles from '@test/fixtures/phone-files-v1.json';
 import version1 from '@test/fixtures/stored-journal-v1.json';
+import version2 from '@test/fixtures/stored-journal-v2.json';
 import { memoryStore } from '@test/memoryStore';
 import { PhoneDisk } from '@test/phoneDisk';
 
 import { ratingAt } from '@/features/domain/ratings';
+import {
+  boardSchema,
+  conclusionSchema,
+  earlierCallSchema,
+  evidenceSchema,
+  hypothesisSchema,
+} from '@/features/domain/schema';
+import { templateSchema } from '@/features/domain/template';
 
 import { readBoards } from './boards';
 import { journal, openJournal } from './journal';
+import { settingsSchema } from './repository/settingsSchema';
 import { useJournalState } from './state';
 
-// The fixture is what a released app wrote. Never edit it: migrate it.
+const fileOf = (records: object) => new Map<string, string>(Object.entries(records));
+const dataUnder = (prefix, records) =>
+  [...fileOf(records)]
+    .filter(([key]) => key.startsWith(prefix))
+    .map(([, text]) => JSON.parse(text).data);
+
+// The fixtures are what a released app wrote. Never edit one: migrate it.
 test('a journal stored by version 1 opens whole', async () => {
   const disk = new PhoneDisk();
   for (const [key, record] of Object.entries(version1)) disk.main.set(key, JSON.stringify(record));
@@ -42,11 +58,33 @@ test('a journal stored by version 1 opens whole', async () => {
   ]);
 });
 
-const fileOf = (records: object) => new Map<string, string>(Object.entries(records));
-const dataUnder = (prefix, records) =>
-  [...fileOf(records)]
-    .filter(([key]) => key.startsWith(prefix))
-    .map(([, text]) => JSON.parse(text).data);
+test('a journal stored by version 2 opens whole, and uses every field', async () => {
+  const disk = new PhoneDisk();
+  for (const [key, record] of Object.entries(version2)) disk.main.set(key, JSON.stringify(record));
+  await disk.launch();
+
+  const { summaries, templates, settings } = useJournalState.getState();
+  const boards = await readBoards(summaries.map(({ id }) => id));
+  expect(boards).toHaveLength(3);
+  for (const board of boards) expect(board).toEqual(version2[`hypotheses:${board.id}`].data);
+  expect([templates, settings]).toEqual([version2.templates.data, version2.settings.data]);
+  const [form] = dataUnder('draft:', Object.fromEntries(disk.main));
+  expect(journal().unsaved.read(form).text.typed).toBe('A warm night changes nothing');
+
+  const parts = (name) => boards.flatMap((board) => board[name] ?? []);
+  for (const [schema, records] of [
+    [boardSchema, boards],
+    [hypothesisSchema, parts('hypotheses')],
+    [evidenceSchema, parts('evidence')],
+    [conclusionSchema, parts('conclusion')],
+    [earlierCallSchema, parts('earlierCalls')],
+    [templateSchema, templates],
+    [settingsSchema, [settings]],
+  ]) {
+    const used = records.flatMap((record) => Object.keys(JSON.parse(JSON.stringify(record))));
+    expect(new Set(used)).toEqual(new Set(Object.keys(schema.shape)));
+  }
+});
 
 test('what version 1 left in a browser opens whole, with its unsaved text', async () => {
   await openJournal({ store: memoryStore(fileOf(browserStore)), restored: 0 });

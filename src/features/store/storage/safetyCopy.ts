@@ -3,7 +3,8 @@ import { withPendingWrites } from './pendingWrites';
 import { DELETED, NUMBER, numberIn, reconcile, withMarker, type CopyPolicy } from './reconcile';
 
 /**
- * MMKV answers a failed checksum by silently rolling back or emptying itself, so there are two files.
+ * Two files, because MMKV answers a failed checksum by silently rolling back or emptying itself.
+ *
  * Every change goes to both, a deletion as a marker, and raises a number in each.
  * At launch the file with the higher number wins wherever they differ.
  * A record that one file has lost, with no marker, comes from the other.
