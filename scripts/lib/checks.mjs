@@ -26,7 +26,7 @@ export const lanes = [
     // Generates the types that let tsc catch a link to a route that does not exist.
     { name: 'Route types', command: ['expo', 'customize', 'tsconfig.json'] },
     { name: 'Types', command: ['tsc'] },
-    { name: 'Types of the tools', command: ['tsc', '-p', 'tsconfig.tools.json'] },
+    { name: 'Types of the tools and fakes', command: ['tsc', '-p', 'tsconfig.tools.json'] },
     { name: 'ESLint', command: ['eslint', '--max-warnings=0', '.'] },
     { name: 'Prettier', command: ['prettier', '--check', '.'] },
     { name: 'Import rules', command: ['depcruise', 'src'] },
