@@ -17,6 +17,7 @@ const ROUNDING = 1e-9;
 export function leadLine(board: Board, words: Words): string {
   const active = board.hypotheses.filter(isActive);
   if (active.length === 0) return `Every ${words.hypothesis} is ruled out.`;
+  if (board.evidence.length === 0) return `No leader yet: there is no ${words.evidence} to rate.`;
   if (board.evidence.every(({ setAside }) => setAside)) return `Every ${words.piece} is set aside.`;
   const standing = standingOf(board);
   switch (standing.state) {

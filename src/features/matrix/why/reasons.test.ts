@@ -129,7 +129,11 @@ describe('on any board', () => {
 
   test('all that counts against the first comes first, and whole', () => {
     check((board) => {
-      const groups = reasonsFor(board, PLAIN).slice(0, firstPlaced(board).length);
+      const all = reasonsFor(board, PLAIN);
+      const groups = all.slice(
+        0,
+        all.findIndex(({ title }) => !title.startsWith('Against')),
+      );
       const against = firstPlaced(board).flatMap(({ ratings }) =>
         board.evidence.filter(
           ({ setAside }, column) => !setAside && WORTH[ratingAt(ratings, column)?.value] < 0,

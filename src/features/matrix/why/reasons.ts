@@ -37,7 +37,7 @@ export function reasonsFor(board: Board, words: Words): ReasonGroup[] {
   const contested = first.length > 0 && top && second;
 
   return [
-    ...first.map((row) => against(board, row, nameOf(row))),
+    ...orOneLine(first.map((row) => against(board, row, nameOf(row)))),
     ...(contested ? [doesBetter(board, second, top), doesBetter(board, top, second)] : []),
     ...(contested && namedFirst(standing).length > 0 ? [dependencies(board, first, words)] : []),
     {
@@ -72,6 +72,13 @@ function against(board: Board, row: Hypothesis, name: string): ReasonGroup {
     reasons: [...falsifiers, ...columns.map((column) => aboutRating(board, row, column))],
     whole: true,
   };
+}
+
+/** Early on most rows tie, with nothing against any of them. */
+function orOneLine(groups: ReasonGroup[]): ReasonGroup[] {
+  if (groups.length < 2 || groups.some(({ reasons }) => reasons.length > 0)) return groups;
+  const whenEmpty = 'Nothing counts against them so far.';
+  return [{ title: 'Against those in first place', whenEmpty, reasons: [], whole: true }];
 }
 
 function doesBetter(board: Board, row: Hypothesis, other: Hypothesis): ReasonGroup {
