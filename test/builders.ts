@@ -50,7 +50,7 @@ export function boardOf(rows: Record<string, string>, seed: Partial<BoardSeed> =
       ...seed,
     },
     'blank',
-    { now: NOW, newId: testId, bayesMode: false },
+    { now: NOW, newId: testId },
   );
 }
 

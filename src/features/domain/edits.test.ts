@@ -102,7 +102,7 @@ test('a row added after an imported one with the highest order can be read back'
 test('a copy is open, with the same reasoning and none of the ids', () => {
   const noted = rateCell(board, { hypothesisId: a, evidenceId: e1 }, 'for', 'Why');
   const original = concluded(editEvidence(noted, e1, { falsifiesHypothesisIds: [b] }));
-  const copy = boardSchema.parse(copyBoard(original, { now: NOW, newId: testId, bayesMode: true }));
+  const copy = boardSchema.parse(copyBoard(original, { now: NOW, newId: testId }));
   expect(copy).toMatchObject({ title: 'A hard call (copy)' });
   expect(copy.conclusion).toBeUndefined();
   expect(values(copy)).toEqual(values(original));
@@ -112,7 +112,7 @@ test('a copy is open, with the same reasoning and none of the ids', () => {
 
 test('a copy keeps a title that has no room for "(copy)"', () => {
   const title = 'x'.repeat(74);
-  const context = { now: NOW, newId: testId, bayesMode: false };
+  const context = { now: NOW, newId: testId };
   expect(copyBoard({ ...board, title }, context).title).toBe(title);
 });
 

@@ -62,17 +62,6 @@ function tooShort({ min }: TextRule, length: number): string | undefined {
     : `${plural(min - length, 'more character')} needed. The minimum is ${min}.`;
 }
 
-/** A rule as the props of a field that checks its own text. */
-export function checksFor(
-  rule: TextRule,
-  saved?: string,
-): {
-  maxLength: number;
-  validate: (text: string) => string | undefined;
-} {
-  return { maxLength: rule.max, validate: (text) => textProblem(rule, text, saved) };
-}
-
 export function roomProblem(
   most: number,
   things: string,

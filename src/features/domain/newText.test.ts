@@ -13,7 +13,7 @@ import { seedFromTemplate, templateFromBoard } from './template';
 const board = boardOf({ A: '+', B: '-' });
 const [{ id: row }] = board.hypotheses;
 const [{ id: column }] = board.evidence;
-const context = { now: NOW, newId: testId, bayesMode: false };
+const context = { now: NOW, newId: testId };
 
 describe.each([
   ['a board', (title) => renameBoard(board, title).title],

@@ -30,7 +30,7 @@ export type BoardSeed = z.infer<typeof boardSeedSchema>;
 export interface NewBoardContext {
   now: Date;
   newId: NewId;
-  bayesMode: boolean;
+  bayesMode?: boolean;
 }
 
 export function boardFromSeed(

@@ -1,5 +1,6 @@
 import { ARGUMENT, boardOf, concluded, NOW } from '@test/builders';
-import { latest as latestOf, openMatrix } from '@test/matrix';
+import { press, type } from '@test/drive';
+import { latest as latestOf, openMatrix, tapId } from '@test/matrix';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 
 import { rateCell } from '@/features/domain/cells';
@@ -17,17 +18,8 @@ async function show(board) {
   return () => latestOf(board);
 }
 
-async function tap(target) {
-  await act(async () => fireEvent.press(target));
-}
-/** Of several with one name, the last is in the uppermost sheet. */
-const press = async (name, role = 'button') =>
-  tap((await screen.findAllByRole(role, { name })).at(-1));
-const pressId = async (testID) => tap(await screen.findByTestId(testID));
-const field = (label) => screen.getAllByLabelText(label).at(-1);
-const type = (label, text) => act(async () => fireEvent.changeText(field(label), text));
-const openRow = (board, row) => pressId(`row-menu-${board.hypotheses[row].id}`);
-const openColumn = (board, column) => pressId(`evidence-${board.evidence[column].id}`);
+const openRow = (board, row) => tapId(`row-menu-${board.hypotheses[row].id}`);
+const openColumn = (board, column) => tapId(`evidence-${board.evidence[column].id}`);
 const cellOf = (board, row, column) => ({
   hypothesisId: board.hypotheses[row].id,
   evidenceId: board.evidence[column].id,
@@ -55,7 +47,7 @@ test('a table is pasted on an empty board, swapped, and added as one undo step',
   expect(screen.getByTestId('table-preview')).toHaveTextContent(
     /2 observations across the top, 3 stars down the side, 5 ratings.*1\. Rain2\. Meter.*Pipe.*Gutter/,
   );
-  await pressId('entry-confirm');
+  await tapId('entry-confirm');
   expect(screen.queryByTestId('entry-text')).toBeNull();
   expect(rowsOf(latest())).toEqual(rowsOf(boardOf({ Pipe: '- .', Gutter: '++ 0', Roof: '+ --' })));
   await act(() => undo(board.id));
@@ -68,10 +60,10 @@ test('a table that could not be saved comes back in its sheet', async () => {
   await press('Add star');
   await type('Title', text);
   jest.spyOn(journal().boards, 'save').mockRejectedValueOnce(new Error('The disk is full'));
-  await pressId('entry-confirm');
+  await tapId('entry-confirm');
   expect(await screen.findByTestId('entry-text')).toHaveDisplayValue(text);
   expect(latest().hypotheses).toEqual([]);
-  await pressId('entry-confirm');
+  await tapId('entry-confirm');
   expect(latest().hypotheses).toHaveLength(2);
 });
 
@@ -79,20 +71,20 @@ test('a table past a limit names the limit, and adds nothing', async () => {
   const latest = await show(boardOf({}));
   await press('Add star');
   await type('Title', `\tA\tB${'\nRain\tC\tI'.repeat(301)}`);
-  await pressId('entry-confirm');
+  await tapId('entry-confirm');
   expect(screen.getByText(/at most 300 observations.*adds 301/)).toBeOnTheScreen();
   expect(latest()).toMatchObject({ hypotheses: [], evidence: [] });
 });
 
 test('a statement in "Why?" opens its rating, and closing that returns to "Why?"', async () => {
   await show(boardOf({ A: '0 + 0', B: '0 0 -', C: '-- ++ ++' }));
-  await pressId('why');
+  await tapId('why');
   await press(/Without it, “C” would lead/);
   expect(screen.getByTestId('rating-hypothesis')).toHaveTextContent('C');
   await press('Close');
   await press('A, E2: For');
   expect(screen.getByTestId('rating-hypothesis')).toHaveTextContent('A');
-  await pressId('rate-against');
+  await tapId('rate-against');
   expect(screen.getByText('Tied: “A” and “B” share first place.')).toBeOnTheScreen();
 });
 
@@ -104,7 +96,7 @@ test("a hypothesis's page argues against it first, and splits it in two", async 
   expect(headings.map(({ props }) => props.children)).toEqual(['Against it', 'For it', 'Unrated']);
   expect(within(screen.getByLabelText('Against it')).getByText('3. E3')).toBeOnTheScreen();
   await press('Duplicate with ratings');
-  expect(field('Title')).toHaveDisplayValue('A (copy)');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('A (copy)');
   await type('Title', 'A, in\nwinter');
   await press('Save');
   expect(rowsOf(latest())).toEqual([
@@ -130,10 +122,12 @@ test('a falsifier is set and linked in place, and the old rating is shown before
   const plain = boardOf({ A: '++ +', B: '0 0' }, { kind: 'choice' });
   const board = rateCell(plain, cellOf(plain, 0, 0), 'strongFor', 'Fits well');
   const latest = await show(board);
-  await pressId('why');
-  await tap(screen.getAllByRole('button', { name: 'No falsifier set' })[0]);
+  await tapId('why');
+  fireEvent.press(screen.getAllByRole('button', { name: 'No falsifier set' })[0]);
   await press('Set falsifier');
-  expect(field('Falsifier').props.placeholder).toBe('What would make it the wrong choice?');
+  expect(screen.getByLabelText('Falsifier').props.placeholder).toBe(
+    'What would make it the wrong choice?',
+  );
   await type('Falsifier', 'The rent doubles');
   await press('Save');
   await press('Link observation');
@@ -238,7 +232,7 @@ test('a falsifier abandoned in Edit does not replace one saved since', async () 
 test('the One-sided flag explains itself in the words of its kind of board', async () => {
   const board = boardOf({ A: '+ +', B: '- 0' }, { kind: 'choice' });
   await show(board);
-  await pressId(`bias-${board.hypotheses[0].id}`);
+  await tapId(`bias-${board.hypotheses[0].id}`);
   expect(screen.getByText(/make you regret choosing it/)).toBeOnTheScreen();
 });
 

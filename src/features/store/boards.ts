@@ -14,12 +14,12 @@ import { forgetBoard, keepBoard } from './loadedBoards';
 import { publishSummaries } from './summaries';
 
 async function addBoard(make: (context: NewBoardContext) => Board): Promise<string> {
-  const { boards, settings } = journal();
+  const { boards } = journal();
   if (boards.count >= MAX_BOARDS) {
     throw new Refusal(`A journal holds at most ${formatCount(MAX_BOARDS)} boards.`);
   }
   const board = {
-    ...make({ now: new Date(), newId, bayesMode: settings.latest.strictBayes }),
+    ...make({ now: new Date(), newId }),
     revision: 0,
   };
   await boards.save(board);

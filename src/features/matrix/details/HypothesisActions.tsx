@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { ActionRow } from '@/components/ActionRow';
 import { Button } from '@/components/Button';
 import { isActive } from '@/features/domain/board';
+import { distinctName } from '@/features/domain/distinctName';
 import { duplicateHypothesis, reinstate } from '@/features/domain/hypotheses';
-import { TEXT_RULES, textProblem } from '@/features/domain/limits';
+import { TEXT_RULES } from '@/features/domain/limits';
 import { editAtOnce } from '@/features/store/edits';
 import { newId } from '@/utils/ids';
 
@@ -25,8 +26,10 @@ export function HypothesisActions({
   // The copy opens in the editor, to be reworded as the other half.
   const duplicate = async (): Promise<void> => {
     const copyId = newId();
-    const marked = `${title} (copy)`;
-    const name = textProblem(TEXT_RULES.hypothesisTitle, marked) ? title : marked;
+    const taken = board.hypotheses.map((each) => each.title);
+    const name = distinctName(TEXT_RULES.hypothesisTitle, title, taken, (count) =>
+      count > 1 ? ` (copy ${count})` : ' (copy)',
+    );
     if (await editAtOnce(board.id, (latest) => duplicateHypothesis(latest, id, name, copyId))) {
       open({ on: 'hypothesis', id: copyId, kind: 'edit' });
     }

@@ -20,6 +20,10 @@ import { plural } from '@/utils/text';
 import { idsOnBoard } from './addTable';
 import type { Table } from './readTable';
 
+const NAMED_AT_FIRST = 9;
+const CELLS_AT_FIRST = 150;
+const MOST_ROWS_AT_FIRST = 20;
+
 interface TablePreviewProps {
   board: Board;
   pasted: Table;
@@ -57,7 +61,7 @@ export function TablePreview({ board, pasted, isSwapped, onSwap }: TablePreviewP
       )}
       {leftOut.length > 0 && (
         <Notice testID="table-left-out" title="Left out" message={leftOut[0] ?? ''}>
-          <ShowMore items={leftOut.slice(1)}>
+          <ShowMore items={leftOut.slice(1)} first={NAMED_AT_FIRST}>
             {(shown) => shown.length > 0 && <Text variant="small">{shown.join('\n')}</Text>}
           </ShowMore>
         </Notice>
@@ -71,6 +75,7 @@ export function TablePreview({ board, pasted, isSwapped, onSwap }: TablePreviewP
 function Cells({ across, down, ratings }: Table): ReactNode {
   const place = { width: cellHeight(useTextScale()) };
   const columns = across.slice(0, MAX_HYPOTHESES);
+  const rowsAtFirst = Math.min(MOST_ROWS_AT_FIRST, Math.ceil(CELLS_AT_FIRST / columns.length));
   return (
     <>
       <View>
@@ -92,7 +97,7 @@ function Cells({ across, down, ratings }: Table): ReactNode {
           </Text>
         ))}
       </Row>
-      <ShowMore items={down}>
+      <ShowMore items={down} first={rowsAtFirst}>
         {(shown) =>
           shown.map((title, row) => (
             <Column key={row} gap="xs">

@@ -15,6 +15,7 @@ import { cellHeight } from '@/features/ratings/useCellDrawing';
 import type { MatrixSheet } from '../sheets';
 import type { Reason, ReasonGroup } from './reason';
 
+const SHOWN_AT_FIRST = 5;
 /** With less width than this at the usual text size, a statement's tiles go beneath it. */
 const STATEMENT_WIDTH = 120;
 
@@ -40,7 +41,13 @@ export function ReasonList({ group, onOpen }: ReasonListProps): ReactNode {
           {note}
         </Text>
       )}
-      {whole ? draw(reasons) : <ShowMore items={reasons}>{draw}</ShowMore>}
+      {whole ? (
+        draw(reasons)
+      ) : (
+        <ShowMore items={reasons} first={SHOWN_AT_FIRST}>
+          {draw}
+        </ShowMore>
+      )}
     </Column>
   );
 }
