@@ -20,7 +20,7 @@ interface MatrixCellProps extends Pick<CellDrawing, 'role'> {
   active: boolean;
   evidence: Evidence;
   column: number;
-  /** Its place in a box that is one cell high. */
+  /** Where its line has placed it, for the dot that marks a note. */
   left: number;
   width: number;
 }
@@ -57,7 +57,7 @@ export const MatrixCell = memo(function MatrixCell({
     testID: `cell-${hypothesisId}-${evidenceId}`,
     label: `${hypothesisTitle}, ${evidence.title}: ${describeRating(rating)}${noted ? ', with a note' : ''}${evidence.setAside ? ', set aside' : ''}`,
     onPress: () => matrix.sheets.open({ on: 'cell', cell: { hypothesisId, evidenceId } }),
-    style: { position: 'absolute', top: 0, bottom: 0, left, width },
+    style: { width, flexShrink: 0 },
   });
   const filled = rating && !rating.suggested && !greyed;
   return (

@@ -23,8 +23,9 @@ export function MatrixPage({ matrix, record, lesson }: TitleBlockProps): ReactNo
   const nextStep = useStore(matrix, ({ board }) => nextStepOf(board));
   const hasRows = useStore(matrix, ({ rows }) => rows.length > 0);
   const hasColumns = useStore(matrix, ({ board }) => board.evidence.length > 0);
+  const choice = useStore(matrix, ({ board }) => board.kind === 'choice');
   const title = <TitleBlock matrix={matrix} record={record} lesson={lesson} />;
-  const guidance = nextStep && <Guidance step={nextStep} begun={hasRows} />;
+  const guidance = nextStep && <Guidance step={nextStep} begun={hasRows} choice={choice} />;
   const hasCells = hasRows && hasColumns;
 
   return (

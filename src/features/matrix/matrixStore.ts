@@ -27,6 +27,9 @@ export interface Matrix extends StoreApi<MatrixState> {
   boardId: string;
   sheets: Sheets;
   setTyping: (typing: boolean) => void;
+  /** Lets `work` change both the board and the sheet, and tells the parts once. */
+  together: <Result>(work: () => Result) => Result;
+  setBoard: (board: Board) => void;
 }
 
 type Sources = Pick<MatrixState, 'board' | 'sheet' | 'typing'>;
@@ -45,7 +48,7 @@ function stateOf({ board, sheet, typing }: Sources, before?: MatrixState): Matri
   };
 }
 
-export function loadedBoard(boardId: string): Board | undefined {
+function loadedBoard(boardId: string): Board | undefined {
   return useJournalState.getState().loaded[boardId]?.board;
 }
 
@@ -53,14 +56,29 @@ function createMatrix(boardId: string): Matrix {
   const board = loadedBoard(boardId);
   if (!board) throw new Error('A matrix needs a board that is loaded');
   const store = createStore(() => stateOf({ board, sheet: undefined, typing: false }));
+  let gathered: Partial<Sources> | undefined;
+  const update = (change: Partial<Sources>): void => {
+    if (gathered) Object.assign(gathered, change);
+    else store.setState((before) => stateOf({ ...before, ...change }, before), true);
+  };
   const sheets = createSheets();
-  sheets.subscribe((sheet) => update(store, { sheet }));
-  const setTyping = (typing: boolean): void => update(store, { typing });
-  return { ...store, boardId, sheets, setTyping };
-}
-
-function update(store: StoreApi<MatrixState>, change: Partial<Sources>): void {
-  store.setState((before) => stateOf({ ...before, ...change }, before));
+  sheets.subscribe((sheet) => update({ sheet }));
+  return {
+    ...store,
+    boardId,
+    sheets,
+    setBoard: (latest) => update({ board: latest }),
+    setTyping: (typing) => update({ typing }),
+    together: (work) => {
+      const changes = (gathered = {});
+      try {
+        return work();
+      } finally {
+        gathered = undefined;
+        update(changes);
+      }
+    },
+  };
 }
 
 /** Makes a screen's store, and keeps it up with the board. Key the screen by `boardId`. */
@@ -69,7 +87,7 @@ export function useMatrix(boardId: string): Matrix {
   useLayoutEffect(() => {
     const follow = (): void => {
       const board = loadedBoard(boardId);
-      if (board && board !== matrix.getState().board) update(matrix, { board });
+      if (board && board !== matrix.getState().board) matrix.setBoard(board);
     };
     follow();
     return useJournalState.subscribe(follow);

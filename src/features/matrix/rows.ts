@@ -25,6 +25,9 @@ export interface Row extends Pick<Hypothesis, 'id' | 'title' | 'steelMan'> {
   place: Place;
 }
 
+/** All that a `Row` takes from its hypothesis. */
+const HEADING_FIELDS = ['id', 'title', 'steelMan', 'status', 'falsifier'] as const;
+
 function placesOf(board: Board): { id: string; place: Place }[] {
   const leader = leaderOf(board);
   return rankRows(board).map(({ hypothesis, tally, rank, tied }) => ({
@@ -73,7 +76,8 @@ export function rowsOf(board: Board, before: Row[] = [], holdStill = false): Row
 /** Whether two boards give the same rows but for their places, so that a tap need not remake them. */
 export function sameHeadings(a: Board, b: Board): boolean {
   const same = (row: Hypothesis, other: Hypothesis | undefined): boolean =>
-    row === other || shallow({ ...row, ratings: '' }, other && { ...other, ratings: '' });
+    row === other ||
+    (other !== undefined && HEADING_FIELDS.every((field) => row[field] === other[field]));
   return (
     a.evidence === b.evidence &&
     a.hypotheses.length === b.hypotheses.length &&

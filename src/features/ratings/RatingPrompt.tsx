@@ -38,9 +38,9 @@ export function RatingPrompt({
   paging,
 }: RatingPromptProps): ReactNode {
   const cramped = useCramped();
-  return (
-    <View style={[styles.prompt, { height: paging?.height }]}>
-      <Part ref={paging?.evidence} label={kindWords(kind).howWell}>
+  const parts = (
+    <>
+      <Part ref={paging?.evidence} label={kindWords(kind).howWell} givesWay={3}>
         <Text testID="rating-evidence" variant="heading">
           {evidence}
         </Text>
@@ -50,7 +50,7 @@ export function RatingPrompt({
           </Text>
         ) : null}
       </Part>
-      <Part ref={paging?.hypothesis} label={kindWords(kind).suppose}>
+      <Part ref={paging?.hypothesis} label={kindWords(kind).suppose} givesWay={1}>
         <Text testID="rating-hypothesis" variant="heading">
           {hypothesis}
         </Text>
@@ -62,21 +62,32 @@ export function RatingPrompt({
           {!cramped && ' Tap it to agree, or choose another.'}
         </Text>
       )}
+    </>
+  );
+  if (!paging) return <View style={styles.prompt}>{parts}</View>;
+  // Out of the sheet's flow, so that new words are laid out without the sheet around them.
+  return (
+    <View style={[styles.prompt, { height: paging.height }]}>
+      <View testID="pass-prompt" style={[styles.prompt, StyleSheet.absoluteFill]}>
+        {parts}
+      </View>
     </View>
   );
 }
 
 interface PartProps {
   label: string;
+  /** Its share of any shortage of room. */
+  givesWay: number;
   children: ReactNode;
   ref?: Ref<ScrollView>;
 }
 
-function Part({ label, children, ref }: PartProps): ReactNode {
+function Part({ label, givesWay, children, ref }: PartProps): ReactNode {
   const scale = useTextScale();
   const labelHeight = typeScale.small.line * Math.min(scale, LARGEST_LABEL_SCALE);
   return (
-    <View style={[styles.part, { minHeight: labelHeight + typeScale.heading.line * scale }]}>
+    <View style={{ flexShrink: givesWay, minHeight: labelHeight + typeScale.heading.line * scale }}>
       <Text
         variant="small"
         tone="muted"
@@ -94,7 +105,6 @@ function Part({ label, children, ref }: PartProps): ReactNode {
 
 const styles = StyleSheet.create({
   prompt: { flexShrink: 1, gap: space.md },
-  part: { flexShrink: 1 },
   label: { flexShrink: 0 },
   suggestion: { flexShrink: 0, marginTop: 'auto' },
 });

@@ -44,7 +44,7 @@ export function RatingScale({ rating, onRate }: RatingScaleProps): ReactNode {
               <RatingCell
                 rating={shown}
                 ringed={shown === rating}
-                style={labelled && styles.tall}
+                style={labelled && (shown.suggested ? styles.tallOutline : styles.tall)}
               />
               {labelled && (
                 <Text variant="caption" strong centered>
@@ -71,6 +71,7 @@ export function RatingScale({ rating, onRate }: RatingScaleProps): ReactNode {
 const styles = StyleSheet.create({
   scale: { flexDirection: 'row', gap: space.sm },
   level: { flex: 1, gap: 6, borderRadius: radius.sm },
-  tall: { paddingVertical: 15.5 },
+  tall: { paddingVertical: 16.5 },
+  tallOutline: { paddingVertical: 15.5 },
   ends: { flexDirection: 'row', justifyContent: 'space-between', marginTop: space.xxs },
 });

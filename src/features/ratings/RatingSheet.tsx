@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { tapFeedback } from '@/components/platform/tapFeedback';
 import { useTextScale } from '@/components/platform/textSize';
 import { Sheet } from '@/components/Sheet';
-import { space } from '@/components/theme';
+import { size, space } from '@/components/theme';
 import { useCramped } from '@/components/useCramped';
 import type { RatingValue } from '@/features/domain/ratings';
 import { describeRating } from '@/features/vocabulary/describeRating';
@@ -49,9 +49,11 @@ export function RatingSheet({
   ...prompt
 }: RatingSheetProps): ReactNode {
   const words = useWords();
-  const maxHeight = useSheetRoom();
+  const room = useSheetRoom();
   const cramped = useCramped();
-  const roomy = maxHeight >= ROOM_FOR_MORE * useTextScale();
+  const roomy = room >= ROOM_FOR_MORE * useTextScale();
+  // The top of what follows shows that it is there.
+  const maxHeight = children && !roomy ? room - size.target : room;
   const { rating } = prompt;
   // It returns no promise, so the choices take the next tap without waiting for a write.
   const rate = useLatest((value: RatingValue): void => {

@@ -15,7 +15,8 @@ import type { Rating } from '@/features/domain/ratings';
 import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 
 const LINE = typeScale.heading.line;
-const BORDER = 1;
+const PADDING = (size.target - LINE) / 2;
+const DASHED = { borderWidth: 1, borderStyle: 'dashed', paddingVertical: PADDING - 1 } as const;
 
 /** With no fill, a strong step needs the ink of its weak one. */
 const UNFILLED: Record<ScaleStep, ScaleStep> = {
@@ -88,8 +89,8 @@ const useLooks = makeStyles(({ scale }) => {
   const looks: Record<string, TextStyle> = {};
   for (const [step, { fill, glyph }] of Object.entries(scale)) {
     const ink = scale[UNFILLED[step as ScaleStep]].glyph;
-    looks[step] = { backgroundColor: fill, borderColor: fill, color: glyph };
-    looks[`${step}Suggested`] = { borderStyle: 'dashed', borderColor: ink, color: ink };
+    looks[step] = { backgroundColor: fill, color: glyph };
+    looks[`${step}Suggested`] = { ...DASHED, borderColor: ink, color: ink };
   }
   return looks;
 });
@@ -101,12 +102,11 @@ const useStyles = makeStyles(({ colors }) => ({
     letterSpacing: 1,
     textAlign: 'center',
     minHeight: size.target,
-    paddingVertical: (size.target - LINE) / 2 - BORDER,
-    borderWidth: BORDER,
+    paddingVertical: PADDING,
     borderRadius: radius.sm,
     userSelect: 'none',
   },
-  empty: { borderStyle: 'dashed', borderColor: colors.outline },
+  empty: { ...DASHED, borderColor: colors.outline },
   ringed: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 1, outlineColor: colors.accent },
   pressed: { opacity: PRESSED_OPACITY },
 }));

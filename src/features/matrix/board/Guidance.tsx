@@ -16,8 +16,14 @@ export function nextStepOf({ hypotheses, evidence }: Board): NextStep | undefine
   return evidence.length === 0 ? 'addEvidence' : undefined;
 }
 
+interface GuidanceProps {
+  step: NextStep;
+  begun: boolean;
+  choice: boolean;
+}
+
 /** Leads a newcomer to the footer's emphasised button. */
-export function Guidance({ step, begun }: { step: NextStep; begun: boolean }): ReactNode {
+export function Guidance({ step, begun, choice }: GuidanceProps): ReactNode {
   const words = useWords();
   return (
     <View style={styles.frame}>
@@ -30,8 +36,8 @@ export function Guidance({ step, begun }: { step: NextStep; begun: boolean }): R
       ) : (
         <EmptyState
           icon={Star}
-          title={begun ? 'Give it a rival' : 'What could be true?'}
-          message={`Add each possible answer as a ${words.hypothesis}: at least two, including one that you doubt.`}
+          title={begun ? 'Give it a rival' : choice ? 'What could you do?' : 'What could be true?'}
+          message={`Add each ${choice ? 'option' : 'possible answer'} as a ${words.hypothesis}: at least two, including one that you doubt.${begun ? '' : ' Or paste a whole table from a spreadsheet.'}`}
         />
       )}
     </View>

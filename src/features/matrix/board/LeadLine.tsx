@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: size.target,
     paddingTop: 6,
-    paddingBottom: space.xxs,
+    paddingBottom: space.xs,
   },
   bayes: { marginTop: -space.xxs, marginBottom: space.md },
 });

@@ -5,15 +5,15 @@ import { useTextScale } from '@/components/platform/textSize';
 import { Text } from '@/components/Text';
 import { size } from '@/components/theme';
 import type { Evidence } from '@/features/domain/schema';
-import { cellHeight } from '@/features/ratings/useCellDrawing';
 
-import { CELL_GAP } from '../grid/geometry';
 import { MatrixCell } from '../MatrixCell';
 import type { Matrix } from '../matrixStore';
 import type { Row } from '../rows';
 
 /** A cell holds a few marks, so it need not widen as fast as text does. */
 const CELL_GROWTH = 0.7;
+/** Narrow enough for seven cells on most phones. */
+const CELL_GAP = 4;
 
 interface CardCellsProps {
   matrix: Matrix;
@@ -38,7 +38,7 @@ export function CardCells({ matrix, rows, evidence, column, width }: CardCellsPr
     const inLine = rows.slice(first, first + perLine);
     return (
       <View key={line}>
-        <View aria-hidden style={styles.numbers}>
+        <View aria-hidden style={[styles.line, styles.numbers]}>
           {inLine.map((row, index) => (
             <Text
               key={row.id}
@@ -51,7 +51,7 @@ export function CardCells({ matrix, rows, evidence, column, width }: CardCellsPr
             </Text>
           ))}
         </View>
-        <View style={{ height: cellHeight(scale) }}>
+        <View style={styles.line}>
           {inLine.map((row, index) => (
             <MatrixCell
               key={row.id}
@@ -72,5 +72,6 @@ export function CardCells({ matrix, rows, evidence, column, width }: CardCellsPr
 }
 
 const styles = StyleSheet.create({
-  numbers: { flexDirection: 'row', gap: CELL_GAP, pointerEvents: 'none' },
+  line: { flexDirection: 'row', gap: CELL_GAP },
+  numbers: { pointerEvents: 'none' },
 });

@@ -13,9 +13,11 @@ import { Text } from '@/components/Text';
 import { size, space } from '@/components/theme';
 import { setEvidenceAside } from '@/features/domain/evidence';
 import type { Evidence } from '@/features/domain/schema';
+import { standingOf } from '@/features/domain/standing';
+import { namedFirst } from '@/features/domain/whatIf';
 import { editAtOnce } from '@/features/store/edits';
 import { describeSource } from '@/features/vocabulary/describeSource';
-import { describeWhatIf } from '@/features/vocabulary/describeWhatIf';
+import { describeFirst, describeWhatIf } from '@/features/vocabulary/describeWhatIf';
 import { useWords } from '@/features/vocabulary/useWords';
 import { listOf } from '@/utils/text';
 import { useToday } from '@/utils/useToday';
@@ -26,7 +28,7 @@ import { isNonDiagnostic } from '../why/lead';
 import { CardCells } from './CardCells';
 
 /** A card's padding and border, on each side. */
-const INSET = 15;
+const INSET = space.md + 1;
 /** With less than this beside it, the button takes a line of its own. */
 const WORDS_WIDTH = 140;
 
@@ -114,14 +116,17 @@ function WhatIf({ matrix, evidence }: Pick<EvidenceCardProps, 'matrix' | 'eviden
   const board = useStore(matrix, (state) => (inRun(state) ? undefined : state.board));
   return (
     <Text variant="small" tone="muted">
-      {board ? (describeWhatIf(board, evidence) ?? 'With it, the lead is the same') : '\u00a0'}
+      {board
+        ? (describeWhatIf(board, evidence) ??
+          `With it, ${describeFirst(namedFirst(standingOf(board)), 'would still')}`)
+        : '\u00a0'}
     </Text>
   );
 }
 
 // The buttons' touch areas overhang the card's padding and the gaps beside them.
 const styles = StyleSheet.create({
-  card: { gap: space.xs },
+  card: { gap: space.xs, padding: space.md },
   heading: { minHeight: size.target, marginVertical: -space.md, paddingVertical: space.md },
   facts: { pointerEvents: 'box-none' },
   words: {

@@ -39,9 +39,13 @@ export function Legend({ matrix }: { matrix: Matrix }): ReactNode {
 }
 
 function Entry({ matrix, row, number }: { matrix: Matrix; row: Row; number: number }): ReactNode {
-  const { leading, tied } = row.place;
+  const { leading, tied, rank } = row.place;
   const verdict = useStore(matrix, ({ board }) => verdictOn(board, row.id));
-  const standing = !row.active ? 'Ruled out' : leading ? 'Leads' : tied && 'Tied';
+  const standing = !row.active
+    ? 'Ruled out'
+    : leading
+      ? 'Leads'
+      : tied && rank !== number && `Tied with ${rank}`;
   return (
     <Text variant="small" tone={row.active ? 'text' : 'muted'}>
       <Span strong tone={leading ? 'accent' : 'muted'}>{`${number}  `}</Span>

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTextScale } from '@/components/platform/textSize';
 import { space } from '@/components/theme';
@@ -38,7 +38,7 @@ export const GridRow = memo(function GridRow({
       heading={<RowHeading matrix={matrix} row={row} readOnly={readOnly} bayes={bayes} />}
     >
       {evidence.length > 0 && (
-        <View style={{ height, marginBottom: space.md }}>
+        <View style={[styles.cells, { height, paddingLeft: GUTTER + start * pitch }]}>
           {evidence.slice(start, end).map((item, index) => (
             <MatrixCell
               key={item.id}
@@ -57,4 +57,8 @@ export const GridRow = memo(function GridRow({
       )}
     </RowFrame>
   );
+});
+
+const styles = StyleSheet.create({
+  cells: { flexDirection: 'row', gap: CELL_GAP, marginBottom: space.md },
 });

@@ -76,22 +76,21 @@ export function sameView(a: GridView, b: GridView): boolean {
 
 /**
  * The rows and columns whose cells are worth mounting. When the view has jumped clear of `earlier`,
- * as in a fling, only those in sight are, so that they show sooner.
+ * as in a fling, or nothing has been drawn yet, only those in sight are, so that they show sooner.
  */
 export function spansToMount(
   view: GridView,
-  earlier: GridView,
+  earlier: GridView | undefined,
   rowCount: number,
   { count, pitch, viewWidth }: Columns,
 ): { rows: Span; columns: Span } {
-  if (isSmall(rowCount, count)) {
+  if (earlier && isSmall(rowCount, count)) {
     return { rows: { start: 0, end: rowCount }, columns: { start: 0, end: count } };
   }
-  const moved = Math.max(
-    Math.abs(view.column - earlier.column),
-    Math.abs(view.rows.start - earlier.rows.start),
-  );
-  const spare = moved > 2 * SPARE ? 0 : SPARE;
+  const near = (a: number, b: number): boolean => Math.abs(a - b) <= 2 * SPARE;
+  const steady =
+    earlier && near(view.column, earlier.column) && near(view.rows.start, earlier.rows.start);
+  const spare = steady ? SPARE : 0;
   return {
     rows: { start: view.rows.start - spare, end: view.rows.end + spare },
     columns: {

@@ -13,7 +13,7 @@ import {
 } from './geometry';
 
 /** For guessing what is in view before anything is measured. */
-const TYPICAL_ROW_HEIGHT = 140;
+const TYPICAL = { row: 114, aboveAndBelow: 300 };
 
 interface GridViewState {
   columns: Columns;
@@ -27,7 +27,7 @@ export function useGridView(rowCount: number, columnCount: number): GridViewStat
   const [view, setView] = useState<GridView>({
     width,
     column: 0,
-    rows: { start: 0, end: Math.ceil(height / TYPICAL_ROW_HEIGHT) },
+    rows: { start: 0, end: Math.max(1, Math.ceil((height - TYPICAL.aboveAndBelow) / TYPICAL.row)) },
   });
   // Most scroll events change nothing, and even an unchanged state can cost a render.
   const reported = useRef(view);
@@ -36,8 +36,8 @@ export function useGridView(rowCount: number, columnCount: number): GridViewStat
     if (!sameView(reported.current, next)) setView((reported.current = next));
   };
 
-  // It catches up once a view is on screen, which mounts the spare cells that a jump left out.
-  const [drawn, setDrawn] = useState(view);
+  // It catches up once a view is on screen, which mounts the cells that the first paint or a jump left out.
+  const [drawn, setDrawn] = useState<GridView>();
   useEffect(() => startTransition(() => setDrawn(view)), [view]);
 
   // The compiler would rebuild it with each scroll, and so render every row.

@@ -103,7 +103,7 @@ const useStyles = makeStyles(({ colors }) => ({
   box: {
     flexGrow: 0,
     // It gives way before the titles do.
-    flexShrink: 4,
+    flexShrink: 12,
     minHeight: size.target + 2 * space.sm + 2,
     borderWidth: 1,
     borderRadius: radius.lg,

@@ -54,7 +54,8 @@ export function NotedSheet({
   onClose,
   ...sheet
 }: NotedSheetProps): ReactNode {
-  const wide = useWindowDimensions().width >= size.column;
+  const { width, height } = useWindowDimensions();
+  const roomForHint = Math.min(width, height) >= size.column;
   const form = useRatingNote(boardId, noteCell, savedNote);
   const [clearing, setClearing] = useState(false);
   const field = form.field('text');
@@ -99,7 +100,7 @@ export function NotedSheet({
         onClear={onClear && (savedNote || field.value ? () => setClearing(true) : clear)}
         onClose={close}
       >
-        {noteCell && (
+        {noteCell ? (
           <Fragment key={noteCell.hypothesisId + noteCell.evidenceId}>
             <FormNotice form={form} />
             <TextField
@@ -118,11 +119,13 @@ export function NotedSheet({
               <Button label="Save note" compact disabled={!typed} onPress={saveNote} />
             )}
           </Fragment>
-        )}
-        {HAS_KEYBOARD && wide && (
-          <Text variant="caption" tone="muted">
-            {`Keys 1 to 5 rate, here or on a cell, and 6 is ${RATING_LABELS.na}. Arrow keys move.`}
-          </Text>
+        ) : (
+          HAS_KEYBOARD &&
+          roomForHint && (
+            <Text variant="caption" tone="muted">
+              {`Keys 1 to 5 rate, here or on a cell, and 6 is ${RATING_LABELS.na}. Arrow keys move.`}
+            </Text>
+          )
         )}
       </RatingSheet>
       {clearing && (

@@ -1,13 +1,14 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/IconButton';
+import { useTextScale } from '@/components/platform/textSize';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { makeStyles, radius } from '@/components/theme';
+import { makeStyles, radius, typeScale } from '@/components/theme';
 import { LARGEST_LABEL_SCALE } from '@/features/ratings/sheetRoom';
 import { useWords } from '@/features/vocabulary/useWords';
 import { formatCount } from '@/utils/text';
@@ -18,6 +19,7 @@ import { passIn } from './passActions';
 
 export function PassHeader({ matrix, onUndo }: { matrix: Matrix; onUndo: () => void }): ReactNode {
   const words = useWords();
+  const labelScale = Math.min(useTextScale(), LARGEST_LABEL_SCALE);
   const canUndo = useStore(matrix, (state) => passIn(state)?.lastStep !== undefined);
   const progress = (state: MatrixState): string | undefined => {
     const pass = passIn(state);
@@ -29,15 +31,19 @@ export function PassHeader({ matrix, onUndo }: { matrix: Matrix; onUndo: () => v
   return (
     <Row gap="xs">
       <Column fill gap="xs">
-        <Text
-          testID="pass-progress"
-          variant="small"
-          tone="muted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-        >
-          <Live matrix={matrix} text={progress} />
-        </Text>
+        <View style={{ height: typeScale.small.line * labelScale }}>
+          <View testID="pass-header" style={StyleSheet.absoluteFill}>
+            <Text
+              testID="pass-progress"
+              variant="small"
+              tone="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+            >
+              <Live matrix={matrix} text={progress} />
+            </Text>
+          </View>
+        </View>
         <CellsDone matrix={matrix} />
       </Column>
       <IconButton label="Undo" icon={Undo2} disabled={!canUndo} onPress={onUndo} />

@@ -18,7 +18,7 @@ import type { Matrix, MatrixState } from '../matrixStore';
 import { cellFacts, hasCell, type CellFacts } from './cellFacts';
 import { FalsifierBox, falsifierStage } from './FalsifierBox';
 import { NotedSheet } from './NotedSheet';
-import { passActions } from './passActions';
+import { passActions, passIn } from './passActions';
 import { PassHeader } from './PassHeader';
 import { promptHeight } from './promptHeight';
 import { hasUnsavedNote } from './useRatingNote';
@@ -54,9 +54,11 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
 
   const { width } = useWindowDimensions();
   const scale = useTextScale();
+  const cells = useStore(matrix, (state) => passIn(state)?.cells);
+  // The compiler does not memoise a number, and this one reads every title.
   const height = useMemo(
-    () => promptHeight(matrix.getState().board, width, scale),
-    [matrix, width, scale],
+    () => promptHeight(matrix.getState().board, cells ?? [], width, scale),
+    [matrix, cells, width, scale],
   );
   const evidence = useRef<ScrollView>(null);
   const hypothesis = useRef<ScrollView>(null);

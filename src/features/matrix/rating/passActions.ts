@@ -44,11 +44,13 @@ export function passActions(matrix: Matrix): PassActions {
     if (!before || !cell) return false;
     const note = typed?.cell === cell ? typed.text : undefined;
     const after = step(before, move, note);
-    goTo(after);
-    const saved = await editAtOnce(boardId, (board) => change(board, cell, note));
+    const saved = await matrix.together(() => {
+      goTo(after);
+      return editAtOnce(boardId, (board) => change(board, cell, note));
+    });
     // The board has gone back to its last saved state, so the pass goes back with it.
-    const passed = (current()?.position ?? after.cells.length) >= after.position;
-    if (!saved && passed && (current() || !currentCell(after))) goTo(before);
+    const now = current();
+    if (!saved && (now ? now.position >= after.position : !currentCell(after))) goTo(before);
     return saved;
   };
 

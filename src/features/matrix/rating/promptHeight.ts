@@ -1,7 +1,10 @@
 import { size, space, typeScale } from '@/components/theme';
+import type { Cell } from '@/features/domain/cells';
+import { falsifierState } from '@/features/domain/falsifiers';
 import type { Board } from '@/features/domain/schema';
 import { tallyOf } from '@/features/domain/scores';
 import { LARGEST_LABEL_SCALE } from '@/features/ratings/sheetRoom';
+import { kindWords } from '@/features/vocabulary/kindWords';
 
 import { estimateLines } from '../estimateLines';
 
@@ -9,31 +12,41 @@ const { heading, small } = typeScale;
 /** The falsifier's box: its margin, padding and border, and the width that its button takes. */
 const BOX = { height: 30, button: 130 };
 
-/** Room for a board's longest texts, so that the choices hold still from cell to cell. */
-export function promptHeight(board: Board, screenWidth: number, scale: number): number {
-  const { hypotheses, evidence } = board;
+/** Room for the longest of these cells' prompts, so that the choices hold still from one to the next. */
+export function promptHeight(
+  board: Board,
+  cells: readonly Cell[],
+  screenWidth: number,
+  scale: number,
+): number {
   const width = Math.min(screenWidth, size.column) - 2 * space.lg;
-  const labelScale = Math.min(scale, LARGEST_LABEL_SCALE);
-  const heightOf = (
-    text: string | undefined,
-    type: typeof heading | typeof small,
-    room = width,
-  ): number => (text ? estimateLines(text, type.size * scale, room) * type.line * scale : 0);
-
-  const evidenceHeights = evidence.map(
-    ({ title, source, observedAt }) =>
-      heightOf(title, heading) + heightOf((source ?? '') + (observedAt ?? ''), small),
-  );
-  const hypothesisHeights = hypotheses.map(({ title, falsifier }) => {
-    const words = heightOf(
-      falsifier && `The wrong choice if: ${falsifier}`,
-      small,
-      width - BOX.button,
+  const labelHeight = small.line * Math.min(scale, LARGEST_LABEL_SCALE) + space.md;
+  const heightOf = (text: string, type: { size: number; line: number }, room = width): number =>
+    text ? estimateLines(text, type.size * scale, room) * type.line * scale : 0;
+  const boxOf = (falsifier: string): number =>
+    BOX.height +
+    Math.max(
+      heightOf(`${kindWords(board.kind).wrongIf}: ${falsifier}`, small, width - BOX.button),
+      size.target + space.xs + small.line * scale,
     );
-    const box = words && BOX.height + Math.max(words, size.target + space.xs + small.line * scale);
-    return heightOf(title, heading) + box;
-  });
-  const suggests = hypotheses.some((row) => tallyOf(board, row).suggested > 0);
-  const labels = (suggests ? 3 : 2) * (small.line * labelScale + space.md) - space.md;
-  return Math.ceil(Math.max(...evidenceHeights) + Math.max(...hypothesisHeights) + labels);
+
+  const columns = new Map(
+    board.evidence.map(({ id, title, source = '', observedAt = '' }) => [
+      id,
+      heightOf(title, heading) + heightOf(source + observedAt, small),
+    ]),
+  );
+  const rows = new Map(
+    board.hypotheses.map((row) => {
+      const box = falsifierState(board, row) === 'notSet' ? 0 : boxOf(row.falsifier ?? '');
+      const suggestion = tallyOf(board, row).suggested > 0 ? labelHeight : 0;
+      return [row.id, heightOf(row.title, heading) + box + suggestion];
+    }),
+  );
+  const tallest = cells.reduce(
+    (most, { hypothesisId, evidenceId }) =>
+      Math.max(most, (rows.get(hypothesisId) ?? 0) + (columns.get(evidenceId) ?? 0)),
+    0,
+  );
+  return Math.ceil(tallest + 2 * labelHeight - space.md);
 }

@@ -24,6 +24,7 @@
   position: sticky;
   top: 0;
   z-index: 1;
+  hyphens: auto;
   background: var(--background);
 }
 
@@ -43,18 +44,20 @@ body .matrix :is(button, [role='columnheader']):focus-visible {
 }
 
 /* react-native-web makes every view and text a paint layer, which each frame of a scroll walks. */
-.matrix [dir]:not([role='gridcell']),
+.matrix [dir],
 .matrix [role='rowheader'] *,
 .matrix-headings [role='columnheader'] {
   position: static;
   z-index: auto;
 }
 
-.matrix-headings {
-  hyphens: auto;
+.matrix [role='rowheader'] + * {
+  contain: size layout;
 }
 
-.matrix [role='rowheader'] + * {
+/* The words of the pass change at every tap, and their boxes never do. */
+[data-testid='pass-header'],
+[data-testid='pass-prompt'] {
   contain: size layout;
 }
 
