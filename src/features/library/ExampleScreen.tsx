@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import { rankRows } from '@/features/domain/rank';
-import { createBoard } from '@/features/store/boards';
+import { useLibraryStart } from '@/features/forms/useLibraryStart';
 import { useWords } from '@/features/vocabulary/useWords';
 
 import { previewBoard, starterExamples } from './examples';
@@ -18,17 +18,19 @@ import { PreviewRow } from './PreviewRow';
 
 export function ExampleScreen({ id }: { id: string }): ReactNode {
   const words = useWords();
+  const { start, notice } = useLibraryStart();
   const example = starterExamples().find((each) => each.id === id);
   if (!example) return <Redirect href="/library" />;
   const board = previewBoard(example);
 
   const copy = async (): Promise<void> => {
-    const boardId = await createBoard({ ...example.seed, exampleId: id }, 'library');
+    const boardId = await start(example);
     if (boardId) startFromHome(`/board/${boardId}`);
   };
 
   return (
     <Screen title={example.role} footer={<Button label="Use" variant="primary" onPress={copy} />}>
+      {notice}
       <Column gap="xs">
         <Text variant="title" level={2}>
           {board.title}

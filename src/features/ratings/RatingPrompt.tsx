@@ -1,7 +1,5 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-// React Native's own would lose its drags to the sheet.
-import { ScrollView } from 'react-native-gesture-handler';
 
 import { useTextScale } from '@/components/platform/textSize';
 import { Span, Text } from '@/components/Text';
@@ -12,6 +10,7 @@ import type { Board } from '@/features/domain/schema';
 import { kindWords } from '@/features/vocabulary/kindWords';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
 
+import { PromptScroll, type OnTurn } from './PromptScroll';
 import { LARGEST_LABEL_SCALE } from './sheetRoom';
 
 export interface RatingPromptProps {
@@ -23,8 +22,8 @@ export interface RatingPromptProps {
   source?: ReactNode;
   /** Under the hypothesis. It must shrink where room is short. */
   falsifier?: ReactNode;
-  /** For a sheet that visits many cells: one height for all, and a way back to each part's top. */
-  paging?: { height: number; evidence: Ref<ScrollView>; hypothesis: Ref<ScrollView> };
+  /** For a sheet that visits many cells: one height for all, and when each part changes. */
+  paging?: { height: number; onEvidence: OnTurn; onCell: OnTurn };
 }
 
 /** What a cell asks. Its parts scroll apart, so that none can push another out of view. */
@@ -40,7 +39,7 @@ export function RatingPrompt({
   const cramped = useCramped();
   const parts = (
     <>
-      <Part ref={paging?.evidence} label={kindWords(kind).howWell} givesWay={3}>
+      <Part onTurn={paging?.onEvidence} label={kindWords(kind).howWell} givesWay={3}>
         <Text testID="rating-evidence" variant="heading">
           {evidence}
         </Text>
@@ -50,7 +49,7 @@ export function RatingPrompt({
           </Text>
         ) : null}
       </Part>
-      <Part ref={paging?.hypothesis} label={kindWords(kind).suppose} givesWay={1}>
+      <Part onTurn={paging?.onCell} label={kindWords(kind).suppose} givesWay={1}>
         <Text testID="rating-hypothesis" variant="heading">
           {hypothesis}
         </Text>
@@ -80,10 +79,10 @@ interface PartProps {
   /** Its share of any shortage of room. */
   givesWay: number;
   children: ReactNode;
-  ref?: Ref<ScrollView>;
+  onTurn: OnTurn | undefined;
 }
 
-function Part({ label, givesWay, children, ref }: PartProps): ReactNode {
+function Part({ label, givesWay, children, onTurn }: PartProps): ReactNode {
   const scale = useTextScale();
   const labelHeight = typeScale.small.line * Math.min(scale, LARGEST_LABEL_SCALE);
   return (
@@ -96,9 +95,9 @@ function Part({ label, givesWay, children, ref }: PartProps): ReactNode {
       >
         {label}
       </Text>
-      <ScrollView ref={ref} tabIndex={0} nestedScrollEnabled alwaysBounceVertical={false}>
+      <PromptScroll onTurn={onTurn} tabIndex={0}>
         {children}
-      </ScrollView>
+      </PromptScroll>
     </View>
   );
 }

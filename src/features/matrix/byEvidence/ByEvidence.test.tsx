@@ -1,10 +1,11 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { boardOf } from '@test/builders';
+import { inListOrder } from '@test/drive';
 import { latest, openMatrix, tap } from '@test/matrix';
 
 const cards = () =>
-  screen.getAllByTestId(/^evidence-0/).map(({ props }) => props.accessibilityLabel);
+  inListOrder(screen.getAllByTestId(/^evidence-0/)).map(({ props }) => props.accessibilityLabel);
 const legend = () => screen.getByLabelText('Stars');
 
 test('evidence is read in full, rated, sorted, set aside and counted again', async () => {

@@ -1,11 +1,11 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native-gesture-handler';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { shieldLastTap } from '@/components/platform/lastTap';
 import { Span, Text } from '@/components/Text';
 import { makeStyles, radius, size, space } from '@/components/theme';
 import type { Board } from '@/features/domain/schema';
+import { PromptScroll, type OnTurn } from '@/features/ratings/PromptScroll';
 import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
 import { kindWords } from '@/features/vocabulary/kindWords';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
@@ -30,7 +30,7 @@ interface FalsifierBoxProps {
   text: ReactNode;
   onLink: (linked: boolean) => void;
   onRateStronglyAgainst: () => void;
-  ref?: Ref<ScrollView>;
+  onTurn?: OnTurn;
 }
 
 /** The hypothesis's falsifier, at the moment when the evidence may be it. Linking rates nothing. */
@@ -40,7 +40,7 @@ export function FalsifierBox({
   text,
   onLink,
   onRateStronglyAgainst,
-  ref,
+  onTurn,
 }: FalsifierBoxProps): ReactNode {
   const styles = useStyles();
   const words = useWords();
@@ -51,12 +51,9 @@ export function FalsifierBox({
   };
 
   return (
-    <ScrollView
-      ref={ref}
+    <PromptScroll
+      onTurn={onTurn}
       testID="rating-falsifier"
-      nestedScrollEnabled
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
       style={styles.box}
       contentContainerStyle={styles.content}
     >
@@ -95,7 +92,7 @@ export function FalsifierBox({
         compact
         onPress={() => link(stage === 'unlinked')}
       />
-    </ScrollView>
+    </PromptScroll>
   );
 }
 

@@ -51,7 +51,7 @@ export function PassHeader({ matrix, onUndo }: { matrix: Matrix; onUndo: () => v
   );
 }
 
-/** It repeats the words above it, and moves without a render. */
+/** It repeats the words above it, and moves with the next frame, without a render. */
 function CellsDone({ matrix }: { matrix: Matrix }): ReactNode {
   const styles = useStyles();
   const done = useSharedValue(0);
@@ -59,7 +59,7 @@ function CellsDone({ matrix }: { matrix: Matrix }): ReactNode {
     () =>
       matrix.subscribe((state) => {
         const pass = passIn(state);
-        if (pass) done.set(pass.position / pass.cells.length);
+        if (pass) requestAnimationFrame(() => done.set(pass.position / pass.cells.length));
       }),
     [matrix, done],
   );

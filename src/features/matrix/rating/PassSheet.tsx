@@ -1,6 +1,5 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { ScrollView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { useTextScale } from '@/components/platform/textSize';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import type { Cell } from '@/features/domain/cells';
 import type { Board } from '@/features/domain/schema';
+import type { OnTurn } from '@/features/ratings/PromptScroll';
 import { describeSource } from '@/features/vocabulary/describeSource';
 import { useToday } from '@/utils/useToday';
 
@@ -60,19 +60,12 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
     () => promptHeight(matrix.getState().board, cells ?? [], width, scale),
     [matrix, cells, width, scale],
   );
-  const evidence = useRef<ScrollView>(null);
-  const hypothesis = useRef<ScrollView>(null);
-  const falsifier = useRef<ScrollView>(null);
-  useEffect(
-    () =>
-      matrix.subscribe(({ cell }, { cell: before }) => {
-        const top = { y: 0, animated: false };
-        if (cell !== before)
-          for (const part of [hypothesis, falsifier]) part.current?.scrollTo(top);
-        if (cell?.evidenceId !== before?.evidenceId) evidence.current?.scrollTo(top);
-      }),
-    [matrix],
-  );
+  const onCell: OnTurn = (listener) =>
+    matrix.subscribe((state, before) => state.cell !== before.cell && listener());
+  const onEvidence: OnTurn = (listener) =>
+    matrix.subscribe(
+      ({ cell }, before) => cell?.evidenceId !== before.cell?.evidenceId && listener(),
+    );
 
   useKeys((key) => {
     const arrow = ARROWS[key];
@@ -89,13 +82,13 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
     <NotedSheet
       {...{ boardId, kind, rating, noteCell, savedNote }}
       header={<PassHeader matrix={matrix} onUndo={actions.takeBack} />}
-      paging={{ height, evidence, hypothesis }}
+      paging={{ height, onCell, onEvidence }}
       evidence={<Live matrix={matrix} text={(state) => factsIn(state)?.evidence.title} />}
       source={<Live matrix={matrix} text={source} />}
       hypothesis={<HypothesisTitle matrix={matrix} />}
       falsifier={(rate) => (
         <PassFalsifier
-          ref={falsifier}
+          onTurn={onCell}
           matrix={matrix}
           kind={kind}
           onLink={actions.link}
@@ -124,7 +117,7 @@ interface PassFalsifierProps {
   kind: Board['kind'];
   onLink: (linked: boolean) => void;
   onRateStronglyAgainst: () => void;
-  ref: Ref<ScrollView>;
+  onTurn: OnTurn;
 }
 
 function PassFalsifier({ matrix, ...box }: PassFalsifierProps): ReactNode {
