@@ -85,10 +85,3 @@ export function embedded(text: string): string {
 export function quoted(text: string): string {
   return `“${embedded(text)}”`;
 }
-
-/** Where unsaved text waits, should its field be taken away by a browser's Back or a restart. */
-export interface TextKeeper {
-  read: () => string | undefined;
-  keep: (text: string) => void;
-  discard: () => void;
-}

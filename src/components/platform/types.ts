@@ -7,10 +7,6 @@ export interface ChildrenProps {
   children: ReactNode;
 }
 
-export interface FixedBoxProps extends ChildrenProps {
-  height: number;
-}
-
 export interface PageProps extends ViewProps {
   title: string;
 }

@@ -44,12 +44,6 @@ body textarea {
   scroll-margin-bottom: 96px;
 }
 
-.fixed-box {
-  display: flex;
-  flex-direction: column;
-  contain: size layout;
-}
-
 .announcer {
   position: fixed;
   top: 0;

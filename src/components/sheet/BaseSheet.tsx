@@ -1,6 +1,6 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLatest } from '@/utils/useLatest';
@@ -22,6 +22,8 @@ export interface BaseSheetProps {
   title: string;
   /** Must unmount the sheet: it is open for as long as it is mounted. */
   onClose: () => void;
+  /** Takes the place of `onClose` when another screen comes, as on a tapped reminder. */
+  onLeave?: () => void;
   /** Takes the title's place beside Close. The title is then only spoken. */
   header?: ReactNode;
   /** Buttons that stay under the thumb while the content scrolls. They wrap when narrow. */
@@ -33,6 +35,7 @@ export interface BaseSheetProps {
 export function BaseSheet({
   title,
   onClose,
+  onLeave = onClose,
   header,
   footer,
   children,
@@ -44,10 +47,8 @@ export function BaseSheet({
 
   // A sheet covers the whole app, so it must not outstay the screen that opened it.
   const navigation = use(NavigationContext);
-  useEffect(
-    () => navigation?.addListener('blur', () => requestClose()),
-    [navigation, requestClose],
-  );
+  const leave = useEffectEvent(onLeave);
+  useEffect(() => navigation?.addListener('blur', () => leave()), [navigation]);
 
   useLayoutEffect(() => {
     shieldLastTap();

@@ -25,7 +25,8 @@ interface SheetFrameProps {
 export function SheetFrame({ swipeToClose, onSwipedAway }: SheetFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const top = insets.top + space.lg;
   return (
     <BottomSheet
       accessible={false}
@@ -36,7 +37,9 @@ export function SheetFrame({ swipeToClose, onSwipedAway }: SheetFrameProps): Rea
       // With a mouse, dragging the content selects text.
       enableContentPanningGesture={Platform.OS !== 'web'}
       keyboardBlurBehavior="restore"
-      topInset={insets.top + space.lg}
+      // After a resize the library won't move a sheet to its very top, so a point is left spare.
+      topInset={top - 1}
+      maxDynamicContentSize={height - top}
       containerStyle={{ marginHorizontal: Math.max(0, (width - size.column) / 2) }}
       backdropComponent={Backdrop}
       backgroundComponent={Background}

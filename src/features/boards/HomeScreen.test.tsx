@@ -104,3 +104,15 @@ test('the menu renames and deletes, and a rename with no change moves nothing', 
   await press('Delete board');
   expect(titles()).toEqual(before.slice(0, -1));
 });
+
+test('a form makes way for another screen without a question, and keeps its text', async () => {
+  await openHome();
+  await press('Options for Damp patch');
+  await press('Rename');
+  await type('Title', 'Half typed');
+  await act(async () => router.push(`/board/${boards[5].id}/check-in`));
+  await press('Back');
+  await press('Options for Damp patch');
+  await press('Rename');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Half typed');
+});

@@ -35,6 +35,7 @@ export function FormSheet<Values>({
       {...sheet}
       dirty={form.dirty}
       onClose={close}
+      onLeave={onClose}
       footer={
         footer ?? (
           <Button label="Save" variant="primary" disabledReason={reason} onPress={form.submit} />

@@ -88,20 +88,4 @@ export class UnsavedForms {
       () => false,
     );
   }
-
-  // TRANSITION
-  get(key: string): unknown {
-    const fields = this.forms.get(key)?.fields;
-    if (fields?.text?.over) return { saved: JSON.parse(fields.text.over), text: fields.text.typed };
-    if (!fields || fields.text || fields.proposal) return (fields?.text ?? fields?.proposal)?.typed;
-    return Object.fromEntries(Object.entries(fields).map(([name, { typed }]) => [name, typed]));
-  }
-
-  set(key: string, value: unknown): void {
-    for (const form of upgradeUnsaved(key, value)) void this.keep(form, form.fields);
-  }
-
-  discard(key: string): void {
-    if (this.forms.delete(key)) void this.write([[UNSAVED + key, null]]);
-  }
 }
