@@ -87,7 +87,8 @@ export async function openIndexedDb(name: string, onErased?: () => void): Promis
       const cleared = before.then(async (database) => {
         await database.clear(RECORDS);
         database.close();
-        await deleteWithoutTrace(name);
+        // The records are gone, so a failure here must not be reported as if they were not.
+        await deleteWithoutTrace(name).catch(() => undefined);
       });
       connection = Promise.allSettled([cleared]).then(async () => {
         (await before).close();
