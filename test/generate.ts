@@ -46,7 +46,7 @@ export function generateBoard(
     evidence.map(() => (random() < rated ? pick(random, RATING_VALUES) : null)),
   );
   const seed = { title: sentence(random, 3, 7), hypotheses, evidence, ratings };
-  return boardFromSeed(seed, 'blank', { now, newId: testId, bayesMode: false });
+  return boardFromSeed(seed, 'blank', { now, newId: testId });
 }
 
 /** Small boards over the five years before `NOW`. Of those not `resolved`, half are open. */

@@ -18,7 +18,7 @@ const GAP = 20;
 function example(id: string): Board {
   const seed = starterExamples().find((each) => each.id === id)?.seed;
   if (!seed) throw new Error(`No starter board is called ${id}`);
-  return boardFromSeed(seed, 'library', { now: NOW, newId: testId, bayesMode: false });
+  return boardFromSeed(seed, 'library', { now: NOW, newId: testId });
 }
 
 function withoutLastColumn(board: Board): Board {

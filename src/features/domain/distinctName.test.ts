@@ -3,7 +3,7 @@ import { boardOf, NOW, testId } from '@test/builders';
 import { copyBoard } from './copy';
 import { templateFromBoard } from './template';
 
-const context = { now: NOW, newId: testId, bayesMode: false };
+const context = { now: NOW, newId: testId };
 
 test.each([
   ['Damp', [], 'Damp (copy)'],

@@ -30,7 +30,6 @@ export type BoardSeed = z.infer<typeof boardSeedSchema>;
 export interface NewBoardContext {
   now: Date;
   newId: NewId;
-  bayesMode?: boolean;
 }
 
 export function boardFromSeed(

@@ -29,7 +29,7 @@ test('each of the six examples has the single leader that its lesson speaks of',
 
 describe.each(examples)('$id', (example) => {
   const { seed, lesson } = example;
-  const board = boardFromSeed(seed, 'library', { now: NOW, newId: testId, bayesMode: false });
+  const board = boardFromSeed(seed, 'library', { now: NOW, newId: testId });
 
   test('makes a valid board of 3–5 rivals with falsifiers, and 6–8 pieces of evidence', () => {
     expect(boardSchema.safeParse(board).error).toBeUndefined();

@@ -14,6 +14,6 @@ export function starterExamples(): Example[] {
 /** The board that Use would make, for scoring and showing. It is never stored. */
 export function previewBoard({ seed }: Example): Board {
   let count = 0;
-  const context = { now: new Date(0), newId: (): string => String(count++), bayesMode: false };
+  const context = { now: new Date(0), newId: (): string => String(count++) };
   return boardFromSeed(seed, 'library', context);
 }
