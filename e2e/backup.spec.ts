@@ -3,7 +3,7 @@ import { boardOf, concluded, storedRecords, testId } from '@test/builders';
 
 import { expectAccessible } from './support/accessibility';
 import { chooseBackup, downloadFrom } from './support/backups';
-import { seedRecords, storedValues } from './support/journal';
+import { seedJournal, seedRecords, storedValues } from './support/journal';
 import { screenshots } from './support/screenshots';
 import { expect, test } from './support/test';
 
@@ -91,6 +91,9 @@ test('A backup imports, exports the same, and Delete all leaves no text behind',
     await page.goto('/settings');
     await page.getByTestId('delete-all').click();
     await expect(page.getByRole('dialog')).toContainText('3 boards');
+    await expect(page.getByRole('dialog')).toContainText(
+      /model file stays.*clear this site's data/,
+    );
     await expectAccessible(page);
     await screenshots(page, 'delete-all');
     await page.getByTestId('delete-all-confirm').click();
@@ -185,4 +188,29 @@ test('An import that is cut short says so until it is run again', async ({ page 
   await page.getByTestId('import-confirm').click();
   await expect(page.getByTestId('import-done')).toBeVisible();
   await expect(page.getByTestId('import-unfinished')).toHaveCount(0);
+});
+
+test('When the site’s storage is cleared, what is in memory can be exported', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const [opened, other] = [boardOf({ H1: '+', H2: '-' }), boardOf({ H1: '+' })];
+  await seedJournal(page, { boards: [opened, other] });
+  await page.goto('/');
+  await page.getByTestId(`board-${opened.id}`).click();
+  await expect(page.getByTestId(/^cell-/).first()).toBeVisible();
+  const browser = await context.newCDPSession(page);
+  await browser.send('Storage.clearDataForOrigin', { origin: baseURL!, storageTypes: 'all' });
+  await page.goBack();
+
+  const notice = page.getByTestId('journal-erased');
+  await expect(notice).toContainText('Still in memory: 1 board.');
+  await expectAccessible(page);
+  await screenshots(page, 'journal-erased');
+  const file = await downloadFrom(notice.getByRole('button', { name: 'Export what is left' }));
+  await page.goto('/settings');
+  await chooseBackup(page, file);
+  await page.getByTestId('import-confirm').click();
+  await expect(page.getByTestId('import-done')).toContainText('Added 1 board.');
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 
 import { clearCell } from '@/features/domain/cells';
 import { resolve } from '@/features/domain/conclusion';
@@ -8,6 +8,7 @@ import { deleteEverything } from '@/features/store/journal';
 import { updateSettings } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { backupText, textFile } from '@test/backups';
+import { press } from '@test/drive';
 import versionOne from '@test/fixtures/backup-v1.json';
 import fixture from '@test/fixtures/backup-v2.json';
 
@@ -19,11 +20,6 @@ jest.mock('./files/deviceFiles', () => ({
 const files = jest.mocked(deviceFiles);
 const release = jest.fn();
 const [open, concluded] = fixture.boards;
-
-async function press(name: string | RegExp, role = 'button') {
-  const target = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(target));
-}
 
 async function choose(text: string) {
   files.pick.mockResolvedValue({ ...textFile(text), release });

@@ -55,11 +55,11 @@ export function DataSection(): ReactNode {
   return (
     <>
       {/* Above the rows that they are about, since what follows those may be off the screen. */}
-      {erased ? <JournalErased /> : <ExportKept />}
+      {erased && <JournalErased />}
       {!erased && !state && <UnfinishedImport onImport={start} />}
       <Section title="Your data">
         {state && 'message' in state && (
-          <View role="alert" style={styles.result}>
+          <View role="alert" style={styles.notice}>
             <Notice {...RESULTS[state.stage]} message={state.message} onDismiss={close} />
           </View>
         )}
@@ -71,6 +71,12 @@ export function DataSection(): ReactNode {
           detail={exporting ?? lastExport(settings, today)}
           onPress={startExport}
         />
+        {/* Not above the row, where a double tap on Export would answer it. */}
+        {settings.unconfirmedExport && !erased && (
+          <View style={styles.notice}>
+            <ExportKept record={settings.unconfirmedExport} />
+          </View>
+        )}
         <ListRow
           testID="import-backup"
           icon={Download}
@@ -103,4 +109,4 @@ export function DataSection(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ result: { paddingVertical: space.md } });
+const styles = StyleSheet.create({ notice: { paddingVertical: space.md } });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Text } from '@/components/Text';
@@ -42,9 +43,15 @@ export function DeleteAllSheet({ onDeleted, onClose }: DeleteAllSheetProps): Rea
       onClose={onClose}
     >
       <Text tone="muted">
-        The model file stays, if you added one. It holds none of your text, and can be removed under
-        On-device model.
+        Backups that you saved elsewhere stay. The model file stays too, if you added one: it holds
+        none of your text.
       </Text>
+      {Platform.OS === 'web' && (
+        <Text tone="muted">
+          A browser may keep deleted text in its own files on this device. To be sure, also clear
+          this site&apos;s data in its settings, which removes the model file as well.
+        </Text>
+      )}
     </ConfirmSheet>
   );
 }

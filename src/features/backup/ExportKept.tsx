@@ -5,12 +5,11 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
 import { space } from '@/components/theme';
-import { updateSettings, useSetting } from '@/features/store/settings';
+import type { ExportRecord } from '@/features/store/repository/settingsSchema';
+import { updateSettings } from '@/features/store/settings';
 
 /** Asks once about each export: a refused download looks to the app just like a saved one. */
-export function ExportKept(): ReactNode {
-  const unconfirmed = useSetting('unconfirmedExport');
-  if (!unconfirmed) return null;
+export function ExportKept({ record }: { record: ExportRecord }): ReactNode {
   return (
     <Notice
       testID="export-kept"
@@ -21,7 +20,7 @@ export function ExportKept(): ReactNode {
         <Button
           compact
           label="Yes, I have it"
-          onPress={() => updateSettings({ unconfirmedExport: undefined, keptExport: unconfirmed })}
+          onPress={() => updateSettings({ unconfirmedExport: undefined, keptExport: record })}
         />
         <Button
           compact

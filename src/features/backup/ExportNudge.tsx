@@ -19,7 +19,7 @@ export function ExportNudge(): ReactNode {
   const settings = useJournalState((state) => state.settings);
   const today = useToday();
   if (erased) return null;
-  if (settings.unconfirmedExport) return <ExportKept />;
+  if (settings.unconfirmedExport) return <ExportKept record={settings.unconfirmedExport} />;
 
   const warned = settings.keptExport ?? settings.dismissed[OFFERS.regular];
   const mustWarn = evictable && summaries.length > 0 && !warned;

@@ -189,7 +189,7 @@ describe('a wrong record is named, with its cause', () => {
     ['Record 7 of "ratings": It must be an object', (b) => b.ratings.push(null as never)],
     ['at most 30 of these', (b) => b.hypotheses.push(...copies(b.hypotheses[0], 28))],
     ['at most 300 of these', (b) => b.evidence.push(...copies(b.evidence[0], 299))],
-    ['Record 102 of "earlierCalls"', (b) => b.earlierCalls.push(...copies(b.earlierCalls[0], 99))],
+    ['at most 50 of these', (b) => b.earlierCalls.push(...copies(b.earlierCalls[0], 49))],
     ['ruled out with no steelMan', (b) => delete b.hypotheses[2].steelMan],
     ['falsifies a hypothesis that', (b) => (b.evidence[1].falsifiesHypothesisIds = [UNKNOWN])],
     ['not name an active hypothesis', (b) => (b.conclusions[0].hypothesisId = UNKNOWN)],
