@@ -10,6 +10,7 @@ import type { Decision } from '@/features/domain/calibration';
 import { useBoardTexts } from '@/features/store/useBoardTexts';
 import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
 
+const FIRST_PAGE = 5;
 const EXCERPT_LINES = 4;
 
 interface MissesProps {
@@ -35,6 +36,12 @@ function Excerpt({ label, text, testID }: ExcerptProps): ReactNode {
   );
 }
 
+function MissBadge({ confidence }: { confidence: number }): ReactNode {
+  const label = `${confidence}% · ${OUTCOME_LABELS.wrong}`;
+  if (confidence < 50) return <Badge label={`${label}, as you expected`} />;
+  return <Badge label={label} tone="danger" />;
+}
+
 function MissCards({ misses, onOpen }: MissesProps): ReactNode {
   const texts = useBoardTexts(misses.map(({ board }) => board.id));
   return misses.map(({ board: { id, title, leader }, confidence }) => (
@@ -43,7 +50,7 @@ function MissCards({ misses, onOpen }: MissesProps): ReactNode {
         <Text strong style={styles.title}>
           {title}
         </Text>
-        <Badge label={`${confidence}% · ${OUTCOME_LABELS.wrong}`} tone="danger" />
+        <MissBadge confidence={confidence} />
       </Row>
       <Excerpt label="Your call" text={leader} />
       <Excerpt label="You feared" text={texts?.get(id)?.preMortem} testID="feared" />
@@ -64,7 +71,9 @@ export function Misses({ misses, onOpen }: MissesProps): ReactNode {
           None yet. Each will show here, its pre-mortem beside what happened.
         </Text>
       )}
-      <ShowMore items={misses}>{(shown) => <MissCards misses={shown} onOpen={onOpen} />}</ShowMore>
+      <ShowMore items={misses} first={FIRST_PAGE}>
+        {(shown) => <MissCards misses={shown} onOpen={onOpen} />}
+      </ShowMore>
     </Column>
   );
 }

@@ -10,8 +10,8 @@ import { decisionsIn } from './periods';
 import { cameTrueIn, followingMoral, leftOut } from './sentences';
 
 test.each([
-  [/better when you followed/, callsAt(70, 22, 17), callsAt(70, 6, 0)],
-  [/better when you overrode/, callsAt(70, 20, 6), callsAt(70, 12, 12)],
+  [/more often when you followed/, callsAt(70, 22, 17), callsAt(70, 6, 0)],
+  [/more often when you overrode/, callsAt(70, 20, 6), callsAt(70, 12, 12)],
   [/Neither way/, callsAt(70, 22, 17), callsAt(70, 6, 2)],
   [/Too few/, callsAt(70, 100, 100), callsAt(70, 4, 0)],
 ])('no moral is drawn from a few: %s', (wording, followed, overrode) => {

@@ -55,14 +55,16 @@ export function leftOut(summaries: BoardSummary[], today: Day): string | undefin
 
 const FEWEST_TO_COMPARE = 5;
 
-/** One way is called the better only when their 95% intervals don't meet. */
+/** One way is said to be ahead only when their 95% intervals don't meet. */
 export function followingMoral(followed: Call[], overrode: Call[]): string {
   if (Math.min(followed.length, overrode.length) < FEWEST_TO_COMPARE) {
     return `Too few to compare: that takes at least ${FEWEST_TO_COMPARE} of each.`;
   }
   const following = hitRateInterval(totalsOf(followed));
   const overriding = hitRateInterval(totalsOf(overrode));
-  if (following.low > overriding.high) return 'You have done better when you followed it.';
-  if (overriding.low > following.high) return 'You have done better when you overrode it.';
+  if (following.low > overriding.high)
+    return 'You have been right more often when you followed it.';
+  if (overriding.low > following.high)
+    return 'You have been right more often when you overrode it.';
   return 'Neither way is clearly ahead yet.';
 }

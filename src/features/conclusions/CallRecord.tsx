@@ -22,8 +22,10 @@ export interface ConcludedProps {
   conclusion: Conclusion;
 }
 
+const OUTCOME_TONES = { right: 'positive', wrong: 'danger', unclear: 'muted' } as const;
+
 export function OutcomeBadge({ outcome }: { outcome: Outcome }): ReactNode {
-  return <Badge label={OUTCOME_LABELS[outcome]} tone={outcome === 'wrong' ? 'danger' : 'muted'} />;
+  return <Badge label={OUTCOME_LABELS[outcome]} tone={OUTCOME_TONES[outcome]} />;
 }
 
 export function CallBadges({ board, conclusion }: ConcludedProps): ReactNode {

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { showToast } from '@/components/toast';
 import { reopen, reopenProblem } from '@/features/domain/conclusion';
 import { TEXT_RULES } from '@/features/domain/limits';
 import { FormSheet } from '@/features/forms/FormSheet';
@@ -39,7 +40,10 @@ export function ReopenSheet({
     saved: { note: '' },
     rules: { note: TEXT_RULES.note },
     save: ({ note }) => editOnceSaved(board.id, (latest, now) => reopen(latest, now, note)),
-    onSaved: onReopened,
+    onSaved: () => {
+      onReopened();
+      showToast('Reopened. Your call stays on record.');
+    },
   });
   const full = reopenProblem(board);
   const effect = `Reopening deletes the conclusion and its reminder. Your call at ${conclusion.confidence}% stays in the board's history.`;
