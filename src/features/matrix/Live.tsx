@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import type { Matrix, MatrixState } from './matrixStore';
+import type { MatrixState } from './matrixStore';
+import type { Readable } from './viewsByKey';
 
 interface LiveProps {
-  matrix: Matrix;
+  matrix: Readable<MatrixState>;
   text: (state: MatrixState) => string | number | undefined;
 }
 

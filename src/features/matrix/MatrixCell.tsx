@@ -38,8 +38,8 @@ export const MatrixCell = memo(function MatrixCell({
   ...roles
 }: MatrixCellProps): ReactNode {
   const evidenceId = evidence.id;
-  // One short string, since every mounted cell works it out at every tap.
-  const look = useStore(matrix, ({ hypotheses, cell }) => {
+  // One short string, so that the cell renders only when its look changes.
+  const look = useStore(matrix.ofRow(hypothesisId), ({ hypotheses, cell }) => {
     const row = hypotheses.get(hypothesisId);
     const ringed = cell?.evidenceId === evidenceId && cell.hypothesisId === hypothesisId;
     return `${row?.ratings[column] ?? ''}${row?.ratingNotes?.[evidenceId] ? '*' : ''}${ringed ? '!' : ''}`;

@@ -8,6 +8,7 @@ import { useJournalState } from '@/features/store/state';
 
 import { rowsOf, sameHeadings, type Row } from './rows';
 import { cellBeingRated, createSheets, type MatrixSheet, type Sheets } from './sheets';
+import { viewsByKey, type Readable } from './viewsByKey';
 
 export interface MatrixState {
   /** Always the latest. */
@@ -26,6 +27,8 @@ export interface MatrixState {
 export interface Matrix extends StoreApi<MatrixState> {
   boardId: string;
   sheets: Sheets;
+  /** For a row's own cells, tally and verdict. Whatever depends on other rows reads the whole. */
+  ofRow: (id: string) => Readable<MatrixState>;
   setTyping: (typing: boolean) => void;
   /** Lets `work` change both the board and the sheet, and tells the parts once. */
   together: <Result>(work: () => Result) => Result;
@@ -48,6 +51,17 @@ function stateOf({ board, sheet, typing }: Sources, before?: MatrixState): Matri
   };
 }
 
+function concernsRow(id: string, state: MatrixState, before: MatrixState): boolean {
+  return (
+    state.hypotheses.get(id) !== before.hypotheses.get(id) ||
+    state.cell?.hypothesisId === id ||
+    before.cell?.hypothesisId === id ||
+    state.board.evidence !== before.board.evidence ||
+    state.board.conclusion !== before.board.conclusion ||
+    state.board.kind !== before.board.kind
+  );
+}
+
 function loadedBoard(boardId: string): Board | undefined {
   return useJournalState.getState().loaded[boardId]?.board;
 }
@@ -67,6 +81,7 @@ function createMatrix(boardId: string): Matrix {
     ...store,
     boardId,
     sheets,
+    ofRow: viewsByKey(store, concernsRow),
     setBoard: (latest) => update({ board: latest }),
     setTyping: (typing) => update({ typing }),
     together: (work) => {

@@ -32,8 +32,9 @@ interface RowMarkersProps {
 /** The line under a row's scores: its verdict, its gaps, its falsifier and the bias flag. */
 export function RowMarkers({ matrix, row: { id, falsifier, place } }: RowMarkersProps): ReactNode {
   const { roomForGaps, roomForSuggestions, roomForBias } = place;
-  const verdict = useStore(matrix, ({ board }) => verdictOn(board, id));
-  const oneSided = useStore(matrix, (state) => tallyIn(state, id)?.oneSided);
+  const own = matrix.ofRow(id);
+  const verdict = useStore(own, ({ board }) => verdictOn(board, id));
+  const oneSided = useStore(own, (state) => tallyIn(state, id)?.oneSided);
   const biasWidth = { width: ICON + space.xs + BIAS_WORD * useTextScale() };
   const observed = wasObserved(falsifier);
   const progress = (state: MatrixState): string => {
@@ -51,7 +52,7 @@ export function RowMarkers({ matrix, row: { id, falsifier, place } }: RowMarkers
       {verdict && <Badge testID={`verdict-on-${id}`} label={verdict} tone="accent" />}
       {(roomForGaps || roomForSuggestions) && (
         <Text variant="small" tone="muted" style={styles.figures}>
-          <Live matrix={matrix} text={progress} />
+          <Live matrix={own} text={progress} />
         </Text>
       )}
       {(falsifier !== 'notSet' || oneSided || roomForBias) && (

@@ -15,6 +15,7 @@ interface RowScoresProps {
 }
 
 export function RowScores({ matrix, id, active, bayes }: RowScoresProps): ReactNode {
+  const own = matrix.ofRow(id);
   const posterior = ({ board }: MatrixState): string => {
     const posteriors = posteriorsOf(board);
     return formatPosterior(posteriors.get(id) ?? 0, posteriors.size);
@@ -33,12 +34,12 @@ export function RowScores({ matrix, id, active, bayes }: RowScoresProps): ReactN
       <Span strong tone={active ? 'text' : 'muted'}>
         {'Refutation\u00a0'}
         <Span testID={`refutation-${id}`}>
-          <Live matrix={matrix} text={(state) => tallyIn(state, id)?.refutation} />
+          <Live matrix={own} text={(state) => tallyIn(state, id)?.refutation} />
         </Span>
       </Span>
       {' · Support\u00a0'}
       <Span testID={`support-${id}`}>
-        <Live matrix={matrix} text={(state) => tallyIn(state, id)?.support} />
+        <Live matrix={own} text={(state) => tallyIn(state, id)?.support} />
       </Span>
     </Text>
   );

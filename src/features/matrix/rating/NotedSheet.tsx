@@ -65,7 +65,7 @@ export function NotedSheet({
     if (saved && typed) keepUnsavedNote(boardId, typed.cell);
   };
   const rate = useLatest((value: RatingValue, by: 'tap' | 'key' = 'tap'): void => {
-    if (form.check()) void onRate(value, typed, by).then(forgetTyped);
+    if (!typed || form.check()) void onRate(value, typed, by).then(forgetTyped);
   });
   const saveNote = (): void => {
     if (typed && form.check()) void onSaveNote(typed).then(forgetTyped);
