@@ -74,7 +74,7 @@ export function EntrySheet({
             variant="primary"
             onPress={() => {
               add();
-              if (!table) field.current?.focus();
+              if (!table || error) field.current?.focus();
             }}
           />
         </>
