@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -37,7 +38,9 @@ export function BoardList({ summaries, notices }: BoardListProps): ReactNode {
   const [filter, setFilter] = useState<StatusFilter>('all');
   const searching = query !== '';
   const { found, complete } = useBoardSearch(summaries, query);
-  const shown = withStatus(searching ? found : dueFirst(summaries, today), filter);
+  // Most letters leave the same boards, and then the list need not render.
+  const sameIfEqual = useShallow((boards: BoardSummary[]) => boards);
+  const shown = sameIfEqual(withStatus(searching ? found : dueFirst(summaries, today), filter));
 
   // A search or a filter gives way to a new board that it would hide.
   const [seen, setSeen] = useState({ summaries, resets: 0 });

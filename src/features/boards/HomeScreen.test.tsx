@@ -1,4 +1,5 @@
 import { boardOf, concluded, daysAfter } from '@test/builders';
+import { countRenders } from '@test/countRenders';
 import { inListOrder, press, type } from '@test/drive';
 import { router } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
@@ -59,6 +60,17 @@ test('search finds the words of a pre-mortem', async () => {
   await openHome();
   await type('Search boards', 'easiest');
   await screen.findByText('4 boards found');
+});
+
+test('a letter renders no card that stays, and no list when all stay', async () => {
+  await openHome();
+  await type('Search boards', 'wen');
+  await screen.findByText('2 boards found');
+  const same = await countRenders(() => type('Search boards', 'went'));
+  const fewer = await countRenders(() => type('Search boards', 'went wel'));
+  expect(titles()).toEqual(['Went well']);
+  expect(same).not.toContain('List');
+  expect(fewer).not.toContain('BoardCard');
 });
 
 test('a search or a filter gives way to a new board only if it would hide it', async () => {

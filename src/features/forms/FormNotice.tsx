@@ -1,9 +1,7 @@
-import History from 'lucide-react-native/icons/history';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { shieldLastTap } from '@/components/platform/lastTap';
 import { Row } from '@/components/Stack';
@@ -36,13 +34,13 @@ export function FormNotice<Values>({ form }: { form: Form<Values> }): ReactNode 
   };
   return (
     <Row wrap testID="unsaved-text" style={styles.row}>
-      <Icon icon={History} tone="muted" size={16} />
-      <Text variant="small" tone="muted" style={styles.message}>
+      <Text variant="small" tone="muted">
         {discarded ? 'Unsaved changes discarded.' : 'Your unsaved changes are back.'}
       </Text>
       <Button
         variant="quiet"
         compact
+        style={styles.action}
         label={discarded ? 'Undo' : 'Discard'}
         onPress={discarded ? () => form.change(discarded) : discard}
       />
@@ -52,6 +50,6 @@ export function FormNotice<Values>({ form }: { form: Form<Values> }): ReactNode 
 
 // The button's touch area overhangs, so that its word lines up with the fields' edge.
 const styles = StyleSheet.create({
-  row: { rowGap: 0, marginVertical: -space.sm, marginEnd: -9 },
-  message: { flexGrow: 1, flexBasis: 132 },
+  row: { justifyContent: 'space-between', rowGap: 0, marginVertical: -space.sm },
+  action: { marginHorizontal: -9 },
 });
