@@ -2,23 +2,25 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
-const caseSchema = z.object({
-  text: z.string(),
-  id: z.string().optional(),
-  /** Prompts are only ever adjusted against the tuned half. */
-  half: z.enum(['tuned', 'untuned']).optional(),
-  /** Model-labelled. A string for each hypothesis: `+` for, `-` against, `.` not clear-cut. */
-  clearCut: z
-    .object({
-      hypotheses: z.array(z.string()),
-      evidence: z.array(z.string()),
-      signs: z.array(z.string().regex(/^[-+.]+$/)),
-    })
-    .optional(),
-});
+const caseSchema = z
+  .object({
+    /** A description, or the question of a given board. */
+    text: z.string().optional(),
+    id: z.string().optional(),
+    /** Prompts and thresholds are only ever adjusted against the tuned half. */
+    half: z.enum(['tuned', 'untuned']).optional(),
+    /** With both of these, only the rating step runs. */
+    hypotheses: z.array(z.string()).optional(),
+    evidence: z.array(z.string()).optional(),
+    kind: z.string().optional(),
+    /** Model-labelled, a row a hypothesis: `+` for, `-` against, `0` irrelevant, `.` open. */
+    signs: z.array(z.string().regex(/^[-+0.]+$/)).optional(),
+    /** The position of the true hypothesis, or the best option. */
+    truth: z.int().optional(),
+  })
+  .refine(({ text, hypotheses, evidence }) => text !== undefined || (hypotheses && evidence));
 
 export type Case = z.infer<typeof caseSchema>;
-export type ClearCut = NonNullable<Case['clearCut']>;
 
 export function readCases(path: string): Case[] {
   return readFileSync(path, 'utf8')

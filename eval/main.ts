@@ -1,70 +1,52 @@
-import { basename, join } from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { basename } from 'node:path';
 
-import type { GrammarModel } from '@/features/drafting/engines/grammarEngine';
-import { loadLlama, type InitLlama } from '@/features/drafting/engines/llama';
-import { TIMEOUT_MS } from '@/features/drafting/pipeline/limits';
+import { passesTrial } from '@/features/drafting/pipeline/trial';
 
 import { baseline } from './baseline';
 import type { Case } from './cases';
-import type { Result } from './measures';
+import { formModel, loadDesktop, type Desktop } from './desktop';
+import { isGiven, type Result } from './measures';
 import type { Method } from './method';
-import { readOptions, type Options } from './options';
+import { readOptions } from './options';
 import { pipeline } from './pipeline';
-import { printDraft, printJson, printTables } from './report';
+import { printBoard, printJson, printTables } from './report';
 
-let tokensGenerated = 0;
-
-/** The phone's adapter, over the desktop's llama.cpp, counting what it generates. */
-async function loadModel({ model: path, threads }: Options): Promise<GrammarModel> {
-  // Named at run time: this package is installed on first use, so it may be absent for tsc.
-  const runtime: { initLlama: InitLlama } = await import(
-    pathToFileURL(join(__dirname, 'runtime', 'index.mjs')).href
-  );
-  const initLlama: InitLlama = (params, onProgress) =>
-    runtime.initLlama({ ...params, n_threads: threads }, onProgress);
-  const model = await loadLlama(initLlama, path, { onProgress: () => {} });
-  return {
-    ...model,
-    complete: (completion, signal, onToken) =>
-      model.complete(completion, signal, (token) => {
-        tokensGenerated += 1;
-        onToken(token);
-      }),
-  };
-}
-
-async function runCase(method: Method, each: Case, json: boolean): Promise<Result> {
-  const failed = (error: Error): undefined => {
-    console.error(`${method.name} failed on ${each.id ?? 'a case'}: ${error.message}`);
-  };
-  await method.warmUp();
-  const [started, tokensBefore] = [performance.now(), tokensGenerated];
-  const draft = await method.draft(each.text).catch(failed);
-  const seconds = (performance.now() - started) / 1000;
-  const tokens = tokensGenerated - tokensBefore;
-  const fixedRatings =
-    each.clearCut && !json ? await method.rate(each.text, each.clearCut).catch(failed) : undefined;
-  return { case: each, draft, seconds, tokens, fixedRatings };
+async function runCase(method: Method, each: Case, desktop: Desktop): Promise<Result> {
+  const [started, tokensBefore] = [performance.now(), desktop.tokensGenerated()];
+  let reviewed: number | undefined;
+  const board = await method
+    .run(each, () => (reviewed = performance.now()))
+    .catch((error: Error) => {
+      console.error(`${method.name} failed on ${each.id ?? 'a case'}: ${error.message}`);
+      return undefined;
+    });
+  const seconds = ((reviewed ?? performance.now()) - started) / 1000;
+  return { case: each, board, seconds, tokens: desktop.tokensGenerated() - tokensBefore };
 }
 
 async function main(): Promise<void> {
   const options = readOptions();
-  const model = await loadModel(options);
-  const setup = { model, seed: options.seed, timeoutMs: options.untimed ? Infinity : TIMEOUT_MS };
-  const methods = [pipeline(setup, options.rows), ...(options.baseline ? [baseline(setup)] : [])];
-  const results = new Map(methods.map(({ name }): [string, Result[]] => [name, []]));
+  const desktop = await loadDesktop(options.model, options.threads);
+  const model = options.form ? formModel(desktop, options.seed) : desktop.model;
+  const shipped = pipeline(model, options);
+  const all = [shipped, ...(options.baseline ? [baseline(desktop.chat, options.seed)] : [])];
+  const results = new Map(all.map(({ name }): [string, Result[]] => [name, []]));
+  for (const method of options.cases.every(isGiven) ? [shipped] : all) await method.warmUp();
   // Case by case, so that a change in the machine's load falls on both methods.
   for (const each of options.cases) {
-    for (const method of methods) {
-      const result = await runCase(method, each, options.json);
+    for (const method of isGiven(each) ? [shipped] : all) {
+      const result = await runCase(method, each, desktop);
       results.get(method.name)?.push(result);
       if (options.json) printJson(result);
-      else printDraft(method.name, result);
+      else printBoard(method.name, result);
     }
   }
   if (!options.json) {
     printTables(results);
+    if (options.ratings) {
+      const loading = { signal: new AbortController().signal, onProgress: () => {} };
+      console.log(`The trial: ${(await passesTrial(model, loading)) ? 'passed' : 'failed'}`);
+    }
     const megabytes = Math.round(process.resourceUsage().maxRSS / 1024);
     console.log(
       `${basename(options.model)}, ${options.threads} threads, peak memory ${megabytes} MB`,

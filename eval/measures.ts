@@ -1,27 +1,31 @@
-import { splitClauses } from '@/features/drafting/pipeline/clauses';
-import { EVIDENCE, HYPOTHESES } from '@/features/drafting/pipeline/limits';
-import type { DraftBoard } from '@/features/drafting/pipeline/types';
 import { TEXT_RULES, textProblem, type TextRule } from '@/features/domain/limits';
 import type { RatingValue } from '@/features/domain/ratings';
+import { LABELS } from '@/features/drafting/pipeline/examples';
+import { EVIDENCE, HYPOTHESES } from '@/features/drafting/pipeline/limits';
+import { splitSentences } from '@/features/drafting/pipeline/sentences';
 import { foldText } from '@/utils/text';
 
 import type { Case } from './cases';
+import type { Board } from './method';
 
 export interface Result {
   case: Case;
-  draft?: DraftBoard;
+  board?: Board;
+  /** Until the review opens; for a given board, until it is rated. */
   seconds: number;
   tokens: number;
-  /** For the case's fixed hypotheses and evidence. */
-  fixedRatings?: DraftBoard['ratings'];
 }
 
-const SIGNS: Partial<Record<RatingValue, string>> = {
-  strongFor: '+',
-  for: '+',
-  against: '-',
-  strongAgainst: '-',
+const POINTS: Partial<Record<RatingValue, number>> = {
+  strongFor: 2,
+  for: 1,
+  against: -1,
+  strongAgainst: -2,
 };
+const points = (value: RatingValue | null | undefined): number => (value && POINTS[value]) ?? 0;
+const sum = (values: number[]): number => values.reduce((a, b) => a + b, 0);
+
+export const isGiven = ({ hypotheses, evidence }: Case): boolean => !!hypotheses && !!evidence;
 
 const comparable = (text: string): string =>
   foldText(text)
@@ -38,64 +42,79 @@ function isValidList(
   return fits && distinct >= count.min && titles.length <= count.max;
 }
 
-/** Within the limits, counting a repeated line once. */
-export function isValid(draft: DraftBoard | undefined): draft is DraftBoard {
-  if (!draft) return false;
-  const evidence = draft.evidence.map(({ title }) => title);
+/** A draft must be within the limits, counting a repeated line once. */
+export function isValid({ case: each, board }: Result): boolean {
+  if (!board || isGiven(each)) return !!board;
   return (
-    isValidList(draft.hypotheses, TEXT_RULES.hypothesisTitle, HYPOTHESES) &&
-    isValidList(evidence, TEXT_RULES.evidenceTitle, EVIDENCE)
+    isValidList(board.hypotheses, TEXT_RULES.hypothesisTitle, HYPOTHESES) &&
+    isValidList(board.evidence, TEXT_RULES.evidenceTitle, EVIDENCE)
   );
 }
 
-function isFull(draft: DraftBoard | undefined): boolean {
-  if (!isValid(draft) || new Set(draft.hypotheses.map(comparable)).size < 3) return false;
-  const cells = draft.ratings.flat();
-  return cells.filter(Boolean).length >= 0.9 * cells.length;
+function wholeOrUnrated({ case: { text = '' }, board }: Result): boolean[] {
+  const whole = splitSentences(text).map(({ title }) => comparable(title));
+  return (board?.evidence ?? []).map(
+    (title, column) =>
+      whole.includes(comparable(title)) ||
+      (title.startsWith(LABELS.check) && !board?.ratings.some((row) => row[column])),
+  );
 }
 
-function ownWords({ case: { text }, draft }: Result): boolean[] {
-  const statements = splitClauses(text).filter(({ isStatement }) => isStatement);
-  if (!draft || statements.length < EVIDENCE.min) return [];
-  return draft.evidence.map(({ title }) => comparable(text).includes(comparable(title)));
+function labelledCells({ case: { signs = [] }, board }: Result): { label: string; sign: number }[] {
+  return signs.flatMap((labels, row) =>
+    [...labels].map((label, column) => ({
+      label,
+      sign: Math.sign(points(board?.ratings[row]?.[column])),
+    })),
+  );
 }
 
-function clearCutCells(result: Result): { wanted: string; given?: string }[] {
-  return (result.case.clearCut?.signs ?? [])
-    .flatMap((signs, row) =>
-      [...signs].map((wanted, column) => {
-        const value = result.fixedRatings?.[row]?.[column];
-        return { wanted, given: value ? SIGNS[value] : undefined };
-      }),
-    )
-    .filter(({ wanted }) => wanted !== '.');
-}
-
-function share(flags: boolean[]): string {
-  const count = flags.filter(Boolean).length;
-  return flags.length
-    ? `${Math.round((100 * count) / flags.length)}% (${count}/${flags.length})`
-    : '–';
-}
-
-const mean = (values: number[]): number => values.reduce((a, b) => a + b, 0) / values.length;
-
-export function summarise(results: Result[]): Record<string, string> {
-  const cells = results.flatMap(clearCutCells);
-  const isFor = cells.map(({ wanted }) => wanted === '+');
-  const commonest = isFor.filter(Boolean).length * 2 >= cells.length;
-  const tokens = results.map((each) => each.tokens);
-  const seconds = results.map((each) => each.seconds);
-  return {
-    'valid boards': share(results.map(({ draft }) => isValid(draft))),
-    '3+ hypotheses, 90% rated': share(results.map(({ draft }) => isFull(draft))),
-    "evidence in the user's words": share(results.flatMap(ownWords)),
-    'clear-cut ratings, right sign': share(cells.map(({ wanted, given }) => wanted === given)),
-    'clear-cut ratings, wrong sign': share(
-      cells.map(({ wanted, given }) => !!given && wanted !== given),
+function truthLeads({ case: { truth }, board }: Result): boolean[] {
+  if (truth === undefined) return [];
+  const scores = (board?.ratings ?? []).map((row) => ({
+    refutation: sum(row.map((value) => Math.max(0, -points(value)))),
+    support: sum(row.map((value) => Math.max(0, points(value)))),
+  }));
+  const [best] = scores.splice(truth, 1);
+  if (!best) return [false];
+  return [
+    scores.every(
+      (rival) => (rival.refutation - best.refutation || best.support - rival.support) > 0,
     ),
-    'always the commonest sign': share(isFor.map((each) => each === commonest)),
-    'tokens, mean / most': `${Math.round(mean(tokens))} / ${Math.max(...tokens)}`,
-    'seconds, mean / most': `${mean(seconds).toFixed(1)} / ${Math.max(...seconds).toFixed(1)}`,
+  ];
+}
+
+function share(flags: boolean[]): string | undefined {
+  const count = flags.filter(Boolean).length;
+  if (flags.length === 0) return undefined;
+  return `${Math.round((100 * count) / flags.length)}% (${count}/${flags.length})`;
+}
+
+function meanAndMost(values: number[]): string | undefined {
+  if (values.length === 0) return undefined;
+  return `${(sum(values) / values.length).toFixed(1)} / ${Math.max(...values).toFixed(1)}`;
+}
+
+/** Each measure, or nothing where no case bears on it. */
+export function summarise(results: Result[]): Record<string, string | undefined> {
+  const drafts = results.filter((result) => !isGiven(result.case));
+  const given = results.filter((result) => isGiven(result.case));
+  const cells = given.flatMap(labelledCells);
+  const signed = (labels: string): boolean[] =>
+    cells.filter(({ label }) => labels.includes(label)).map(({ sign }) => sign !== 0);
+  const suggested = cells.filter(({ label, sign }) => '+-'.includes(label) && sign !== 0);
+  return {
+    'suggestions on clear cells with the right sign': share(
+      suggested.map(({ label, sign }) => sign > 0 === (label === '+')),
+    ),
+    'clear cells with a suggestion': share(signed('+-')),
+    "irrelevant facts' cells with a sign": share(signed('0')),
+    'open cells with a sign': share(signed('.')),
+    'true hypothesis alone in first place': share(given.flatMap(truthLeads)),
+    'seconds to rate, mean / most': meanAndMost(given.map(({ seconds }) => seconds)),
+    'valid drafts': share(drafts.map(isValid)),
+    'evidence whole, or an unrated check': share(drafts.flatMap(wholeOrUnrated)),
+    'tokens a draft, mean / most': meanAndMost(drafts.map(({ tokens }) => tokens)),
+    'seconds to the review, mean / most': meanAndMost(drafts.map(({ seconds }) => seconds)),
   };
 }

@@ -1,21 +1,20 @@
-import type { GrammarModel } from '@/features/drafting/engines/grammarEngine';
-import type { DraftBoard } from '@/features/drafting/pipeline/types';
+import type { RatingValue } from '@/features/domain/ratings';
 
-import type { ClearCut } from './cases';
+import type { Case } from './cases';
+
+export interface Board {
+  title: string;
+  hypotheses: string[];
+  evidence: string[];
+  /** A row for each hypothesis. */
+  ratings: (RatingValue | null)[][];
+}
 
 /** A way of getting a board out of a model. */
 export interface Method {
   name: string;
-  /** Reads the fixed part of the prompt, off the clock. */
+  /** Reads the fixed part of a draft's prompt, off the clock. */
   warmUp: () => Promise<unknown>;
-  draft: (text: string) => Promise<DraftBoard>;
-  rate: (text: string, fixed: ClearCut) => Promise<DraftBoard['ratings']>;
+  /** Calls `onReview` if the review could open before the board is complete. */
+  run: (each: Case, onReview: () => void) => Promise<Board>;
 }
-
-export interface MethodSetup {
-  model: GrammarModel;
-  seed: number;
-  timeoutMs: number;
-}
-
-export const NEVER_ABORTED = new AbortController().signal;

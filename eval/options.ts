@@ -6,14 +6,18 @@ import { parseArgs } from 'node:util';
 import { readCases, type Case } from './cases';
 
 const USAGE = `Usage: npm run eval:drafting -- --model FILE.gguf [options]
-  --cases FILE    JSON Lines of {"text": …}, in place of the bundled cases
+  --cases FILE    JSON Lines of {"text": …}, in place of the bundled cases. A case that gives
+                  "hypotheses" and "evidence" (and "kind": "choice") is only rated
   --json          print a line for each case, and skip the baseline
   --half NAME     only the tuned or the untuned half
   --untimed       lift the 30 s limit, so that a slow machine doesn't lower the quality figures
   --no-baseline   skip the baseline
-  --rows          rate a row at a time
+  --no-ratings    stop where the review opens
+  --form          ask as Apple's model is asked, without odds
   --threads N     processor threads; by default up to 4
   --seed N        sampling seed; by default 1`;
+
+const BUNDLED = ['cases.jsonl', 'boards.jsonl'].map((name) => join(__dirname, name));
 
 export interface Options {
   model: string;
@@ -21,7 +25,8 @@ export interface Options {
   json: boolean;
   untimed: boolean;
   baseline: boolean;
-  rows: boolean;
+  ratings: boolean;
+  form: boolean;
   threads: number;
   seed: number;
 }
@@ -50,12 +55,13 @@ export function readOptions(): Options {
       json: flag,
       untimed: flag,
       'no-baseline': flag,
-      rows: flag,
+      'no-ratings': flag,
+      form: flag,
     },
   });
   if (!values.model) throw new Error(USAGE);
-  const path = values.cases ? existingFile(values.cases) : join(__dirname, 'cases.jsonl');
-  const cases = readCases(path).filter(({ half }) => !values.half || half === values.half);
+  const paths = values.cases ? [existingFile(values.cases)] : BUNDLED;
+  const cases = paths.flatMap(readCases).filter(({ half }) => !values.half || half === values.half);
   if (cases.length === 0) throw new Error('There are no cases to run.');
   return {
     model: existingFile(values.model),
@@ -63,7 +69,8 @@ export function readOptions(): Options {
     json: values.json,
     untimed: values.untimed,
     baseline: !values['no-baseline'] && !values.json,
-    rows: values.rows,
+    ratings: !values['no-ratings'],
+    form: values.form,
     threads: count('threads', values.threads),
     seed: count('seed', values.seed),
   };

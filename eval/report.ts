@@ -2,29 +2,30 @@ import { RATING_MARKS } from '@/features/vocabulary/ratingMarks';
 
 import { isValid, summarise, type Result } from './measures';
 
-export function printJson({ draft, seconds, tokens }: Result): void {
+export function printJson(result: Result): void {
+  const { board, seconds, tokens } = result;
   console.log(
     JSON.stringify({
-      ok: isValid(draft),
+      ok: isValid(result),
       seconds: Number(seconds.toFixed(2)),
       tokens,
-      hypotheses: draft?.hypotheses ?? [],
-      evidence: draft?.evidence.map(({ title }) => title) ?? [],
-      ratings: draft?.ratings ?? [],
+      hypotheses: board?.hypotheses ?? [],
+      evidence: board?.evidence ?? [],
+      ratings: board?.ratings ?? [],
     }),
   );
 }
 
 /** Whether hypotheses are rivals, and evidence makes sense, can only be judged by reading. */
-export function printDraft(method: string, { case: { id }, draft, seconds, tokens }: Result): void {
+export function printBoard(method: string, { case: { id }, board, seconds, tokens }: Result): void {
   console.log(`\n${id ?? 'Case'} · ${method} · ${tokens} tokens · ${seconds.toFixed(1)} s`);
-  if (!draft) return;
-  console.log(`  ${draft.title}`);
-  draft.hypotheses.forEach((title, row) => {
-    const cells = draft.ratings[row]?.map((value) => (value ? RATING_MARKS[value].glyph : '·'));
+  if (!board) return;
+  console.log(`  ${board.title}`);
+  board.hypotheses.forEach((title, row) => {
+    const cells = board.ratings[row]?.map((value) => (value ? RATING_MARKS[value].glyph : '·'));
     console.log(`  H ${title}  [${cells?.join(' ')}]`);
   });
-  for (const { title } of draft.evidence) console.log(`  E ${title}`);
+  for (const title of board.evidence) console.log(`  E ${title}`);
 }
 
 export function printTables(byMethod: Map<string, Result[]>): void {
@@ -33,8 +34,9 @@ export function printTables(byMethod: Map<string, Result[]>): void {
     const table: Record<string, Record<string, string>> = {};
     for (const [method, results] of byMethod) {
       const figures = summarise(results.filter((result) => result.case.half === half));
-      for (const [measure, value] of Object.entries(figures))
-        (table[measure] ??= {})[method] = value;
+      for (const [measure, value] of Object.entries(figures)) {
+        if (value) (table[measure] ??= {})[method] = value;
+      }
     }
     console.log(`\n${half ? `The ${half} half` : 'All cases'}`);
     console.table(table);

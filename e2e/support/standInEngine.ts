@@ -18,7 +18,7 @@ const STAND_IN = `class {
     const { behaviour } = window;
     const hold = () => new Promise((go) => (window.letGo = () => { window.behaviour = 'fixed'; go(); }));
     if (!stream) {
-      if (behaviour === 'slowToRate' && /sourdough[^]*, so$/.test(prompt)) await hold();
+      if (behaviour === 'slowToRate' && /sourdough[^]*, so we can$/.test(prompt)) await hold();
       const top_logprobs = (${fixedOdds})(prompt).map(({ token, probability }) => ({ token, logprob: Math.log(probability) }));
       return { choices: [{ logprobs: { content: [{ top_logprobs }] } }] };
     }

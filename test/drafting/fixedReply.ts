@@ -1,35 +1,12 @@
 export const SITUATION =
   'My sourdough has stopped rising. The starter smells of vinegar. The kitchen is cold at night. I changed to a new flour. The oven is new. What is going on?';
 
-/** A well-behaved model's reply to a grammar. Self-contained, since browser tests send its source. */
-export function fixedReply(grammar: string): string {
-  const lines = (lead: string, items: string[]) => items.map((item) => lead + item).join('\n');
-  if (grammar.includes('"Question: "')) return 'Question: Why is the sourdough flat?';
-  if (grammar.includes('"Maybe "')) {
-    return lines('Maybe ', [
-      'the yeast has died',
-      'it proves too briefly',
-      'rye absorbs more water',
-      'chlorine is to blame',
-    ]);
-  }
-  if (grammar.includes('"It is best to "'))
-    return lines('It is best to ', ['go', 'stay put', 'ask around']);
-  if (grammar.includes('"Check whether "')) {
-    return lines('Check whether ', [
-      'the pay is higher',
-      'the team is growing',
-      'the commute is short',
-    ]);
-  }
-  if (grammar.includes('from-0')) return '2 3 4 5';
-  return grammar.includes('"causes"') ? 'causes' : 'supports';
-}
-
 // Both of these are self-contained, since browser tests send their source.
 
 /** The line with which a well-behaved model continues a prompt. */
 export function fixedText(prompt: string): string {
+  const hypothesis = /\n- (.*) \($/.exec(prompt)?.[1];
+  if (hypothesis) return `${/\w{4,}/.exec(hypothesis) ?? hypothesis})`;
   const draft = prompt.slice(prompt.lastIndexOf('Note:'));
   const label = draft.slice(draft.lastIndexOf('\n') + 1);
   if (label === 'Question:') return ' Why is the sourdough flat?';
@@ -45,15 +22,25 @@ export function fixedText(prompt: string): string {
         ' Rye flour drinks more',
         ' The oven leaks',
       ];
-  return lines[parseInt(label) - 1] ?? ' one, two, three, four';
+  return lines[parseInt(label) - 1] ?? '';
 }
 
 /** Its odds. A fact counts for a hypothesis that shares a word with it, or against if a denial. */
 export function fixedOdds(prompt: string): { token: string; probability: number }[] {
   const sure = (token: string) => [{ token, probability: 0.9 }];
   if (prompt.endsWith('" is')) return sure(/decide[^"]*" is$/.test(prompt) ? ' the' : ' a');
-  const [, hypothesis = '', fact = ''] = /Could it be that (.*)\nA: (.*), so$/.exec(prompt) ?? [];
-  const words = hypothesis.toLowerCase().match(/\w{4,}/g) ?? [];
-  if (!words.some((word) => fact.toLowerCase().includes(word))) return sure(' who');
-  return sure(/\b(?:no|not|is new)\b/.test(fact) ? ' no' : ' yes');
+  const lines = prompt.slice(prompt.lastIndexOf('\n\n')).split('\n');
+  const [fact = '', ending] = lines.pop()?.toLowerCase().split(', so we can') ?? [];
+  const related = lines.find(
+    (line) =>
+      line.startsWith('- ') &&
+      line
+        .toLowerCase()
+        .match(/\w{4,}|\w{3}(?= \()/g)
+        ?.some((word) => fact.includes(word)),
+  );
+  if (!related) return sure(' say');
+  if (ending) return sure(related.slice(related.lastIndexOf('(') + 1));
+  if (/\b(?:no|not|nothing|is new|is fine)\b/.test(fact)) return sure(' rule');
+  return [...sure(' suspect'), ...sure(' favor')];
 }

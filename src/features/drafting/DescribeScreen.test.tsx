@@ -39,7 +39,7 @@ async function start(model = standInModel()) {
 function slowToRate() {
   const rating = gate();
   const odds = async (prompt: string) => {
-    if (prompt.endsWith(', so') && prompt.includes('sourdough')) await rating.passed;
+    if (prompt.endsWith(', so we can') && prompt.includes('sourdough')) await rating.passed;
     return fixedOdds(prompt);
   };
   return { model: standInModel({ odds }), letGo: rating.open };
@@ -308,7 +308,8 @@ test('leaving the app frees the model, and drafting works again on return', asyn
 
 test('Try again reloads an engine that broke while suggesting', async () => {
   const odds = async (prompt: string) => {
-    if (prompt.endsWith(', so') && prompt.includes('sourdough')) throw new Error('Stopped short');
+    if (prompt.endsWith(', so we can') && prompt.includes('sourdough'))
+      throw new Error('Stopped short');
     return fixedOdds(prompt);
   };
   await start(standInModel({ odds }));

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type { Loading } from '../engines/model';
-import { loadWllamaModel } from '../engines/wllamaModel';
+import { loadWllamaModel } from '../engines/wllamaModel.web';
 import { trialMark, withTrial } from './trialMark';
 import type { ModelFile, PickedFile } from './types';
 

@@ -1,4 +1,4 @@
-import { loadWllamaModel } from '../engines/wllamaModel';
+import { loadWllamaModel } from '../engines/wllamaModel.web';
 import { RECOMMENDED_MODELS } from '../pipeline/recommendedModels';
 import { findFile, pickFile, recordTrial, removeFiles, storedFile } from './browserFiles.web';
 import type { Device } from './types';

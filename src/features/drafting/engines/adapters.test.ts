@@ -1,127 +1,151 @@
-import type { CompletionParams } from 'llama.rn';
+import type { CompletionParams, ContextParams, NativeCompletionTokenProb } from 'llama.rn';
 
-import { fixedReply, SITUATION } from '@test/drafting/fixedReply';
+import { fixedOdds, fixedText, SITUATION } from '@test/drafting/fixedReply';
 
-import { createDrafter } from '../pipeline/drafter';
-import { appleEngine, type AppleModel } from './apple';
-import type { Question } from './engine';
-import { grammarFor, readItems } from './grammar';
-import { grammarEngine } from './grammarEngine';
-import { loadLlama, type Llama } from './llama';
+import { createBoardDrafter } from '../pipeline/boardDrafter';
+import type { BoardDrafter, BoardToRate, Suggestions } from '../pipeline/contract';
+import { appleModel, type AppleModule } from './appleModel';
+import { loadLlamaModel, type Llama } from './llamaModel';
 
 const signal = new AbortController().signal;
+const BOARD: BoardToRate = {
+  question: 'Why is it flat?',
+  kind: 'question',
+  hypotheses: ['The starter has died', 'The oven leaks'],
+  facts: ['The starter smells', 'The oven is new', 'It is May'],
+};
+const COLUMNS = [
+  ['for', null],
+  [null, 'against'],
+  [null, null],
+];
 
-test('a grammar allows exactly the reply that was asked for', () => {
-  expect(grammarFor({ kind: 'lines', count: 2, lead: 'Maybe ', maxLength: 26 })).toBe(
-    'root ::= line "\\n" line\nline ::= "Maybe " [^\\n]{6,20}',
-  );
-  expect(grammarFor({ kind: 'numbers', options: [2, 5], max: 10 })).toBe(
-    'root ::= from-0\nfrom-0 ::= "2" (" " from-1)? | from-1\nfrom-1 ::= "5"',
-  );
-});
-
-test('a word is known by its first token, and a number only once it is whole', () => {
-  expect(
-    readItems({ kind: 'words', count: 1, options: ['weakens', 'refutes'] }, 'ref', false),
-  ).toEqual(['refutes']);
-  expect(readItems({ kind: 'numbers', options: [1, 3, 12], max: 10 }, '3 1', true)).toEqual(['3']);
-});
+async function columnsFrom(drafter: BoardDrafter) {
+  const columns: Suggestions[] = [];
+  await drafter.suggest(BOARD, signal, (fact, suggestions) => (columns[fact] = suggestions));
+  return columns;
+}
 
 describe('llama.rn', () => {
-  /** Like the real context, it refuses a second completion, and is slow to stop. */
+  /** Like the real context, it is slow to stop, keeps its settings and never clears its odds. */
   async function load() {
+    const state = { busy: false, broken: false, stops: 0 };
     const calls: CompletionParams[] = [];
-    let busy = false;
-    const llama = {
-      getFormattedChat: jest.fn(async (messages) => ({ prompt: JSON.stringify(messages) })),
-      async completion(params, onToken) {
-        if (busy) throw new Error('Context is busy');
-        busy = true;
-        calls.push(params);
-        const text = fixedReply(params.grammar ?? '');
-        onToken({ token: text });
+    const completion_probabilities: NativeCompletionTokenProb[] = [];
+    const llama: Llama = {
+      async completion(params) {
+        if (state.busy) throw new Error('Context is busy');
+        const { prompt = '', n_probs } = params;
+        const stops = state.stops;
+        calls.push({ ...calls.at(-1), ...params });
+        state.busy = true;
         await new Promise(setImmediate);
-        busy = false;
-        return { text };
+        state.busy = false;
+        const none = { text: '', stopped_eos: false, stopped_limit: 0, stopped_word: '' };
+        if (state.broken || state.stops > stops) return { ...none, completion_probabilities };
+        if (!n_probs) return { ...none, text: fixedText(prompt), stopped_word: '\n' };
+        const probs = fixedOdds(prompt).map((each) => ({
+          tok_str: each.token,
+          prob: each.probability,
+        }));
+        completion_probabilities.push({ content: '', probs });
+        return { ...none, stopped_limit: 1, completion_probabilities };
       },
-      stopCompletion: jest.fn(),
-      release: jest.fn(async () => {}),
-    } satisfies Llama;
-    const onProgress = jest.fn();
-    const model = await loadLlama(async (_, report) => (report(50), llama), 'file:///m.gguf', {
-      onProgress,
+      stopCompletion: () => (state.stops += 1),
+      release: async () => {},
+    };
+    const init = jest.fn(async (_: ContextParams, report: (percent: number) => void) => {
+      report(50);
+      return llama;
     });
-    return { engine: grammarEngine(model), llama, calls, onProgress };
+    const onProgress = jest.fn();
+    const drafter = createBoardDrafter(
+      await loadLlamaModel(init, 'file:///m.gguf', { onProgress }),
+    );
+    return { drafter, state, calls, init, onProgress };
   }
 
-  it('drafts under its own grammar with thinking off', async () => {
-    const { engine, llama, calls, onProgress } = await load();
-    expect((await createDrafter(engine).draft(SITUATION, signal)).hypotheses).toHaveLength(4);
+  it("rates from each call's own odds, and neither kind of call inherits the other's sampling", async () => {
+    const { drafter, calls, onProgress } = await load();
     expect(onProgress).toHaveBeenCalledWith(0.5);
-    expect(llama.getFormattedChat).toHaveBeenCalledWith(expect.any(Array), undefined, {
-      jinja: true,
-      enable_thinking: false,
+    expect(await columnsFrom(drafter)).toEqual(COLUMNS);
+    expect(calls.at(-1)).toMatchObject({ n_predict: 1, temperature: 1, top_p: 1, min_p: 0 });
+    expect((await drafter.draft(SITUATION, signal)).hypotheses).toHaveLength(4);
+    expect(calls.findLast(({ prompt }) => prompt?.endsWith('4.'))).toMatchObject({
+      n_probs: 0,
+      top_p: 0.95,
+      stop: ['\n'],
     });
-    expect(calls.filter(({ grammar, messages }) => !grammar || messages)).toEqual([]);
-    expect(llama.stopCompletion).not.toHaveBeenCalled();
   });
 
-  it('stops on Cancel, and waits for the stop before the next question', async () => {
-    const { engine, llama } = await load();
-    const reply = { kind: 'lines', count: 4, lead: 'Maybe ', maxLength: 120 } as const;
-    const question: Question = { messages: [], reply, temperature: 0, seed: 1 };
+  it('stops on Cancel within a small batch, and waits for the stop before the next call', async () => {
+    const { drafter, state, init } = await load();
     const cancel = new AbortController();
-    void engine.ask(question, cancel.signal, () => cancel.abort());
-    expect(await engine.ask(question, signal, () => {})).toHaveLength(4);
-    expect(llama.stopCompletion).toHaveBeenCalledTimes(1);
+    const cancelled = drafter.draft(SITUATION, cancel.signal);
+    while (!state.busy) await Promise.resolve();
+    cancel.abort();
+    await expect(cancelled).rejects.toThrow();
+    expect((await drafter.draft(SITUATION, signal)).hypotheses).toHaveLength(4);
+    expect(state.stops).toBe(1);
+    expect(init.mock.calls[0]?.[0].n_batch).toBe(32);
+  });
+
+  it('takes a context broken in the background for a failure, and never reuses old odds', async () => {
+    const { drafter, state } = await load();
+    const onFact = jest.fn(() => (state.broken = true));
+    await expect(drafter.suggest(BOARD, signal, onFact)).rejects.toThrow('stopped short');
+    expect(onFact).toHaveBeenCalledTimes(1);
+    await expect(drafter.draft(SITUATION, signal)).rejects.toThrow('stopped short');
+    expect(await drafter.isSound()).toBe(false);
   });
 });
 
 describe("Apple's model", () => {
-  const draftWith = (generateText: AppleModel['generateText']) =>
-    createDrafter(appleEngine({ isAvailable: () => true, generateText })).draft(SITUATION, signal);
+  type Generate = AppleModule['generateText'];
+  const drafterOn = (generateText: Generate) =>
+    createBoardDrafter(appleModel({ isAvailable: () => true, generateText }));
+  const answering = (...replies: string[][]) =>
+    jest.fn<ReturnType<Generate>, Parameters<Generate>>(async () => [
+      { type: 'text', text: JSON.stringify({ answers: replies.shift() }) },
+    ]);
 
-  it('drafts through one-property schemas, rating a row at a time', async () => {
-    const row = ['refutes', 'neutral', 'confirms'];
-    const replies = [
-      ['Why is it flat?'],
-      ['The yeast died', 'Maybe it proves briefly', 'Rye drinks more'],
-      ['2', '3', '4'],
-      row,
-      row,
-      row,
-    ];
-    const generateText = jest.fn<
-      ReturnType<AppleModel['generateText']>,
-      Parameters<AppleModel['generateText']>
-    >(async () => [{ type: 'text', text: JSON.stringify({ answers: replies.shift() }) }]);
-    expect(await draftWith(generateText)).toMatchObject({
+  it('drafts through one-property schemas', async () => {
+    const hypotheses = ['The yeast died', 'It proves briefly', 'Rye drinks more', 'Chlorine'];
+    const generate = answering(['Why is it flat?'], hypotheses, ['no fact']);
+    expect(await drafterOn(generate).draft(SITUATION, signal)).toEqual({
       title: 'Why is it flat?',
-      hypotheses: ['The yeast died', 'It proves briefly', 'Rye drinks more'],
-      ratings: Array(3).fill(['strongAgainst', 'neutral', 'strongFor']),
+      kind: 'question',
+      hypotheses,
+      sentences: [1, 2, 3, 4],
+      checks: [],
     });
-    const options = generateText.mock.calls.map(([, each]) => each);
-    expect(options[1]).toMatchObject({ topK: 40, temperature: 0.3 });
-    expect(options[3]).not.toHaveProperty('topK');
-    expect(options[3]?.schema).toMatchObject({
-      title: 'Reply',
-      required: ['answers'],
-      properties: {
-        answers: { minItems: 3, maxItems: 3, items: { enum: expect.arrayContaining(row) } },
-      },
+    expect(generate.mock.calls[1]?.[1]).toMatchObject({
+      topK: 40,
+      schema: { required: ['answers'], properties: { answers: { minItems: 4, maxItems: 4 } } },
     });
     // The native side refuses anything else.
-    expect(generateText.mock.calls.map(([messages]) => messages.at(-1)?.role)).toEqual(
-      Array(6).fill('user'),
+    expect(generate.mock.calls.map(([messages]) => messages.at(-1)?.role)).toEqual(
+      Array(3).fill('user'),
     );
   });
 
+  it('rates by one pick a fact, which may be none', async () => {
+    const picks = [
+      'Points to: The starter has died',
+      'Rules out: The oven leaks',
+      'Has nothing to do with any of them',
+    ];
+    const generate = answering(...picks.map((pick) => [pick]));
+    expect(await columnsFrom(drafterOn(generate))).toEqual(COLUMNS);
+    expect(generate.mock.calls[0]?.[1]).toMatchObject({
+      schema: { properties: { answers: { items: { enum: expect.arrayContaining(picks) } } } },
+    });
+  });
+
   it('fails the draft on a guardrail refusal or a reply outside the schema', async () => {
-    await expect(
-      draftWith(() => Promise.reject(new Error('Detected content likely to be unsafe'))),
-    ).rejects.toThrow();
-    await expect(
-      draftWith(async () => [{ type: 'text', text: 'Sorry, I cannot.' }]),
-    ).rejects.toThrow();
+    const refusing = drafterOn(() => Promise.reject(new Error('Likely to be unsafe')));
+    await expect(refusing.draft(SITUATION, signal)).rejects.toThrow();
+    const chatty = drafterOn(async () => [{ type: 'text', text: 'Sorry, I cannot.' }]);
+    await expect(chatty.draft(SITUATION, signal)).rejects.toThrow();
   });
 });

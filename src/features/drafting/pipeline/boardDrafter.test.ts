@@ -20,7 +20,8 @@ async function evidenceOf(text: string, model?: TextModel) {
 /** A model that offers these lines, in turn, as hypotheses. */
 const offering = (lines: string[]) =>
   standInModel({
-    write: async ({ prompt }) => (/\d\.$/.test(prompt) ? (lines.shift() ?? '') : fixedText(prompt)),
+    write: async ({ prompt }) =>
+      /\d\.( I could)?$/.test(prompt) ? (lines.shift() ?? '') : fixedText(prompt),
   });
 
 afterEach(() => jest.useRealTimers());
@@ -40,6 +41,18 @@ test('a paragraph becomes a question, rivals and its own sentences', async () =>
     checks: [],
   });
   expect(onProgress.mock.calls.map(([each]) => each.hypotheses.length)).toEqual([0, 0, 1, 2, 3, 4]);
+});
+
+test('a why is preferred as the question wherever the model gives it a fair chance', async () => {
+  const model = standInModel({
+    odds: async () => [
+      { token: ' What', probability: 0.7 },
+      { token: ' Why', probability: 0.2 },
+    ],
+    write: async ({ prompt }) =>
+      prompt.endsWith('Why') ? ' is it sour? Or not' : fixedText(prompt),
+  });
+  expect((await draft(SITUATION, model)).title).toBe('Why is it sour?');
 });
 
 describe('evidence', () => {
@@ -117,6 +130,15 @@ describe('hypotheses', () => {
       kind: 'choice',
       hypotheses: ['Go', 'Stay put', 'Ask around', 'Wait a year'],
     });
+  });
+
+  it('keep an option and its opposite apart', async () => {
+    const lines = ['take the job in Berlin', 'not take the job in Berlin'];
+    const { hypotheses } = await draft(
+      'Should I take the job in Berlin? It pays well.',
+      offering(lines),
+    );
+    expect(hypotheses).toEqual(['Take the job in Berlin', 'Do not take the job in Berlin']);
   });
 
   it('are sampled more boldly when the same text is drafted again', async () => {

@@ -30,9 +30,9 @@ export function formWriter(model: FormModel, note: string): Writer {
     },
     checks: ({ title }, attempt) =>
       lines(`${title} Write short questions of fact that would settle it.`, EVIDENCE.min, attempt),
-    async isFact(sentence, signal) {
-      const request = `Does "${sentence}" give a fact, or only say what the person wants to know?`;
-      return (await pick(request, ['fact', 'question'], signal)) !== 'question';
+    async isFact(_, sentence, signal) {
+      const request = `Does "${sentence}" give a fact, or only ask or guess?`;
+      return (await pick(request, ['fact', 'no fact'], signal)) !== 'no fact';
     },
   };
 }

@@ -3,27 +3,28 @@ import { textLength } from '@/utils/text';
 
 import type { DraftBoard, DraftKind, DraftProgress } from './contract';
 import { LABELS } from './examples';
-import { gather, ifTimeAllows, type Run } from './gather';
+import { chooseFacts } from './facts';
+import { gather, type Run } from './gather';
 import { EVIDENCE, HYPOTHESES } from './limits';
 import { statementsIn, type Sentence } from './sentences';
-import { saysTheSame, tidy, wordCount } from './wording';
-import type { Frame, Writer } from './writer';
+import { tidy, wordCount } from './wording';
+import type { Writer } from './writer';
 
 const TITLE_LENGTH = TEXT_RULES.boardTitle.max;
 const CHECK_LENGTH = 150;
 /** A shorter question, such as "What is driving it?", leans on the rest of the description. */
 const STANDALONE_WORDS = 7;
+const WHETHER = /\bwhether to\b.*/i;
 const DILEMMA = /\b(?:whether (?:to|I should|we should)|should (?:I|we))\b/i;
 /** Where the hypotheses begin and end on the progress bar. */
 const PROGRESS = { from: 0.3, to: 0.9 };
 
 async function titleOf(run: Run, writer: Writer, sentences: Sentence[]): Promise<string> {
   // The person's own words make the best title, and cost no tokens.
-  const own = sentences.find(
-    ({ title, isQuestion }) =>
-      isQuestion && wordCount(title) >= STANDALONE_WORDS && textLength(title) <= TITLE_LENGTH,
-  );
-  if (own) return tidy(own.title, TITLE_LENGTH);
+  const own = sentences
+    .map(({ title, isQuestion }) => (isQuestion ? title : (WHETHER.exec(title)?.[0] ?? '')))
+    .find((words) => wordCount(words) >= STANDALONE_WORDS && textLength(words) <= TITLE_LENGTH);
+  if (own) return tidy(own, TITLE_LENGTH);
   const [title] = await gather(run, {
     next: async (attempt) =>
       (await writer.question(attempt)).map((line) => line.replace(/([?？]).*/, '$1')),
@@ -39,27 +40,6 @@ async function kindOf(run: Run, writer: Writer, title: string): Promise<DraftKin
   // The plain English cases need no question, which the smallest model often gets wrong.
   if (/^why\b/i.test(title)) return 'question';
   return DILEMMA.test(title) ? 'choice' : writer.kind(title, run.signal);
-}
-
-/** Every statement, but for a first or last one that only puts the question. */
-async function factsOf(
-  run: Run,
-  writer: Writer,
-  { title }: Frame,
-  sentences: Sentence[],
-): Promise<number[]> {
-  const statements = statementsIn(sentences);
-  const facts: number[] = [];
-  for (const index of statements) {
-    const words = sentences[index]?.title ?? '';
-    const mayAsk = index === statements[0] || index === sentences.length - 1;
-    const asks =
-      mayAsk &&
-      (saysTheSame(words, title) ||
-        (await ifTimeAllows(run, (signal) => writer.isFact(words, signal))) === false);
-    if (!asks) facts.push(index);
-  }
-  return facts.slice(0, EVIDENCE.max);
 }
 
 /** Drafts all of a board but its ratings. */
@@ -90,10 +70,11 @@ export async function outline(
   });
   if (hypotheses.length < HYPOTHESES.min) throw new Error('The model gave too few hypotheses');
 
-  const facts = await factsOf(run, writer, frame, sentences);
+  const rivals = { ...frame, hypotheses };
+  const facts = await chooseFacts(run, writer, rivals, sentences);
   const missing = EVIDENCE.min - facts.length;
   const checks = await gather(run, {
-    next: (attempt) => writer.checks(frame, attempt),
+    next: (attempt) => writer.checks(rivals, attempt),
     min: missing,
     wanted: missing,
     maxLength: CHECK_LENGTH,
@@ -102,7 +83,10 @@ export async function outline(
   if (checks.length < missing) throw new Error('The model gave too little to check');
   return {
     ...frame,
-    hypotheses,
+    // An option is written to follow "I could".
+    hypotheses: hypotheses.map((line) =>
+      frame.kind === 'choice' ? line.replace(/^Not /, 'Do not ') : line,
+    ),
     sentences: facts,
     checks: checks.map((check) => `${LABELS.check} ${check.replace(/([^?？])$/, '$1?')}`),
   };

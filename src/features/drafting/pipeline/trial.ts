@@ -4,22 +4,22 @@ import type { BoardToRate, Suggestions } from './contract';
 import { suggest } from './suggest';
 
 const BOARD: BoardToRate = {
-  question: 'Why will the lamp not light?',
+  question: 'Why will the car not start?',
   kind: 'question',
-  hypotheses: ['The bulb has blown', 'The power is off', 'The cable is damaged'],
+  hypotheses: ['A bad key', 'A flat battery', 'Lack of fuel'],
   facts: [
-    'The bulb is black inside and rattles',
-    'There has been no power cut, and the other lights work',
-    'The dog has chewed through the cable',
-    'The cable has no damage at all',
+    'The battery was tested and is fine',
+    'There is no shortage of fuel in the tank',
+    'It has started failing since the key got bent',
+    'The garage found nothing wrong with the key',
   ],
 };
 /** For each fact, what it says of each hypothesis. */
 const ANSWERS: Suggestions[] = [
-  ['for', null, null],
   [null, 'against', null],
-  [null, null, 'for'],
   [null, null, 'against'],
+  ['for', null, null],
+  ['against', null, null],
 ];
 const MIN_FOUND = 3;
 

@@ -1,27 +1,24 @@
 import { cleanText, foldText } from '@/utils/text';
 
 /** The share of their words that two lines must have in common to count as one. */
-const SAME_SHARE = 0.7;
+const SAME_SHARE = 0.75;
+const DENIAL = /\b(?:no|not|never)\b|n['’]t\b/i;
 
 /** Longer words stand in for the meaningful ones in any language; CJK goes by character. */
 function keyWords(text: string): Set<string> {
   const words = foldText(text).match(/[\u3040-\u9fff]|[^\s\p{P}\u3040-\u9fff]+/gu) ?? [];
   return new Set(
-    words.filter((word) => !/^(?:the|an?|is|are|was|were|has|have|too|of|to|why|what|my|our)$/.test(word)),
+    words.filter(
+      (word) => !/^(?:the|an?|is|are|was|were|has|have|too|of|to|why|what|my|our)$/.test(word),
+    ),
   );
 }
 
 export function saysTheSame(a: string, b: string): boolean {
+  if (DENIAL.test(a) !== DENIAL.test(b)) return false;
   const [first, second] = [keyWords(a), keyWords(b)];
   const shared = [...first].filter((word) => second.has(word)).length;
   return shared >= SAME_SHARE * (first.size + second.size - shared);
-}
-
-export function withoutRepeats(lines: string[]): string[] {
-  return lines.reduce<string[]>(
-    (kept, line) => (kept.some((other) => saysTheSame(other, line)) ? kept : [...kept, line]),
-    [],
-  );
 }
 
 /** Makes a model's line fit for a title: one capitalised line, cut at a word if too long. */
@@ -31,14 +28,6 @@ export function tidy(line: string, maxLength: number): string {
   if (characters.length <= maxLength) return characters.join('');
   const cut = characters.slice(0, maxLength - 1).join('');
   return `${cut.replace(/\s\S*$/, '')}…`;
-}
-
-/** What follows `lead` in each line that has it. A refusal or noise has none. */
-export function afterLead(lines: string[], lead: string): string[] {
-  return lines
-    .filter((line) => line.toLowerCase().startsWith(lead.toLowerCase()))
-    .map((line) => line.slice(lead.length).trim())
-    .filter((line) => /\p{L}/u.test(line));
 }
 
 /** Scripts without spaces take about two characters a word. */

@@ -5,6 +5,10 @@ export interface Frame {
   kind: DraftKind;
 }
 
+export interface Rivals extends Frame {
+  hypotheses: string[];
+}
+
 export interface Attempt {
   signal: AbortSignal;
   /** The lines accepted so far. */
@@ -17,7 +21,7 @@ export interface Writer {
   question: (attempt: Attempt) => Promise<string[]>;
   kind: (title: string, signal: AbortSignal) => Promise<DraftKind>;
   hypotheses: (frame: Frame, attempt: Attempt) => Promise<string[]>;
-  checks: (frame: Frame, attempt: Attempt) => Promise<string[]>;
-  /** False of a sentence that only says what the person wants to know. */
-  isFact: (sentence: string, signal: AbortSignal) => Promise<boolean>;
+  checks: (rivals: Rivals, attempt: Attempt) => Promise<string[]>;
+  /** False of a sentence that only asks or guesses. */
+  isFact: (rivals: Rivals, sentence: string, signal: AbortSignal) => Promise<boolean>;
 }

@@ -1,0 +1,54 @@
+import type { TextModel } from '../engines/model';
+import type { BoardToRate, Suggestions } from './contract';
+import { OPENING } from './examples';
+import { logChance } from './odds';
+import { ENDINGS, LINK, RATING_EXAMPLES } from './ratingExamples';
+import { chancesOf, listWithTopics } from './topics';
+import { asData } from './wording';
+
+/** The models are too quick to rule things out, so the other endings weigh more. */
+const WEIGHTS = { for: 2, against: 1, neither: 3 };
+/** By how much one sign's chance must exceed the other's. */
+const MARGIN = 0.12;
+/** They are also too sure of their first pick, and this power gives the second a hearing. */
+const FLATTEN = 2 / 3;
+/** Stands for the chance that the model has none of the topics in mind. */
+const NO_TOPIC = 0.1;
+
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+/**
+ * Has the model finish "{fact}, so we can …", and reads its odds: first of each ending, then of
+ * each hypothesis after it. The hypotheses thus compete for each fact, and a doubt spreads thin.
+ */
+export async function raterByOdds(
+  model: TextModel,
+  { question, kind, hypotheses }: BoardToRate,
+  signal: AbortSignal,
+): Promise<(fact: string) => Promise<Suggestions>> {
+  // Following on from the draft's examples keeps them cached for "Draft again".
+  const opening = `${OPENING}${RATING_EXAMPLES[kind]}${asData(question)}\n`;
+  const { page, topics } = await listWithTopics(model, opening, hypotheses, signal);
+  const endings = ENDINGS[kind];
+
+  return async (fact) => {
+    const line = page + asData(fact).replace(/[.!]+$/, '') + LINK;
+    const odds = await model.odds(line, signal);
+    const weight = (sign: keyof typeof endings): number =>
+      WEIGHTS[sign] * Math.exp(logChance(odds, endings[sign].replace(/ .*/, '')));
+    const total = weight('for') + weight('against') + weight('neither');
+
+    async function chances(sign: 'for' | 'against'): Promise<number[]> {
+      const raw = await chancesOf(model, `${line} ${endings[sign]} (`, topics, signal);
+      const each = raw.map((chance) => chance ** FLATTEN);
+      return each.map((chance) => (weight(sign) / total) * (chance / (sum(each) + NO_TOPIC)));
+    }
+
+    const against = await chances('against');
+    return (await chances('for')).map((chance, row) => {
+      const lean = chance - (against[row] ?? 0);
+      if (Math.abs(lean) <= MARGIN) return null;
+      return lean > 0 ? 'for' : 'against';
+    });
+  };
+}
