@@ -28,7 +28,7 @@ test.each([
     'Your surest calls miss too often. At 90% or more, you were right 1 time in 5.',
   ],
   [
-    '5: 7 of 10; 50: 10 of 20; 95: 10 of 10',
+    '5: 7 of 10; 25: 5 of 20; 95: 3 of 3',
     'Your surest calls miss too often. At 10% or less, 7 of 10 came true.',
   ],
   [

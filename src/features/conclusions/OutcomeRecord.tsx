@@ -31,7 +31,8 @@ export function SteelMan({ hypothesis }: { hypothesis: Hypothesis }): ReactNode 
 
 function Objections({ board, truth }: { board: Board; truth: Hypothesis }): ReactNode {
   const objections = objectionsTo(board, truth);
-  const cell = { width: size.control * useTextScale(), flexShrink: 0 };
+  // It grows more slowly than its glyph, to leave the title room.
+  const cell = { width: size.control * Math.sqrt(useTextScale()), flexShrink: 0 };
   return (
     <ShowMore items={objections}>
       {(shown) => (
