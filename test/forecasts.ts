@@ -54,7 +54,7 @@ export function resolvedBoards(calls: Call[]): Board[] {
   );
 }
 
-export function idOf(board: Board, title: string): string {
+function idOf(board: Board, title: string): string {
   return board.hypotheses.find((each) => each.title === title)?.id ?? title;
 }
 
