@@ -11,6 +11,9 @@ import { Sheet } from './Sheet';
 import { Shell } from './Shell';
 import { TextField } from './TextField';
 
+// The toast host animates when it mounts.
+jest.useFakeTimers();
+
 function Owner() {
   const [text, setText] = useState('');
   const [open, setOpen] = useState<'menu' | 'rename'>();
