@@ -18,11 +18,10 @@ export async function numberIn(file: KeyValueStore, key: string = NUMBER): Promi
   return Number(await file.get(key)) || 0;
 }
 
-export function withMarker([key, value]: Change): Change[] {
-  return [
-    [DELETED + key, value === null ? '1' : null],
-    [key, value],
-  ];
+/** In an order that never leaves a file with neither the record nor its marker. */
+export function withMarker(change: Change): Change[] {
+  const marker = DELETED + change[0];
+  return change[1] === null ? [[marker, '1'], change] : [change, [marker, null]];
 }
 
 /** A record's text, null if it was deleted, and undefined if the file knows nothing of it. */

@@ -20,14 +20,18 @@ export async function withSafetyCopy(
   const isCopied = ([key]: Change): boolean => policy.isCopied(key);
 
   async function write(changes: readonly Change[]): Promise<void> {
-    if (!changes.some(isCopied)) return main.write(changes);
+    const copied = changes.filter(isCopied).flatMap(withMarker);
+    if (copied.length === 0) return main.write(changes);
     const number = await numberIn(main);
-    const marked = changes.flatMap((each) => (isCopied(each) ? withMarker(each) : [each]));
+    const markers = copied.filter(([key]) => key.startsWith(DELETED));
+    const added = markers.filter(([, value]) => value !== null);
+    const lifted = markers.filter(([, value]) => value === null);
     // Raised before as well as after, so that a file caught in mid-change is never level.
-    await main.write([[NUMBER, String(number + 1)], ...marked]);
+    await main.write([[NUMBER, String(number + 1)], ...added, ...changes]);
+    // The change is saved, so nothing from here on may fail it.
     const done: Change = [NUMBER, String(number + 2)];
-    await main.writeWhenPossible([done]);
-    await copy.writeWhenPossible([...changes.filter(isCopied).flatMap(withMarker), done]);
+    await main.writeWhenPossible([...lifted, done]);
+    await copy.writeWhenPossible([...copied, done]);
   }
 
   let queue: Promise<unknown> = Promise.resolve();
@@ -47,7 +51,7 @@ export async function withSafetyCopy(
       get: (key) => inTurn(() => main.get(key)),
       keys: () => inTurn(async () => (await main.keys()).filter(isRecord)),
       write: (changes) => inTurn(() => write(changes)),
-      drop: (key) => inTurn(() => main.write([[key, null]])),
+      drop: (key) => inTurn(() => main.write([DELETED + key, key].map((each) => [each, null]))),
       // The copy goes first, or an interruption would look like a loss and be undone.
       clear: () => inTurn(() => copy.clear().then(main.clear).finally(mend)),
     },
