@@ -89,6 +89,27 @@ test('storage that is cleared under the app is reported as gone', async ({
   expect(await storedValues(page)).toEqual([]);
 });
 
+test('so is a write that was under way as it was cleared', async ({ page, context, baseURL }) => {
+  await openBoard(page, board);
+  await cellAt(page, board, 1, 0).click();
+  // An endless transaction, behind which the rating's write has to wait.
+  await page.evaluate(
+    () =>
+      new Promise((started) => {
+        const opening = indexedDB.open('hypothesis-decision-log');
+        opening.onsuccess = () => {
+          const store = opening.result.transaction('records', 'readwrite').objectStore('records');
+          const again = () => void (store.count().onsuccess = again);
+          started(again());
+        };
+      }),
+  );
+  await page.getByTestId('rate-for').click();
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Storage.clearDataForOrigin', { origin: baseURL, storageTypes: 'all' });
+  await expect(page.getByTestId('toast')).toContainText('the browser has erased this journal');
+});
+
 test('what version 1 stored in a browser opens, and is searched', async ({ page }) => {
   await seedRecords(page, Object.entries(version1));
   await page.goto('/');

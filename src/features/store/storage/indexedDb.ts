@@ -51,6 +51,9 @@ async function retrying<T>(task: () => Promise<T>): Promise<T> {
 
 /** `onErased` hears if the browser clears the database. From then on, every call fails. */
 export async function openIndexedDb(name: string, onErased?: () => void): Promise<KeyValueStore> {
+  /** The connection in use, until it is lost or closed. */
+  let live: Database | undefined;
+
   async function connect(): Promise<{ database: Database; isNew: boolean }> {
     let isNew = false;
     const database: Database = await openDB(name, 1, {
@@ -61,11 +64,14 @@ export async function openIndexedDb(name: string, onErased?: () => void): Promis
       blocking: () => reconnect(database),
       terminated: () => reconnect(database),
     });
+    live = database;
     return { database, isNew };
   }
 
   /** A browser may also drop a connection and keep the data. */
   function reconnect(lost: Database): void {
+    if (lost !== live) return;
+    live = undefined;
     lost.close();
     connection = retrying(connect).then(({ database, isNew }) => {
       if (!isNew) return database;
@@ -76,16 +82,27 @@ export async function openIndexedDb(name: string, onErased?: () => void): Promis
     connection.catch(() => undefined);
   }
 
+  async function using<T>(task: (database: Database) => Promise<T>): Promise<T> {
+    const database = await connection;
+    return task(database).catch(async (error: unknown) => {
+      // Clearing aborts the calls under way before it tells the page, so find out which this was.
+      await database.count(RECORDS, '').catch(() => reconnect(database));
+      await connection;
+      throw error;
+    });
+  }
+
   let connection = connect().then(({ database }) => database);
   await connection;
   return {
-    get: (key) => connection.then((database) => database.get(RECORDS, key)),
-    keys: () => connection.then((database) => database.getAllKeys(RECORDS)),
-    write: (changes) => connection.then((database) => write(database, changes)),
+    get: (key) => using((database) => database.get(RECORDS, key)),
+    keys: () => using((database) => database.getAllKeys(RECORDS)),
+    write: (changes) => using((database) => write(database, changes)),
     async clear() {
       const before = connection;
       const cleared = before.then(async (database) => {
         await database.clear(RECORDS);
+        live = undefined;
         database.close();
         // The records are gone, so a failure here must not be reported as if they were not.
         await deleteWithoutTrace(name).catch(() => undefined);
