@@ -73,6 +73,13 @@ test('a damaged page of texts is made again from its boards', async () => {
   expect(disk.main.get(pageKeyOf(open.id))).toMatch('plaster');
 });
 
+test('so is a page that storage fails to give', async () => {
+  jest.spyOn(disk.main, 'get').mockImplementationOnce(() => {
+    throw new Error('Not readable');
+  });
+  expect([await find('plaster'), await find('easiest')]).toEqual([['Open'], ['Closed']]);
+});
+
 test.each([
   ['at once', () => deleteBoard(open.id)],
   [

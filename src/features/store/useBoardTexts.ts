@@ -1,12 +1,21 @@
 import { useEffect, useState } from 'react';
 
+import { Refusal } from '@/features/domain/refusal';
 import type { TextsById } from '@/features/domain/search';
 import { isSameData } from '@/utils/sameData';
 
+import { reportFailure } from './failures';
 import { journal } from './journal';
 import { useJournalState } from './state';
 
-const NONE: TextsById = new Map();
+const INCOMPLETE = "Couldn't read the text of every board, so some may be missing here.";
+
+async function readTexts(ids: string[]): Promise<TextsById> {
+  const { boards } = journal();
+  const texts = await boards.texts(ids);
+  if (ids.some((id) => boards.has(id) && !texts.has(id))) reportFailure(new Refusal(INCOMPLETE));
+  return texts;
+}
 
 /** The last texts read for `ids`, and whether they are current. No list of ids, no reading. */
 export function useTextsOf(ids: string[] | undefined): { texts?: TextsById; current: boolean } {
@@ -15,10 +24,7 @@ export function useTextsOf(ids: string[] | undefined): { texts?: TextsById; curr
   useEffect(() => {
     if (!ids) return;
     let wanted = true;
-    void journal()
-      .boards.texts(ids)
-      .catch(() => NONE)
-      .then((texts) => wanted && setRead({ texts, ids, summaries }));
+    void readTexts(ids).then((texts) => wanted && setRead({ texts, ids, summaries }));
     return () => {
       wanted = false;
     };

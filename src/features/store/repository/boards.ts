@@ -71,11 +71,14 @@ export class Boards {
     return board;
   }
 
-  /** The long texts of these boards. A board is read only if its page has been lost or damaged. */
+  /**
+   * The long texts of these boards. A board is read only if its page has been lost or damaged, and
+   * is left out if that fails too.
+   */
   async texts(ids: string[]): Promise<TextsById> {
     await this.pages.load(ids);
     const lost = ids.filter((id) => this.has(id) && !this.pages.get(id));
-    await inBatches(lost, (id) => this.relist(id));
+    await inBatches(lost, (id) => this.relist(id).catch(() => undefined));
     return new Map(ids.flatMap((id) => this.pages.get(id) ?? []).map((each) => [each.id, each]));
   }
 

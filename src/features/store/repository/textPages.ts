@@ -1,5 +1,6 @@
 import type { Board } from '@/features/domain/schema';
 import { boardTextsSchema, textsOf, type BoardTexts } from '@/features/domain/search';
+import { hashOf } from '@/utils/hash';
 
 import type { Change, KeyValueStore } from '../storage/keyValue';
 import { decodeIndex, encodeIndex } from './indexFormat';
@@ -10,9 +11,7 @@ import { TEXTS } from './keys';
 const PAGES = 64;
 
 export function pageKeyOf(id: string): string {
-  let hash = 0;
-  for (let at = 0; at < id.length; at++) hash = (hash * 31 + id.charCodeAt(at)) % 65_521;
-  return TEXTS + (hash % PAGES);
+  return TEXTS + (hashOf(id) % PAGES);
 }
 
 /** The part of the index that a launch does not read. `Boards` saves it with the summaries. */
@@ -59,7 +58,8 @@ export class TextPages {
 
   private async loadPage(key: string): Promise<void> {
     if (this.pages.has(key)) return;
-    const text = await this.store.get(key);
+    // One that can't be read is made again from its boards, like one that is damaged.
+    const text = await this.store.get(key).catch(() => undefined);
     // Another call may have loaded it meanwhile, and changed it since.
     if (this.pages.has(key)) return;
     const entries = decodeIndex(text, boardTextsSchema) ?? [];
