@@ -4,8 +4,7 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { clearCell } from '@/features/domain/cells';
 import { resolve } from '@/features/domain/conclusion';
 import { editOnceSaved, undo } from '@/features/store/edits';
-import { deleteEverything } from '@/features/store/journal';
-import { updateSettings } from '@/features/store/settings';
+import { deleteEverything, journal } from '@/features/store/journal';
 import { useJournalState } from '@/features/store/state';
 import { backupText, textFile } from '@test/backups';
 import { press } from '@test/drive';
@@ -22,7 +21,7 @@ const release = jest.fn();
 const [open, concluded] = fixture.boards;
 
 async function choose(text: string) {
-  files.pick.mockResolvedValue({ ...textFile(text), release });
+  files.pick.mockResolvedValue({ ...textFile(text), name: 'backup.json', release });
   await press(/^Import a backup/);
 }
 
@@ -125,12 +124,19 @@ test('an export counts as a backup only once the person says that they kept it',
   expect(screen.queryByTestId('export-nudge')).toBeNull();
 });
 
-test('home leads from an unfinished import to finishing it', async () => {
-  await act(() => updateSettings({ unfinishedImports: [fixture.exportedAt] }));
-  await goHome();
-  expect(await screen.findByTestId('import-unfinished')).toHaveTextContent(/2[45] May 2026/);
-  await press('Import again');
-  await importFile(backupText());
-  await goHome();
-  expect(screen.queryByTestId('import-unfinished')).toBeNull();
-});
+test.each(['/', '/calibration'])(
+  '%s leads from an unfinished import to finishing it',
+  async (path) => {
+    const visit = () => act(async () => router.navigate(path));
+    await choose(backupText());
+    jest.spyOn(journal().boards, 'save').mockRejectedValueOnce(new Error('Disk full'));
+    await press('Import');
+    await screen.findByTestId('import-error');
+    await visit();
+    expect(await screen.findByTestId('import-unfinished')).toHaveTextContent(/backup\.json/);
+    await press('Import again');
+    await importFile(backupText());
+    await visit();
+    expect(screen.queryByTestId('import-unfinished')).toBeNull();
+  },
+);

@@ -56,7 +56,7 @@ export function DataSection(): ReactNode {
     <>
       {/* Above the rows that they are about, since what follows those may be off the screen. */}
       {erased && <JournalErased />}
-      {!erased && !state && <UnfinishedImport onImport={start} />}
+      {!state && <UnfinishedImport onImport={start} />}
       <Section title="Your data">
         {state && 'message' in state && (
           <View role="alert" style={styles.notice}>

@@ -14,6 +14,7 @@ export const EVICTION_NOTE = "This browser won't promise to keep your journal if
 /** Offers an export when one is due, and once in a browser that may evict the journal. */
 export function ExportNudge(): ReactNode {
   const summaries = useJournalState((state) => state.summaries);
+  const templates = useJournalState((state) => state.templates);
   const evictable = useJournalState((state) => state.evictable);
   const erased = useJournalState((state) => state.erased);
   const settings = useJournalState((state) => state.settings);
@@ -23,7 +24,7 @@ export function ExportNudge(): ReactNode {
 
   const warned = settings.keptExport ?? settings.dismissed[OFFERS.regular];
   const mustWarn = evictable && summaries.length > 0 && !warned;
-  if (!mustWarn && !isExportDue(summaries, settings, today)) return null;
+  if (!mustWarn && !isExportDue({ summaries, templates }, settings, today)) return null;
   const offers = hasConclusion(summaries) ? Object.values(OFFERS) : [OFFERS.regular];
   return (
     <QuietNote

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
@@ -63,7 +62,7 @@ export function StoreTrouble(): ReactNode {
   if (erased) return <JournalErased />;
   return (
     <>
-      <UnfinishedImport onImport={() => router.navigate('/settings')} />
+      <UnfinishedImport />
       {!seen && <UnreadableRecords onDismiss={() => dismissNotice(NOTICE + troubles.length)} />}
       {restored > 0 && (
         <Notice

@@ -1,6 +1,6 @@
 import { summarise, type BoardSummary } from '@/features/domain/summary';
 import { dateOf } from '@/utils/days';
-import { boardOf, concluded } from '@test/builders';
+import { boardOf, concluded, testId } from '@test/builders';
 
 import { exportRecordOf, isExportDue, OFFERS } from './exportDue';
 
@@ -10,7 +10,7 @@ const changed = (day: string) => summarise({ ...board, updatedAt: at(day) });
 const decided = (day: string) =>
   summarise({ ...concluded(board, { at: dateOf(day) }), updatedAt: at(day) });
 const kept = (day: string, ...summaries: BoardSummary[]) => ({
-  keptExport: exportRecordOf(summaries, at(day)),
+  keptExport: exportRecordOf({ summaries, templates: [] }, at(day)),
 });
 const dismissed = (day: string, offer = OFFERS.regular) => ({ dismissed: { [offer]: at(day) } });
 const [january, july, nextYear] = ['2026-01-01', '2026-07-01', '2027-06-01'];
@@ -69,5 +69,23 @@ test.each([
     false,
   ],
 ])('on 1 July, with %s', (_name, summaries, settings, due) => {
-  expect(isExportDue(summaries, { dismissed: {}, ...settings }, july)).toBe(due);
+  expect(isExportDue({ summaries, templates: [] }, { dismissed: {}, ...settings }, july)).toBe(due);
+});
+
+const template = {
+  id: testId(),
+  name: 'Outage',
+  hypotheses: [{ title: 'A' }],
+  createdAt: at(january),
+};
+
+test.each([
+  ['never exported', undefined, true],
+  ['added since an old export', [], true],
+  ['renamed since', [{ ...template, name: 'Incident' }], true],
+  ['as it was exported', [template], false],
+])('a template alone, %s', (_name, templates, due) => {
+  const keptExport = templates && exportRecordOf({ summaries: [], templates }, at(january));
+  const contents = { summaries: [], templates: [template] };
+  expect(isExportDue(contents, { dismissed: {}, keptExport }, july)).toBe(due);
 });

@@ -1,6 +1,8 @@
 import type { BoardSummary } from '@/features/domain/summary';
 import type { ExportRecord, Settings } from '@/features/store/repository/settingsSchema';
+import type { JournalState } from '@/features/store/state';
 import { addDays, dateOf, type Day } from '@/utils/days';
+import { hashOf } from '@/utils/hash';
 
 const PATIENCE_DAYS = 30;
 
@@ -11,23 +13,31 @@ export function hasConclusion(summaries: BoardSummary[]): boolean {
   return summaries.some(({ status }) => status !== 'open');
 }
 
+type Contents = Pick<JournalState, 'summaries' | 'templates'>;
+
 /** Every change restamps its board, so it moves this sum whatever the clock says. */
-function checksumOf(summaries: BoardSummary[]): number {
+function checksumOf({ summaries, templates }: Contents): number {
   // The remainder keeps the sum of 10,000 of them exact.
-  return summaries.reduce((sum, { updatedAt }) => sum + (Date.parse(updatedAt) % 1e11), 0);
+  const stamps = summaries.reduce((sum, { updatedAt }) => sum + (Date.parse(updatedAt) % 1e11), 0);
+  const written = templates.map(({ name, hypotheses }) => [
+    name,
+    hypotheses.map(({ title, falsifier }) => [title, falsifier]),
+  ]);
+  return stamps + hashOf(JSON.stringify(written));
 }
 
-export function exportRecordOf(summaries: BoardSummary[], at: string): ExportRecord {
-  return { at, checksum: checksumOf(summaries), hadConclusion: hasConclusion(summaries) };
+export function exportRecordOf(contents: Contents, at: string): ExportRecord {
+  return { at, checksum: checksumOf(contents), hadConclusion: hasConclusion(contents.summaries) };
 }
 
 /** Whether to offer an export: after the first conclusion, and when changes have waited 30 days. */
 export function isExportDue(
-  summaries: BoardSummary[],
+  contents: Contents,
   { keptExport, dismissed }: Pick<Settings, 'keptExport' | 'dismissed'>,
   today: Day,
 ): boolean {
-  if (summaries.length === 0) return false;
+  const { summaries, templates } = contents;
+  if (summaries.length + templates.length === 0) return false;
   const offeredForConclusion = keptExport?.hadConclusion || dismissed[OFFERS.firstConclusion];
   if (!offeredForConclusion && hasConclusion(summaries)) return true;
 
@@ -36,7 +46,13 @@ export function isExportDue(
   // A time in the future came from a wrong clock, and may be any age.
   const isRecent = (instant: string = ''): boolean => from <= instant && instant < until;
   if (isRecent(dismissed[OFFERS.regular])) return false;
-  if (!keptExport) return !summaries.every(({ updatedAt }) => isRecent(updatedAt));
+  if (!keptExport) {
+    const changes = [
+      ...summaries.map((each) => each.updatedAt),
+      ...templates.map((each) => each.createdAt),
+    ];
+    return !changes.every((instant) => isRecent(instant));
+  }
   // A board keeps only its latest change, so the wait is counted from the export.
-  return !isRecent(keptExport.at) && keptExport.checksum !== checksumOf(summaries);
+  return !isRecent(keptExport.at) && keptExport.checksum !== checksumOf(contents);
 }

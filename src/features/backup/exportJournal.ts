@@ -49,7 +49,7 @@ export async function exportJournal(files: Files, onProgress?: OnProgress): Prom
   }
   const written = await writer.finish();
   if (!useJournalState.getState().erased) {
-    const unconfirmedExport = exportRecordOf(summaries, exportedAt);
+    const unconfirmedExport = exportRecordOf({ summaries, templates }, exportedAt);
     await updateSettings({ lastExportAt: exportedAt, unconfirmedExport });
   }
   return { files: written, leftOut: countLeftOut(useJournalState.getState()) };

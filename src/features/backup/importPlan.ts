@@ -29,6 +29,8 @@ export interface Comparison<Item> {
 }
 
 export interface ImportPlan extends Pick<Backup, 'exportedAt' | 'ignored'> {
+  /** A file is known by its content, since it may be renamed between two tries. */
+  file: { id: string; name: string };
   boards: Comparison<Board>;
   templates: Comparison<Template>;
   /** Boards whose place is held by a record that this version must not overwrite. */
@@ -63,7 +65,11 @@ function compare<Item extends { id: string }>(
 }
 
 /** Works out what importing would change, without changing anything. */
-export async function planImport(backup: Backup, onProgress?: OnProgress): Promise<ImportPlan> {
+export async function planImport(
+  backup: Backup,
+  name: string,
+  onProgress?: OnProgress,
+): Promise<ImportPlan> {
   const stored = new Set(useJournalState.getState().summaries.map(({ id }) => id));
   const shared = backup.boards.map(({ id }) => id).filter((id) => stored.has(id));
   const existing = await readBoards(shared, onProgress);
@@ -80,6 +86,8 @@ export async function planImport(backup: Backup, onProgress?: OnProgress): Promi
   }
   return {
     exportedAt: backup.exportedAt,
+    // The parts of a split export share their time, and no board.
+    file: { id: backup.exportedAt + (backup.boards[0]?.id ?? ''), name },
     ignored: backup.ignored,
     boards,
     templates: compare(backup.templates, templates, (each) => each),
@@ -108,17 +116,17 @@ function incoming<Item extends Board | Template>(
 
 /** Resolves to whether all of it was saved. After a failure, importing again finishes the job. */
 export async function applyImport(
-  { exportedAt, boards, templates, settings }: ImportPlan,
+  { file, boards, templates, settings }: ImportPlan,
   replacing: Replacing,
   onProgress?: OnProgress,
 ): Promise<boolean> {
   const { unfinishedImports = [] } = useJournalState.getState().settings;
-  const others = unfinishedImports.filter((each) => each !== exportedAt);
+  const others = unfinishedImports.filter(({ id }) => id !== file.id);
   const newTemplates = incoming(templates, replacing);
   const newBoards = incoming(boards, replacing).map((board) => branched(board, newId));
   const saved =
     // Settings go first: on a second try the journal is no longer empty.
-    (await updateSettings({ ...settings, unfinishedImports: [...others, exportedAt] })) &&
+    (await updateSettings({ ...settings, unfinishedImports: [...others, file] })) &&
     (newTemplates.length === 0 || (await putTemplates(newTemplates))) &&
     (await putBoards(newBoards, onProgress));
   if (saved) await updateSettings({ unfinishedImports: others });

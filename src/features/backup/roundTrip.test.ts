@@ -41,7 +41,7 @@ async function exported() {
   return files.offer.mock.calls[0][1];
 }
 
-const planFor = async (text: string) => planImport(await readBackup(textFile(text)));
+const planFor = async (text: string) => planImport(await readBackup(textFile(text)), 'backup.json');
 const importText = async (text: string) => applyImport(await planFor(text), new Set());
 
 test('export, wipe and import leave any journal as it was', async () => {
@@ -198,7 +198,7 @@ test('an import interrupted at any write is finished by running it again', async
     await openJournal({ store: memoryStore(data), restored: 0 });
     // The first write is the mark, so no change goes without it.
     expect(state().settings.unfinishedImports).toEqual(
-      allowed > 0 ? [fixture.exportedAt] : undefined,
+      allowed > 0 ? [expect.objectContaining({ name: 'backup.json' })] : undefined,
     );
     expect(await importText(backupText())).toBe(true);
     expect(state().settings.unfinishedImports).toEqual([]);
@@ -207,10 +207,14 @@ test('an import interrupted at any write is finished by running it again', async
   expect(interruptions).toBeGreaterThanOrEqual(5);
 });
 
-test('importing another file does not hide an unfinished import', async () => {
-  await open({ settings: { unfinishedImports: [versionOne.exportedAt] } });
+test('importing another part of the same export does not hide an unfinished import', async () => {
+  const otherPart = backupText().replace(/000000000(?=\d{3}")/g, '000000009');
+  const { file } = await planFor(otherPart);
+  await open({ settings: { unfinishedImports: [file] } });
   await importText(backupText());
-  expect(state().settings.unfinishedImports).toEqual([versionOne.exportedAt]);
+  expect(state().settings.unfinishedImports).toEqual([file]);
+  await importText(otherPart);
+  expect(state().settings.unfinishedImports).toEqual([]);
 });
 
 test('the Bayes switch shows in the export of an open board, and makes no board differ', async () => {

@@ -28,7 +28,7 @@ async function checkPickedFile(onProgress: OnProgress): Promise<ImportState> {
     const backup = await readBackup(file, (done) => onProgress(done / 2)).finally(file.release);
     return {
       stage: 'preview',
-      plan: await planImport(backup, (done) => onProgress((1 + done) / 2)),
+      plan: await planImport(backup, file.name, (done) => onProgress((1 + done) / 2)),
     };
   } catch (error) {
     const cause = error instanceof BadBackup ? error.message : UNREADABLE;

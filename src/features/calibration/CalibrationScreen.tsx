@@ -17,7 +17,8 @@ const VIEWS = [
   { value: 'lessons', label: 'Lessons' },
 ] as const;
 
-export function CalibrationScreen(): ReactNode {
+/** `notices` are other features' notes, shown above the verdict. */
+export function CalibrationScreen({ notices }: { notices?: ReactNode }): ReactNode {
   const summaries = useSummaries();
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('curve');
@@ -27,12 +28,14 @@ export function CalibrationScreen(): ReactNode {
   if (record.length === 0) {
     return (
       <Screen tab title="Calibration">
+        {notices}
         <NoCurveYet summaries={summaries} today={today} />
       </Screen>
     );
   }
   return (
     <Screen tab title="Calibration">
+      {notices}
       <VerdictLines record={record} />
       <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
       {view === 'curve' ? (

@@ -23,8 +23,9 @@ export const deviceFiles: DeviceFiles = {
     // leave the first behind.
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' });
     if (!assets?.[0]) return undefined;
-    const copy = new File(assets[0].uri);
-    return { size: copy.size, read: () => copy.bytes(), release: () => copy.delete() };
+    const { name, uri } = assets[0];
+    const copy = new File(uri);
+    return { name, size: copy.size, read: () => copy.bytes(), release: () => copy.delete() };
   },
 
   clearCache() {

@@ -24,6 +24,7 @@ export const deviceFiles: DeviceFiles = {
     if (!assets?.[0]?.file) return undefined;
     const { file, uri } = assets[0];
     return {
+      name: file.name,
       size: file.size,
       read: async () => new Uint8Array(await file.arrayBuffer()),
       release: () => withdraw(uri),

@@ -1,6 +1,7 @@
 import type { SourceFile } from '../format/fileText';
 
 export interface PickedFile extends SourceFile {
+  name: string;
   /** Drops the app's copy. The user's own file is never touched. */
   release(): void;
 }

@@ -21,8 +21,8 @@ export const settingsSchema = z.object({
   unconfirmedExport: exportRecordSchema.optional(),
   /** The last export that they say they kept. */
   keptExport: exportRecordSchema.optional(),
-  /** The `exportedAt` of each backup whose import began and has not ended. */
-  unfinishedImports: z.array(instantField).optional(),
+  /** Each file whose import began and has not ended: what tells it from others, and its name. */
+  unfinishedImports: z.array(z.object({ id: z.string(), name: z.string() })).optional(),
   /** When each notice was last dismissed, by the notice's name. */
   dismissed: z.record(z.string(), instantField).default({}),
 });
