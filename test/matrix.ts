@@ -16,11 +16,6 @@ export async function openMatrix(board: Board) {
   await screen.findByRole('button', { name: 'Board options' });
 }
 
-export async function tap(name: string | RegExp, role = 'button') {
-  const target = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(target));
-}
-
 /** Leaves a pause first, so that it is no second half of a double tap. */
 export async function tapId(testID: string, pauseMs = 200) {
   act(() => jest.advanceTimersByTime(pauseMs));

@@ -62,7 +62,7 @@ function concernsRow(id: string, state: MatrixState, before: MatrixState): boole
   );
 }
 
-function loadedBoard(boardId: string): Board | undefined {
+export function loadedBoard(boardId: string): Board | undefined {
   return useJournalState.getState().loaded[boardId]?.board;
 }
 

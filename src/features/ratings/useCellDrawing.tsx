@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports -- A cell is one native view: hundreds are mounted.
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
   makeStyles,
@@ -72,6 +72,8 @@ export function useCellDrawing({
   };
   return (
     <Text
+      // iOS goes on speaking a text's old label until the text itself changes.
+      key={Platform.OS === 'ios' ? label : undefined}
       role={label ? (onPress ? 'button' : 'img') : undefined}
       aria-label={label}
       aria-hidden={label ? undefined : true}

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { boardOf } from '@test/builders';
-import { inListOrder } from '@test/drive';
-import { latest, openMatrix, tap } from '@test/matrix';
+import { inListOrder, press } from '@test/drive';
+import { latest, openMatrix } from '@test/matrix';
 
 const cards = () =>
   inListOrder(screen.getAllByTestId(/^evidence-0/)).map(({ props }) => props.accessibilityLabel);
@@ -20,32 +20,32 @@ test('evidence is read in full, rated, sorted, set aside and counted again', asy
     },
   );
   await openMatrix(board);
-  await tap('By observation');
+  await press('By observation');
   expect(legend()).toHaveTextContent('1 Price · Leads2 Search');
   expect(screen.getByText('Observation 1 · Help desk · alike')).toBeOnTheScreen();
   expect(screen.getByText('Falsifies 2')).toBeOnTheScreen();
 
-  await tap('In the order added');
+  await press('In the order added');
   const sorted = [
     'Observation 2: A rumour',
     'Observation 1: Tickets doubled',
     'Observation 3: Old prices left too',
   ];
   expect(cards()).toEqual(sorted);
-  await tap('Set aside: A rumour');
+  await press('Set aside: A rumour');
   expect(legend()).toHaveTextContent('1 Search · Leads2 Price');
   expect(screen.getByText('With it, “Price” would lead')).toBeOnTheScreen();
   expect(cards()).toEqual(sorted);
-  await tap('Count it: A rumour');
+  await press('Count it: A rumour');
   expect(legend()).toHaveTextContent(/^1 Price/);
 
-  await tap('Search, Old prices left too: Unrated');
-  await tap('Strongly for');
+  await press('Search, Old prices left too: Unrated');
+  await press('Strongly for');
   expect(latest(board).hypotheses[0]!.ratings).toBe('dbe');
   expect(cards()).toEqual(sorted);
-  await tap('Sort again');
+  await press('Sort again');
   expect(cards()).toEqual([sorted[0], sorted[2], sorted[1]]);
-  await tap('By star', 'radio');
+  await press('By star', 'radio');
   expect(screen.getByTestId('matrix')).toBeOnTheScreen();
 });
 
@@ -55,7 +55,7 @@ test('a large board is searched by title and source', async () => {
     source: index === 11 ? 'The café' : undefined,
   }));
   await openMatrix(boardOf({ A: '. '.repeat(12) }, { evidence }));
-  await tap('By observation');
+  await press('By observation');
   fireEvent.changeText(screen.getByLabelText('Search observations'), 'CAFE fact');
   expect(cards()).toEqual(['Observation 12: Fact 11']);
   expect(screen.getByText('1 of 12 observations')).toBeOnTheScreen();

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { setEvidenceAside } from '@/features/domain/evidence';
 import { boardOf, concluded } from '@test/builders';
+import { press } from '@test/drive';
 import { generateBoard, seededRandom } from '@test/generate';
-import { openMatrix, tap, tapId } from '@test/matrix';
+import { openMatrix, tapId } from '@test/matrix';
 
 const ROW_HEIGHT = 100;
 const COLUMN_PITCH = 70;
@@ -43,7 +44,7 @@ test('on a phone, only nearby cells are mounted, and one far away can be rated',
   expect(screen.getAllByTestId(/^cell-/).length).toBeLessThan(120);
 
   await tapId(cell(20, 100)!.props.testID);
-  await tap('Strongly for');
+  await press('Strongly for');
   expect(rowIds()[0]).toBe(rows[20]);
 });
 
@@ -69,6 +70,6 @@ test('a concluded matrix marks the chosen hypothesis, and the true one', async (
   expect(chosen).toHaveTextContent('Concluded · It turned out false');
   expect(truth).toHaveTextContent('Turned out true');
   expect(others).toEqual([]);
-  await tap('B, E1: Against');
+  await press('B, E1: Against');
   expect(screen.queryByTestId('rate-for')).toBeNull();
 });

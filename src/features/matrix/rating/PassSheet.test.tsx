@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { boardOf } from '@test/builders';
 import { countRenders } from '@test/countRenders';
+import { press } from '@test/drive';
 import { generateBoard, seededRandom } from '@test/generate';
-import { cellId, latest, openMatrix, tap, tapId } from '@test/matrix';
+import { cellId, latest, openMatrix, tapId } from '@test/matrix';
 
 const ratings = (board: Parameters<typeof latest>[0]) =>
   latest(board).hypotheses.map((row) => row.ratings);
@@ -40,7 +41,7 @@ test('rows keep their places through a pass, while scores and flags are live', a
   const board = boardOf({ A: '+ . .', B: '0 . .' });
   const [a] = board.hypotheses;
   await openMatrix(board);
-  await tap('Rate 4 left');
+  await press('Rate 4 left');
   const behind = { includeHiddenElements: true };
   await tapId('rate-for');
   expect(screen.getByTestId(`bias-${a!.id}`, behind)).toBeOnTheScreen();
@@ -59,7 +60,7 @@ test('rows keep their places through a pass, while scores and flags are live', a
 test('only a second tap on the same choice within 150 ms is dropped', async () => {
   const board = boardOf({ A: '. . . . .' });
   await openMatrix(board);
-  await tap('Rate 5 left');
+  await press('Rate 5 left');
   await tapId('rate-for');
   await tapId('rate-for', 90);
   expect(ratings(board)).toEqual(['d....']);
@@ -74,15 +75,15 @@ test('a suggestion is shown as one, stays one under a note, and takes one tap', 
   const board = boardOf({ A: '+', B: '-' }, { suggested: [[true], [true]] });
   await openMatrix(board);
   expect(screen.queryByLabelText(/leading/)).toBeNull();
-  await tap('Rate 2 left');
+  await press('Rate 2 left');
   expect(screen.getByText(/Suggested: For/)).toBeOnTheScreen();
-  await tap('Note');
+  await press('Note');
   fireEvent.changeText(screen.getByLabelText('Note'), 'Ask again');
-  await tap('Save note');
+  await press('Save note');
   expect(ratings(board)).toEqual(['D', 'B']);
   expect(Object.values(latest(board).hypotheses[0]!.ratingNotes!)).toEqual(['Ask again']);
-  await tap('For, suggested');
-  await tap('Against, suggested');
+  await press('For, suggested');
+  await press('Against, suggested');
   expect(ratings(board)).toEqual(['d', 'b']);
   expect(screen.getByLabelText('Rank 1, leading')).toBeOnTheScreen();
 });
@@ -98,16 +99,16 @@ test('linking a falsifier offers Strongly against, rates nothing, and can be und
   );
   const links = () => latest(board).evidence[0]!.falsifiesHypothesisIds;
   await openMatrix(board);
-  await tap('Rate 2 left');
+  await press('Rate 2 left');
   expect(screen.getByTestId('rating-sheet')).toHaveTextContent(
     /Rent is upThe landlordSuppose you choose thisAThe wrong choice if: The rent doubles/,
   );
-  await tap(/^This is it/);
+  await press(/^This is it/);
   expect([links(), ratings(board)]).toEqual([[board.hypotheses[0]!.id], ['.', '.']]);
-  await tap('Undo');
+  await press('Undo');
   expect(links()).toEqual([]);
-  await tap(/^This is it/);
-  await tap('Rate Strongly against');
+  await press(/^This is it/);
+  await press('Rate Strongly against');
   expect(ratings(board)).toEqual(['a', '.']);
   expect(screen.queryByTestId('rating-falsifier')).toBeNull();
 });
@@ -115,14 +116,14 @@ test('linking a falsifier offers Strongly against, rates nothing, and can be und
 test('a typed note waits with its cell through Skip and Undo', async () => {
   const board = boardOf({ A: '.', B: '.', C: '.' });
   await openMatrix(board);
-  await tap('Rate 3 left');
-  await tap('Note');
+  await press('Rate 3 left');
+  await press('Note');
   fireEvent.changeText(screen.getByLabelText('Note'), 'For A only');
-  await tap('Skip');
+  await press('Skip');
   expect(screen.queryByLabelText('Note')).toBeNull();
-  await tap('Undo');
+  await press('Undo');
   await tapId('rate-for');
-  await tap('Undo');
+  await press('Undo');
   expect(ratings(board)).toEqual(['.', '.', '.']);
   await tapId('rate-against');
   await tapId('rate-against');
@@ -137,16 +138,16 @@ test('Clear asks before it takes a note, and Undo names what it brings back', as
   const board = boardOf({ A: '.', B: '0' });
   await openMatrix(board);
   await tapId(cellId(board, 0, 0));
-  await tap('Note');
+  await press('Note');
   fireEvent.changeText(screen.getByLabelText('Note'), 'Seen twice');
-  await tap('For');
-  await tap('A, E1: For, with a note');
-  await tap('Clear');
-  await tap('Keep them');
+  await press('For');
+  await press('A, E1: For, with a note');
+  await press('Clear');
+  await press('Keep them');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Seen twice');
-  await tap('Clear');
-  await tap('Clear both');
+  await press('Clear');
+  await press('Clear both');
   expect(ratings(board)).toEqual(['.', 'c']);
-  await tap('Undo');
+  await press('Undo');
   expect(await screen.findByText('Undid clearing “E1” on “A”.')).toBeOnTheScreen();
 });

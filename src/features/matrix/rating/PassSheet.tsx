@@ -18,14 +18,15 @@ import type { Matrix, MatrixState } from '../matrixStore';
 import { cellFacts, hasCell, type CellFacts } from './cellFacts';
 import { FalsifierBox, falsifierStage } from './FalsifierBox';
 import { NotedSheet } from './NotedSheet';
+import type { Move } from './pass';
 import { passActions, passIn } from './passActions';
 import { PassHeader } from './PassHeader';
 import { promptHeight } from './promptHeight';
 import { hasUnsavedNote } from './useRatingNote';
 
-const ARROWS: Record<string, 'skipped' | 'back'> = {
-  ArrowRight: 'skipped',
-  ArrowDown: 'skipped',
+const ARROWS: Record<string, Move> = {
+  ArrowRight: 'on',
+  ArrowDown: 'on',
   ArrowLeft: 'back',
   ArrowUp: 'back',
 };
@@ -95,7 +96,7 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
           onRateStronglyAgainst={() => rate('strongAgainst')}
         />
       )}
-      actions={<Button testID="rate-skip" label="Skip" onPress={() => actions.move('skipped')} />}
+      actions={<Button testID="rate-skip" label="Skip" onPress={() => actions.move('on')} />}
       onShowNote={() => setAsked(matrix.getState().cell)}
       onRate={actions.rate}
       onSaveNote={actions.saveNote}

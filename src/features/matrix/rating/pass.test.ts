@@ -34,12 +34,12 @@ test('a pass can keep to new evidence', () => {
 
 test('undo retraces ratings, skips and steps back', () => {
   const start = startPass(board);
-  const rated = step(start, 'rated');
-  const skipped = step(rated, 'skipped');
+  const rated = step(start, 'on', {});
+  const skipped = step(rated, 'on');
   expect(undoStep(step(skipped, 'back'))).toEqual(skipped);
   expect(undoStep(skipped)).toEqual(rated);
-  expect([rated.lastStep?.edited, skipped.lastStep?.edited]).toEqual([true, false]);
+  expect([rated.lastStep?.edit, skipped.lastStep?.edit]).toEqual([{}, undefined]);
   expect(undoStep(rated)).toEqual(start);
   expect(step(start, 'back')).toBe(start);
-  expect(currentCell(step(step(skipped, 'rated'), 'rated'))).toBeUndefined();
+  expect(currentCell(step(step(skipped, 'on'), 'on'))).toBeUndefined();
 });

@@ -7,10 +7,8 @@ import { tallyOf } from '@/features/domain/scores';
 
 interface Step {
   from: number;
-  /** Whether the step changed the board, as a skip does not. */
-  edited: boolean;
-  /** The note that it saved, for Undo to offer again. */
-  note?: string;
+  /** Present when the step changed the board, with any note that it saved. */
+  edit?: { note?: string };
   before?: Step;
 }
 
@@ -46,22 +44,14 @@ export function currentCell({ cells, position }: Pass): Cell | undefined {
   return cells[position];
 }
 
-const MOVES = {
-  rated: { by: 1, edited: true },
-  /** A note was saved, or a falsifier linked. */
-  edited: { by: 0, edited: true },
-  skipped: { by: 1, edited: false },
-  back: { by: -1, edited: false },
-};
+const MOVES = { on: 1, stay: 0, back: -1 };
 
 export type Move = keyof typeof MOVES;
 
-export function step(pass: Pass, move: Move, note?: string): Pass {
-  const { by, edited } = MOVES[move];
-  const position = pass.position + by;
+export function step(pass: Pass, move: Move, edit?: Step['edit']): Pass {
+  const position = pass.position + MOVES[move];
   if (position < 0) return pass;
-  const lastStep = { from: pass.position, edited, note, before: pass.lastStep };
-  return { ...pass, position, lastStep };
+  return { ...pass, position, lastStep: { from: pass.position, edit, before: pass.lastStep } };
 }
 
 export function undoStep(pass: Pass): Pass {

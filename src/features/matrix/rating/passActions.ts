@@ -4,7 +4,7 @@ import type { RatingValue } from '@/features/domain/ratings';
 import type { Board } from '@/features/domain/schema';
 import { editAtOnce, undo } from '@/features/store/edits';
 
-import type { Matrix, MatrixState } from '../matrixStore';
+import { loadedBoard, type Matrix, type MatrixState } from '../matrixStore';
 import type { TypedNote } from './NotedSheet';
 import { currentCell, step, undoStep, type Move, type Pass } from './pass';
 import { keepUnsavedNote } from './useRatingNote';
@@ -19,7 +19,7 @@ export interface PassActions {
   rate: (value: RatingValue, note: TypedNote | undefined, by: 'tap' | 'key') => Promise<boolean>;
   saveNote: (note: TypedNote) => Promise<boolean>;
   link: (linked: boolean) => void;
-  move: (move: 'skipped' | 'back') => void;
+  move: (move: Move) => void;
   takeBack: () => void;
 }
 
@@ -43,14 +43,17 @@ export function passActions(matrix: Matrix): PassActions {
     const cell = before && currentCell(before);
     if (!before || !cell) return false;
     const note = typed?.cell === cell ? typed.text : undefined;
-    const after = step(before, move, note);
     const saved = await matrix.together(() => {
-      goTo(after);
-      return editAtOnce(boardId, (board) => change(board, cell, note));
+      const board = loadedBoard(boardId);
+      const saving = editAtOnce(boardId, (latest) => change(latest, cell, note));
+      // Giving a cell the rating that it has leaves nothing for Undo to take back.
+      goTo(step(before, move, loadedBoard(boardId) === board ? undefined : { note }));
+      return saving;
     });
     // The board has gone back to its last saved state, so the pass goes back with it.
     const now = current();
-    if (!saved && (now ? now.position >= after.position : !currentCell(after))) goTo(before);
+    const wasLast = before.position === before.cells.length - 1;
+    if (!saved && (now ? now.position >= before.position : wasLast)) goTo(before);
     return saved;
   };
 
@@ -58,16 +61,12 @@ export function passActions(matrix: Matrix): PassActions {
     rate: async (value, typed, by) => {
       const at = performance.now();
       if (by === 'tap' && lastTap?.value === value && at - lastTap.at < DOUBLE_TAP_MS) return false;
-      const saving = edit(
-        'rated',
-        (board, cell, note) => rateCell(board, cell, value, note),
-        typed,
-      );
+      const saving = edit('on', (board, cell, note) => rateCell(board, cell, value, note), typed);
       if (by === 'tap') lastTap = { value, at };
       return saving;
     },
-    saveNote: (typed) => edit('edited', (board) => noteCell(board, typed.cell, typed.text), typed),
-    link: (linked) => void edit('edited', (board, cell) => setFalsifierLink(board, cell, linked)),
+    saveNote: (typed) => edit('stay', (board) => noteCell(board, typed.cell, typed.text), typed),
+    link: (linked) => void edit('stay', (board, cell) => setFalsifierLink(board, cell, linked)),
     move: (move) => {
       const pass = current();
       if (pass) goTo(step(pass, move));
@@ -75,12 +74,12 @@ export function passActions(matrix: Matrix): PassActions {
     takeBack: () => {
       const pass = current();
       if (!pass?.lastStep) return;
-      const { edited, note } = pass.lastStep;
+      const made = pass.lastStep.edit;
       const earlier = undoStep(pass);
       const cell = currentCell(earlier);
       // Undoing a mistaken rating takes its note off the board, so the field offers it again.
-      if (cell && note) keepUnsavedNote(boardId, cell, note);
-      if (edited) void undo(boardId);
+      if (cell && made?.note) keepUnsavedNote(boardId, cell, made.note);
+      if (made) void undo(boardId);
       goTo(earlier);
     },
   };
