@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { useTextScale } from '@/components/platform/textSize';
-import { Span, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { space, typeScale } from '@/components/theme';
 import { useCramped } from '@/components/useCramped';
-import type { Rating } from '@/features/domain/ratings';
+import type { Rating, RatingValue } from '@/features/domain/ratings';
 import type { Board } from '@/features/domain/schema';
 import { kindWords } from '@/features/vocabulary/kindWords';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
@@ -13,11 +14,24 @@ import { RATING_LABELS } from '@/features/vocabulary/labels';
 import { PromptScroll, type OnTurn } from './PromptScroll';
 import { LARGEST_LABEL_SCALE } from './sheetRoom';
 
+export function describeSuggestion(value: RatingValue, briefly: boolean): string {
+  return `Suggested: ${RATING_LABELS[value]}.${briefly ? '' : ' Tap it to agree.'}`;
+}
+
+/** A suggestion that changes from cell to cell while the sheet stays as it is. */
+export interface LiveSuggestion {
+  words: ReactNode;
+  /** Its place in `RATING_VALUES`, or -1. */
+  level: SharedValue<number>;
+}
+
 export interface RatingPromptProps {
   kind: Board['kind'];
   hypothesis: ReactNode;
   evidence: ReactNode;
   rating: Rating | undefined;
+  /** In place of a `rating`. */
+  suggestion?: LiveSuggestion;
   /** Under the evidence: where and when it was seen. */
   source?: ReactNode;
   /** Under the hypothesis. It must shrink where room is short. */
@@ -35,8 +49,12 @@ export function RatingPrompt({
   source,
   falsifier,
   paging,
+  suggestion,
 }: RatingPromptProps): ReactNode {
   const cramped = useCramped();
+  const suggested = rating?.suggested
+    ? describeSuggestion(rating.value, cramped)
+    : suggestion?.words;
   const parts = (
     <>
       <Part onTurn={paging?.onEvidence} label={kindWords(kind).howWell} givesWay={3}>
@@ -55,12 +73,17 @@ export function RatingPrompt({
         </Text>
       </Part>
       {falsifier}
-      {rating?.suggested && (
-        <Text variant="small" maxFontSizeMultiplier={LARGEST_LABEL_SCALE} style={styles.suggestion}>
-          <Span strong tone="accent">{`Suggested: ${RATING_LABELS[rating.value]}.`}</Span>
-          {!cramped && ' Tap it to agree, or choose another.'}
+      {suggested ? (
+        <Text
+          variant="small"
+          tone="accent"
+          strong
+          maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+          style={styles.suggestion}
+        >
+          {suggested}
         </Text>
-      )}
+      ) : null}
     </>
   );
   if (!paging) return <View style={styles.prompt}>{parts}</View>;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { useTextScale } from '@/components/platform/textSize';
 import { Tappable } from '@/components/Tappable';
@@ -11,19 +12,25 @@ import { RATING_LABELS } from '@/features/vocabulary/labels';
 
 import { RatingCell } from './RatingCell';
 import { LARGEST_LABEL_SCALE } from './sheetRoom';
+import { SuggestionRing } from './SuggestionRing';
+import { cellHeight } from './useCellDrawing';
 
 const LEVELS = RATING_VALUES.filter((value) => value !== 'na');
 /** Five labels need this much width at the usual text size. With less, only the ends are named. */
 const LABELLED_WIDTH = 300;
+/** How much taller than a cell a labelled choice is. */
+const TALLER = 12;
 
 interface RatingScaleProps {
   rating: Rating | undefined;
+  suggestedLevel: SharedValue<number> | undefined;
   onRate: (value: RatingValue) => void;
 }
 
-export function RatingScale({ rating, onRate }: RatingScaleProps): ReactNode {
+export function RatingScale({ rating, suggestedLevel, onRate }: RatingScaleProps): ReactNode {
   const { width } = useWindowDimensions();
-  const labelled = Math.min(width, size.column) / useTextScale() >= LABELLED_WIDTH;
+  const scale = useTextScale();
+  const labelled = Math.min(width, size.column) / scale >= LABELLED_WIDTH;
   return (
     <View role="group" aria-label="Rating">
       <View style={styles.scale}>
@@ -55,6 +62,12 @@ export function RatingScale({ rating, onRate }: RatingScaleProps): ReactNode {
           );
         })}
       </View>
+      {suggestedLevel && (
+        <SuggestionRing
+          level={suggestedLevel}
+          height={cellHeight(scale) + (labelled ? TALLER : 0)}
+        />
+      )}
       {!labelled && (
         <View aria-hidden style={styles.ends}>
           {[RATING_LABELS.against, RATING_LABELS.for].map((end) => (
@@ -71,7 +84,7 @@ export function RatingScale({ rating, onRate }: RatingScaleProps): ReactNode {
 const styles = StyleSheet.create({
   scale: { flexDirection: 'row', gap: space.sm },
   level: { flex: 1, gap: 6, borderRadius: radius.sm },
-  tall: { paddingVertical: 16.5 },
-  tallOutline: { paddingVertical: 15.5 },
+  tall: { paddingVertical: 10.5 + TALLER / 2 },
+  tallOutline: { paddingVertical: 9.5 + TALLER / 2 },
   ends: { flexDirection: 'row', justifyContent: 'space-between', marginTop: space.xxs },
 });

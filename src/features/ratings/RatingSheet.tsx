@@ -72,7 +72,7 @@ export function RatingSheet({
       <View style={{ maxHeight, gap: space.md }}>
         <RatingPrompt {...prompt} />
         {roomy && children}
-        <RatingScale rating={rating} onRate={rate} />
+        <RatingScale rating={rating} suggestedLevel={prompt.suggestion?.level} onRate={rate} />
         <ActionRow>
           <Button
             testID="rate-na"

@@ -37,6 +37,21 @@ test.each([
   expect(counts.filter(({ length }) => length === 0 || length > 10)).toEqual([]);
 });
 
+test('so does a tap that accepts a suggestion', async () => {
+  const suggested = [
+    [true, true, true],
+    [true, true, true],
+  ];
+  await openMatrix(boardOf({ A: '++ . 0 -', B: '- + . -' }, { suggested }));
+  await tapId('rate-remaining');
+  await tapId('rate-strongFor');
+  for (const value of ['against', 'neutral', 'for', 'neutral']) {
+    const choice = screen.getByTestId(`rate-${value}`);
+    const rendered = await countRenders(() => act(async () => fireEvent.press(choice)));
+    expect(rendered.length > 10 ? rendered : []).toEqual([]);
+  }
+});
+
 test('rows keep their places through a pass, while scores and flags are live', async () => {
   const board = boardOf({ A: '+ . .', B: '0 . .' });
   const [a] = board.hypotheses;
@@ -83,7 +98,8 @@ test('a suggestion is shown as one, stays one under a note, and takes one tap', 
   expect(ratings(board)).toEqual(['D', 'B']);
   expect(Object.values(latest(board).hypotheses[0]!.ratingNotes!)).toEqual(['Ask again']);
   await press('For, suggested');
-  await press('Against, suggested');
+  expect(screen.getByText(/Suggested: Against/)).toBeOnTheScreen();
+  await press('Against');
   expect(ratings(board)).toEqual(['d', 'b']);
   expect(screen.getByLabelText('Rank 1, leading')).toBeOnTheScreen();
 });

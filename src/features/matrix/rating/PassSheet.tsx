@@ -8,6 +8,7 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import type { Cell } from '@/features/domain/cells';
 import type { Board } from '@/features/domain/schema';
 import type { OnTurn } from '@/features/ratings/PromptScroll';
+import { describeSuggestion } from '@/features/ratings/RatingPrompt';
 import { describeSource } from '@/features/vocabulary/describeSource';
 import { useToday } from '@/utils/useToday';
 
@@ -15,7 +16,7 @@ import { UNDO_KEY } from '../keys/keyMeanings';
 import { useKeys } from '../keys/useKeys';
 import { Live } from '../Live';
 import type { Matrix, MatrixState } from '../matrixStore';
-import { cellFacts, hasCell, type CellFacts } from './cellFacts';
+import { factsIn } from './cellFacts';
 import { FalsifierBox, falsifierStage } from './FalsifierBox';
 import { NotedSheet } from './NotedSheet';
 import type { Move } from './pass';
@@ -23,6 +24,7 @@ import { passActions, passIn } from './passActions';
 import { PassHeader } from './PassHeader';
 import { promptHeight } from './promptHeight';
 import { hasUnsavedNote } from './useRatingNote';
+import { suggestionIn, useSuggestion } from './useSuggestion';
 
 const ARROWS: Record<string, Move> = {
   ArrowRight: 'on',
@@ -31,20 +33,15 @@ const ARROWS: Record<string, Move> = {
   ArrowUp: 'back',
 };
 
-function factsIn({ board, cell }: MatrixState): CellFacts | undefined {
-  return cell && hasCell(board, cell) ? cellFacts(board, cell) : undefined;
-}
-
 /**
  * The rating sheet, moving on to the next waiting cell after each tap. Its words follow the pass
- * by themselves, and the sheet renders only for a cell that has a suggestion or a note.
+ * by themselves, and the sheet renders only for a cell that has a note or the person's own rating.
  */
 export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
   const { boardId } = matrix;
   const today = useToday();
   const [actions] = useState(() => passActions(matrix));
   const kind = useStore(matrix, ({ board }) => board.kind);
-  const rating = useStore(matrix, (state) => factsIn(state)?.rating);
   const savedNote = useStore(matrix, (state) => factsIn(state)?.note);
   const [asked, setAsked] = useState<Cell>();
   const noteCell = useStore(matrix, (state) => {
@@ -52,6 +49,12 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
     const shown = cell && (cell === asked || factsIn(state)?.note || hasUnsavedNote(boardId, cell));
     return shown ? cell : undefined;
   });
+
+  const rating = useStore(matrix, (state) => {
+    const current = factsIn(state)?.rating;
+    return current?.suggested && !noteCell ? undefined : current;
+  });
+  const suggestion = useSuggestion(matrix);
 
   const { width } = useWindowDimensions();
   const scale = useTextScale();
@@ -83,6 +86,7 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
     <NotedSheet
       {...{ boardId, kind, rating, noteCell, savedNote }}
       header={<PassHeader matrix={matrix} onUndo={actions.takeBack} />}
+      suggestion={rating ? undefined : suggestion}
       paging={{ height, onCell, onEvidence }}
       evidence={<Live matrix={matrix} text={(state) => factsIn(state)?.evidence.title} />}
       source={<Live matrix={matrix} text={source} />}
@@ -109,7 +113,9 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
 function HypothesisTitle({ matrix }: { matrix: Matrix }): ReactNode {
   const title = useStore(matrix, (state) => factsIn(state)?.hypothesis.title);
   const evidence = useStore(matrix, (state) => factsIn(state)?.evidence.title);
-  useAnnouncement(title && `${title}, ${evidence}`);
+  const suggested = useStore(matrix, suggestionIn);
+  const offer = suggested ? `. ${describeSuggestion(suggested, true)}` : '';
+  useAnnouncement(title && `${title}, ${evidence}${offer}`);
   return title;
 }
 

@@ -39,7 +39,7 @@ export function promptHeight(
   const rows = new Map(
     board.hypotheses.map((row) => {
       const box = falsifierState(board, row) === 'notSet' ? 0 : boxOf(row.falsifier ?? '');
-      const suggestion = tallyOf(board, row).suggested > 0 ? labelHeight : 0;
+      const suggestion = tallyOf(board, row).suggested > 0 ? labelHeight - space.md : 0;
       return [row.id, heightOf(row.title, heading) + box + suggestion];
     }),
   );
@@ -48,5 +48,5 @@ export function promptHeight(
       Math.max(most, (rows.get(hypothesisId) ?? 0) + (columns.get(evidenceId) ?? 0)),
     0,
   );
-  return Math.ceil(tallest + 2 * labelHeight - space.md);
+  return Math.ceil(tallest + 2 * labelHeight);
 }
