@@ -54,6 +54,17 @@ test('a table is pasted on an empty board, swapped, and added as one undo step',
   expect(latest()).toMatchObject({ hypotheses: [], evidence: [] });
 });
 
+test('a paste that was likely meant otherwise is pointed out', async () => {
+  await show(boardOf({ Pipe: '', Roof: '' }));
+  await press('Add observation');
+  await type('Title', '\tPipe\tRoof\nRain\t2\t-1\nSun\t1\t-2');
+  expect(screen.getByTestId('not-a-table')).toHaveTextContent(/No cell holds a rating/);
+  await type('Title', '\tRain\tSun\nPipe\tC\tI\nRoof\tI\tC');
+  expect(screen.getByText(/stars would be added as observations/)).toBeOnTheScreen();
+  await press('Swap');
+  expect(screen.queryByText(/would be added as/)).toBeNull();
+});
+
 test('a table that could not be saved comes back in its sheet', async () => {
   const latest = await show(boardOf({}));
   const text = '\tA\tB\nRain\tC\tI';

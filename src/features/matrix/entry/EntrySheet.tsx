@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
 import { shieldLastTap } from '@/components/platform/lastTap';
 import { useTextScale } from '@/components/platform/textSize';
 import { Column, Row } from '@/components/Stack';
@@ -17,6 +18,7 @@ import { startPass } from '../rating/pass';
 import type { BoardSheetProps } from '../sheets';
 import type { EntryKind } from './entryKinds';
 import { ListPreview } from './ListPreview';
+import { resemblesTable } from './readTable';
 import { TablePreview } from './TablePreview';
 import { useEntry } from './useEntry';
 
@@ -114,6 +116,13 @@ export function EntrySheet({
         onSubmitEditing={add}
         error={error && say(words, error)}
       />
+      {isList && resemblesTable(form.values.text) && (
+        <Notice
+          testID="not-a-table"
+          title="Read as a list"
+          message="No cell holds a rating. In a table, write them as CC, C, N, I, II or as ++, +, 0, -, --."
+        />
+      )}
       {isList && !error && <ListPreview titles={titles} />}
       {table && <TablePreview board={board} {...table} onSwap={swap} />}
     </FormSheet>

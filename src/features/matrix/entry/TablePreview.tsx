@@ -43,6 +43,7 @@ export function TablePreview({ board, pasted, isSwapped, onSwap }: TablePreviewP
   const [top, side] = isSwapped ? [counts[1], counts[0]] : counts;
   const known = idsOnBoard(hypotheses, board.hypotheses).filter(Boolean).length;
   const repeated = idsOnBoard(evidence, board.evidence).filter(Boolean).length;
+  const isTurned = idsOnBoard(evidence, board.hypotheses).filter(Boolean).length > known;
   return (
     <Column testID="table-preview">
       <Row wrap style={styles.summary}>
@@ -53,6 +54,12 @@ export function TablePreview({ board, pasted, isSwapped, onSwap }: TablePreviewP
         </Text>
         <Button label="Swap" icon={ArrowLeftRight} compact onPress={onSwap} />
       </Row>
+      {isTurned && (
+        <Notice
+          tone="warning"
+          message={`This board's ${words.hypotheses} would be added as ${words.allEvidence}. You may want to swap.`}
+        />
+      )}
       {repeated > 0 && (
         <Notice
           tone="warning"

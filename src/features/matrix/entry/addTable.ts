@@ -36,8 +36,8 @@ export function idsOnBoard(
 /** Why a table with its hypotheses across the top can't be added. It is taken whole or not at all. */
 export function tableProblem(board: Board, { across, down }: Table): string | undefined {
   if (across.length === 0 || down.length === 0) return 'Nothing in this table can be added.';
-  if (across.length > 1 && across.every(readRating)) {
-    return 'The {hypotheses} have no titles. Copy the table again with its headings.';
+  if (across.every(readRating) || down.every(readRating)) {
+    return 'This table has ratings where its titles should be. Copy it again with its headings.';
   }
   const lacking = idsOnBoard(across, board.hypotheses).filter((id) => !id).length;
   const noRows = hypothesisRoomProblem(board, lacking);

@@ -21,15 +21,22 @@ export function markdownTable(text: string): { rows: string[][]; prose: string[]
     .filter(Boolean);
   const rule = lines.findIndex((line) => RULE_ROW.test(line));
   if (rule < 1 && !lines.every((line) => line.startsWith('|'))) return undefined;
+  // A second rule stands under the headings of a second table.
+  const next = lines.findIndex((line, index) => index > rule + 1 && RULE_ROW.test(line));
+  const inTable = (line: string, index: number): boolean =>
+    line.includes('|') && (next < 0 || index < next - 1);
   const rows = lines
-    .filter((line, index) => index !== rule && line.includes('|'))
+    .filter((line, index) => inTable(line, index) && !RULE_ROW.test(line))
     .map((line) =>
       line
         .replace(/^\||(?<!\\)\|$/g, '')
         .split(/(?<!\\)\|/)
         .map((cell) => cell.replace(/<br\s*\/?>/gi, ' ').replace(/\\([|+*_-])/g, '$1')),
     );
-  return { rows, prose: lines.filter((line) => !line.includes('|')) };
+  return {
+    rows,
+    prose: lines.filter((line, index) => !inTable(line, index) && !RULE_ROW.test(line)),
+  };
 }
 
 // Marks that hug their words and stand apart from others, so that 2*3*4 and snake_case stay whole.

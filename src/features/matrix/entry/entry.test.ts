@@ -18,6 +18,8 @@ test.each([
     '- The gutter is\n  blocked\n- A pipe\n  leaks\n  badly',
     ['The gutter is blocked', 'A pipe leaks badly'],
   ],
+  ['I. one\nII. two\nIII. three', ['one', 'two', 'three']],
+  ['➢ one\n\uf0d8\ttwo\n---\no   three', ['one', 'two', 'three']],
   ['    one\n    two', ['one', 'two']],
   [
     '* **Bold** move\n* _very_ *odd*, `code`\n* ***both***',
@@ -38,6 +40,7 @@ test.each([
 test.each([
   [['> 50% churned', '+ 3 points', 'e. coli found', 'Plain', '- 12% margin', 'o well']],
   [['- 12% margin', 'Plain']],
+  [['✓ Backups ran', '✗ Alerts fired']],
   [['E. coli', 'S. aureus', 'A. baumannii']],
   [['-5% margin', '3.5 stars', '2019. A bad year', 'E. coli']],
   [['2*3*4 is 24', 'max_retry_count is 0', '5 * 3 * 2', '"Never"', '"No," said Ann']],

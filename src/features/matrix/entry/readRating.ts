@@ -13,7 +13,10 @@ const LETTERS: Record<RatingValue, string> = {
 };
 
 function spelling(cell: string): string {
-  return cell.toLowerCase().replace(/\s/g, '').replace(/[−–]/g, '-');
+  return cell
+    .toLowerCase()
+    .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '')
+    .replace(/[−–]/g, '-');
 }
 
 const BY_SPELLING = new Map(
@@ -30,5 +33,5 @@ export function readRating(cell: string): RatingValue | undefined {
 
 /** Neither a rating nor the lack of one. */
 export function isUnreadable(cell: string): boolean {
-  return cell !== '' && !readRating(cell) && spelling(cell) !== 'unrated';
+  return !['', 'unrated'].includes(spelling(cell)) && !readRating(cell);
 }

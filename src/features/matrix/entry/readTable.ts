@@ -3,6 +3,16 @@ import { quoted, textLength } from '@/utils/text';
 
 import { markdownTable, plainTitle, spreadsheetCells } from './cells';
 import { isUnreadable, readRating } from './readRating';
+import { withoutBullet } from './splitList';
+import {
+  ABOUT_EVIDENCE,
+  beginsAnotherTable,
+  headingRow,
+  isMargin,
+  repeatsHeadings,
+  titleColumn,
+  withCorner,
+} from './tableLayout';
 
 /** A pasted table, in its own order. */
 export interface Table {
@@ -16,7 +26,6 @@ export interface Table {
 
 /** A column of sources or weights may hold the odd "n/a" or "0" among this many other cells. */
 const STRAY_RATING = 3;
-const ROW_NUMBER = /^\d+\.?$/;
 const SCORE = /^[-−+]?\d+(?:[.,]\d+)?%?$/;
 const LIST_MARKER = /^(?:[^\p{L}\p{N}]|o|\(?\w{1,3}[.)])$/u;
 
@@ -26,12 +35,24 @@ export function readTable(text: string): Table | undefined {
   const rows = (markdown?.rows ?? spreadsheetCells(text))
     .map((cells) => cells.map(plainTitle))
     .filter((cells) => cells.some(Boolean));
-  const top = rows.findIndex((cells) => cells.slice(1).some(Boolean));
-  const [heading, ...body] = top < 0 ? [] : rows.slice(top);
-  if (!heading || !isTable(heading, body)) return undefined;
-  const outside = [...(markdown?.prose ?? []), ...rows.slice(0, top).map(([line = '']) => line)];
-  const leftOut = outside.map((line) => `${quoted(line)} is outside the table.`);
-  return tableOf(withCorner(heading, body), body, leftOut);
+  const top = headingRow(rows);
+  const [first, ...below] = top < 0 ? [] : rows.slice(top);
+  if (!first || !isTable(first, below)) return undefined;
+  const heading = markdown ? first : withCorner(first, below);
+  const end = below.findIndex((row, at) => at > 0 && beginsAnotherTable(heading, row));
+  const body = end < 0 ? below : below.slice(0, end);
+  const above = rows.slice(0, top).map((cells) => cells.filter(Boolean).join(' '));
+  const leftOut = [...(markdown?.prose ?? []), ...above].map(
+    (line) => `${quoted(line)} is outside the table.`,
+  );
+  if (end >= 0) leftOut.push('A second table follows. Paste it by itself.');
+  return tableOf(heading, body, leftOut, top + 2);
+}
+
+/** For text that is no table, but that its writer may take for one. */
+export function resemblesTable(text: string): boolean {
+  const rows = markdownTable(text)?.rows ?? spreadsheetCells(text);
+  return rows.filter((cells) => cells.filter(Boolean).length > 2).length > 1;
 }
 
 function isTable(heading: string[], body: string[][]): boolean {
@@ -46,24 +67,6 @@ function isTable(heading: string[], body: string[][]): boolean {
   return !cells.some(Boolean) && (cells.length > 0 || (!heading[0] && heading.length > 2));
 }
 
-/** Trimming the text on its way here takes an empty corner with it. */
-function withCorner(heading: string[], body: string[][]): string[] {
-  const longer = body.filter((row) => row.length === heading.length + 1);
-  return heading[0] && longer.length > body.length / 2 ? ['', ...heading] : heading;
-}
-
-/** The first column, unless that is empty or only numbers the rows. */
-function titleColumn(heading: string[], body: string[][]): number {
-  const column = (at: number): string[] => body.map((row) => row[at] ?? '').filter(Boolean);
-  const isMargin = (at: number): boolean =>
-    column(at).length === 0 ||
-    (column(at + 1).some(isUnreadable) &&
-      (column(at).every((cell) => ROW_NUMBER.test(cell)) ||
-        /^(evidence|observations?)$/i.test(heading[at + 1] ?? '')));
-  const found = heading.findIndex((_, at) => !isMargin(at));
-  return Math.max(0, found);
-}
-
 function rowFault([title = '', ...rest]: string[], number: number): string | undefined {
   if (textLength(title) === 0) return `Row ${number} has no title.`;
   const cells = rest.filter(Boolean);
@@ -72,28 +75,32 @@ function rowFault([title = '', ...rest]: string[], number: number): string | und
   return undefined;
 }
 
-function columnFault(title: string, cells: string[], number: number): string | undefined {
-  if (textLength(title) === 0) return `Column ${number} has no heading.`;
-  if (cells.filter(isUnreadable).length > STRAY_RATING * cells.filter(readRating).length) {
+function columnFault(title: string, cells: string[], at: number, side: number): string | undefined {
+  if (textLength(title) === 0) return `Column ${at + 1} has no heading.`;
+  const [ratings, others] = [cells.filter(readRating).length, cells.filter(isUnreadable).length];
+  const isAboutEvidence = ABOUT_EVIDENCE.test(title) && (others > 0 || ratings === 0);
+  if (at < side || isAboutEvidence || others > STRAY_RATING * ratings) {
     return `The column ${quoted(title)} does not hold ratings.`;
   }
   return undefined;
 }
 
-function tableOf(heading: string[], body: string[][], leftOut: string[]): Table {
+function tableOf(heading: string[], body: string[][], leftOut: string[], firstRow: number): Table {
   const isSound = (fault: string | undefined): boolean => {
     if (fault) leftOut.push(fault);
     return !fault;
   };
   const side = titleColumn(heading, body);
-  const rows = body.filter((row, index) => isSound(rowFault(row.slice(side), index + 2)));
+  const rows = body.filter(
+    (row, index) =>
+      !repeatsHeadings(heading, row) && isSound(rowFault(row.slice(side), firstRow + index)),
+  );
   const width = body.reduce((most, row) => Math.max(most, row.length), heading.length);
   const columns = Array.from({ length: width }, (_, at) => at).filter((at) => {
     const title = heading[at] ?? '';
     const cells = rows.map((row) => row[at] ?? '');
-    return (
-      at > side && (title || cells.some(Boolean)) && isSound(columnFault(title, cells, at + 1))
-    );
+    if (at === side || (at < side ? isMargin(cells) : !title && !cells.some(Boolean))) return false;
+    return isSound(columnFault(title, cells, at, side));
   });
 
   const ratings = rows.map((row) =>
@@ -108,7 +115,7 @@ function tableOf(heading: string[], body: string[][], leftOut: string[]): Table 
   );
   return {
     across: columns.map((at) => heading[at] ?? ''),
-    down: rows.map((row) => row[side] ?? ''),
+    down: rows.map((row) => withoutBullet(row[side] ?? '')),
     ratings,
     leftOut,
   };

@@ -3,16 +3,21 @@ import { LINE_BREAK, textLength } from '@/utils/text';
 import { plainTitle, spreadsheetCells } from './cells';
 
 /** What can only be a bullet. Word's lower levels are an `o`, a `§` or a private character. */
-const BULLET = /^(?:[•◦▪▫‣⁃●○■□·☐☑✓✔\uf0a7\uf0b7]\s*|[o§]\t\s*)/;
+const BULLET = /^(?:[•◦▪▫‣⁃●○■□·☐➢➤►❖\uf020-\uf0ff]\s*|[o§](?:\t|\s\s)\s*)/;
 // These need a space after them, so "-5% margin" and "3.5 stars" stay whole. Four digits are a year.
-const SIGN = /^([-*+–—>])(?:\s+|$)/;
+const SIGN = /^([-*+–—>☑✓✔])(?:\s+|$)/;
 const COUNTER =
-  /^(?:\d{1,3}(?:\.\d{1,3})*[.)]|\(\d{1,3}\)|\(?(?:[a-zA-Z]|[ivx]{2,4})[.)])(?:\s+|$)/;
+  /^(?:\d{1,3}(?:\.\d{1,3})*[.)]|\(\d{1,3}\)|\(?(?:[a-zA-Z]|[ivx]{2,4}|[IVX]{2,4})[.)])(?:\s+|$)/;
 const CHECKBOX = /^\[[ xX]?\](?:\s+|$)/;
+const DIVIDER = /^\s*[-*_=]{3,}\s*$/;
+
+export function withoutBullet(text: string): string {
+  return text.replace(BULLET, '');
+}
 
 /** The items in typed or pasted text, without the markers that only make it a list. */
 export function splitList(text: string): string[] {
-  const lines = linesOf(text).filter((line) => textLength(line) > 0);
+  const lines = linesOf(text).filter((line) => textLength(line) > 0 && !DIVIDER.test(line));
   const [only] = lines;
   const items = only !== undefined && lines.length === 1 ? cellsOf(only) : unmarked(joined(lines));
   return items.map((item) => plainTitle(item.replace(CHECKBOX, ''))).filter(Boolean);
@@ -26,7 +31,7 @@ function linesOf(text: string): string[] {
 
 /** A lone line keeps a sign or a number, which is as likely its own: "1. FC Köln wins". */
 function cellsOf(line: string): string[] {
-  const rest = line.trim().replace(BULLET, '');
+  const rest = withoutBullet(line.trim());
   if (!rest.includes('\t')) return [rest];
   const [cells = []] = spreadsheetCells(rest);
   return cells.filter((cell) => cell.replace(SIGN, '').replace(COUNTER, '') !== '');

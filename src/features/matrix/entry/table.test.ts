@@ -90,7 +90,7 @@ test('whatever is left out is named', () => {
   expect(table).toMatchObject({ across: ['A', 'B'], down: ['Rain', 'Sun'] });
   expect(table.leftOut).toEqual([
     '“My matrix” is outside the table.',
-    'Row 4 has no title.',
+    'Row 5 has no title.',
     'The row “Score” holds scores.',
     'The column “Source” does not hold ratings.',
     'Column 5 has no heading.',
@@ -100,6 +100,78 @@ test('whatever is left out is named', () => {
     down: ['Rain'],
     leftOut: ['“Here:” is outside the table.', '“Thanks” is outside the table.'],
   });
+});
+
+const NO_RATINGS = (name) => `The column “${name}” does not hold ratings.`;
+
+test.each([
+  ['a tab after each row', 'Evidence\tA\tB\nRain\tC\tI\t\nSun\tI\tN\t', []],
+  [
+    'a remark after each row',
+    'What\tA\tB\nRain\tC\tI\tso\nSun\tI\tN\thm',
+    ['Column 4 has no heading.'],
+  ],
+  [
+    'extra Markdown cells',
+    '|What|A|B|\n|-|-|-|\n|Rain|C|I|C|\n|Sun|I|N|C|',
+    ['Column 4 has no heading.'],
+  ],
+  [
+    'a caption',
+    '\tCauses\t\nEvidence\tA\tB\nRain\tC\tI\nSun\tI\tN',
+    ['“Causes” is outside the table.'],
+  ],
+  [
+    'codes above the titles',
+    '\tH1\tH2\n\tA\tB\nRain\tC\tI\nSun\tI\tN',
+    ['“H1 H2” is outside the table.'],
+  ],
+  ['codes beside the titles', 'ID\tWhat\tA\tB\nE1\tRain\tC\tI\nE2\tSun\tI\tN', []],
+  [
+    'columns before the titles',
+    'Date\tBy\tEvidence\tA\tB\n1 May\tAnn\tRain\tC\tI\n2 May\tBob\tSun\tI\tN',
+    [NO_RATINGS('Date'), NO_RATINGS('By')],
+  ],
+  [
+    'grades, and a column of no notes',
+    'Evidence\tReliability\tA\tB\tNotes\nRain\tB\tC\tI\t\nSun\tC\tI\tN\t',
+    [NO_RATINGS('Reliability'), NO_RATINGS('Notes')],
+  ],
+  ['its headings repeated', 'What\tA\tB\nRain\tC\tI\nWhat\tA\tB\nSun\tI\tN', []],
+  ['bullets and unseen characters', '\tA\tB\n• Rain\tC\u200b\tI\n• Sun\tI\tN', []],
+  [
+    'another after it',
+    '\tA\tB\nRain\tC\tI\nSun\tI\tN\n\n\tB\tA\nFog\tC\tI',
+    ['A second table follows. Paste it by itself.'],
+  ],
+  [
+    'another after it in Markdown',
+    '||A|B|\n|-|-|-|\n|Rain|C|I|\n|Sun|I|N|\n\n|X|D|\n|-|-|\n|Fog|C|',
+    ['“|X|D|” is outside the table.', '“|Fog|C|” is outside the table.'],
+  ],
+])('each rating stays under its own heading in a table with %s', (_, text, leftOut) => {
+  expect(readTable(text)).toEqual({
+    across: ['A', 'B'],
+    down: ['Rain', 'Sun'],
+    ratings: [
+      ['for', 'against'],
+      ['against', 'neutral'],
+    ],
+    leftOut,
+  });
+});
+
+test('a trimmed copy keeps its first heading, however short some rows are', () => {
+  expect(readTable('A\tB\nRain\tC\nSun\tI\tN').across).toEqual(['A', 'B']);
+  expect(readTable('Hypothesis 1\tHypothesis 2\nRain\tC\tI').across).toHaveLength(2);
+});
+
+test('codes are the titles where a table has no others', () => {
+  expect(readTable('\tSource\tA\nE1\tAnn\tC\nE2\tBob\tI').down).toEqual(['E1', 'E2']);
+});
+
+test('a column of ratings is kept whatever its heading', () => {
+  expect(readTable('\tWeight\tPrice\nLaptop\t+\t-').across).toEqual(['Weight', 'Price']);
 });
 
 test("the Tradecraft Primer's matrix, swapped, ranks as published", () => {
@@ -137,6 +209,8 @@ test('a table past a limit, or without headings, is refused with the cause', () 
     /2: 1 character too long. The limit is 120/,
   );
   expect(tableProblem(empty, readTable('Rain\tC\tI\nSun\tI\tC'))).toMatch(/with its headings/);
+  expect(tableProblem(empty, readTable('Rain\tC\nSun\tI'))).toMatch(/with its headings/);
+  expect(tableProblem(empty, swapped(readTable('Rain\tC\tI\nSun\tI\tC')))).toMatch(/its headings/);
 });
 
 test('any pasted text is refused or makes a board that can be read back', () => {
