@@ -24,7 +24,9 @@ export function leadLine(board: Board, words: Words): string {
     case 'unrated':
       return board.conclusion ? 'No leader.' : 'No leader yet. Tap a cell to rate it.';
     case 'toReview':
-      return `No leader yet: ${plural(standing.suggestions, 'suggestion')} to review.`;
+      return board.conclusion
+        ? `No leader: ${plural(standing.suggestions, 'suggestion')} went unreviewed.`
+        : `No leader yet: ${plural(standing.suggestions, 'suggestion')} to review.`;
     case 'firstUnrated':
       return `Not rated yet: the ${words.hypothesis} in first place.`;
     case 'tied':

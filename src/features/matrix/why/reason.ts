@@ -4,6 +4,7 @@ import { describeRating } from '@/features/vocabulary/describeRating';
 import { quoted } from '@/utils/text';
 
 import type { MatrixSheet } from '../sheets';
+import { columnsScoring, countedColumns } from './lead';
 
 export interface Tile {
   rating: Rating | undefined;
@@ -63,5 +64,28 @@ export function aboutRating(board: Board, row: Hypothesis, column: number): Reas
     detail: facts.filter(Boolean).join(' · '),
     tiles: [tile],
     leadsTo: tile.leadsTo,
+  };
+}
+
+/** The columns of a row's observed falsifiers, which count against it however they are rated. */
+export function falsifierColumns(board: Board, { id }: Hypothesis): number[] {
+  return countedColumns(board).filter((column) =>
+    board.evidence[column]?.falsifiesHypothesisIds.includes(id),
+  );
+}
+
+export function caseAgainst(board: Board, row: Hypothesis, name: string): ReasonGroup {
+  const columns = columnsScoring(board, row, 'refutation');
+  const falsifiers = falsifierColumns(board, row)
+    .filter((column) => !columns.includes(column))
+    .map((column): Reason => ({
+      ...aboutRating(board, row, column),
+      leadsTo: { on: 'hypothesis', id: row.id, kind: 'falsifier' },
+    }));
+  return {
+    title: `Against ${name}`,
+    whenEmpty: 'Nothing counts against it so far.',
+    reasons: [...falsifiers, ...columns.map((column) => aboutRating(board, row, column))],
+    whole: true,
   };
 }

@@ -8,7 +8,7 @@ import { firstPlaced, rankRows } from '@/features/domain/rank';
 import { ratingAt } from '@/features/domain/ratings';
 import { leaderOf } from '@/features/domain/standing';
 import { wordsFor } from '@/features/vocabulary/words';
-import { ARGUMENT, boardOf, NOW } from '@test/builders';
+import { ARGUMENT, boardOf, concluded, NOW } from '@test/builders';
 
 import { standingLine } from './leadLine';
 import { reasonsFor } from './reasons';
@@ -62,6 +62,28 @@ test("the leader's observed falsifier comes first against it, however its cell i
   ]);
 });
 
+test('a tie of three is argued for all three', () => {
+  const board = boardOf({ A: '- 0 0 +', B: '0 - 0 +', C: '0 0 - +', D: '-- - 0 0' });
+  const { reasons } = groupsOf(board).find(({ title }) => title.startsWith('Where'));
+  expect(reasons.map(({ detail, leadsTo }) => [detail, opened(board, leadsTo).row.title])).toEqual([
+    ['Favours “B” and “C” over “A”.', 'A'],
+    ['Favours “A” and “C” over “B”.', 'B'],
+    ['Favours “A” and “B” over “C”.', 'C'],
+  ]);
+});
+
+test('no tie is promised for leaving out the only evidence that is rated', () => {
+  const { reasons } = groupsOf(boardOf({ A: '+ .', B: '- .' })).find(({ title }) =>
+    /depends/.test(title),
+  );
+  expect(reasons[0].detail).toBe('Without it, nothing would be rated.');
+});
+
+test('a concluded board asks for no review of its suggestions', () => {
+  const board = concluded(boardOf({ A: '+', B: '-' }, { suggested: [[true], [true]] }));
+  expect(standingLine(board, PLAIN)).toMatch(/^No leader: 2 suggestions went unreviewed\./);
+});
+
 describe('on any board', () => {
   const boards = fc.integer({ min: 1, max: 7 }).chain((columns) => {
     const row = (cell) => fc.array(cell, { minLength: columns, maxLength: columns });
@@ -107,6 +129,10 @@ describe('on any board', () => {
             expect([row.title, worth < 0]).toEqual([subject, true]);
           } else if (title.startsWith('Unrated')) {
             expect([row.title, worth]).toEqual([subject, undefined]);
+          } else if (title.startsWith('Where those')) {
+            const [favoured, others] = detail.split(' over ');
+            expect(Math.abs(worth)).toBeGreaterThan(0);
+            expect(worth > 0 ? favoured : others).toContain(row.title);
           } else if (title.startsWith('Where')) {
             expect([top, second]).toContain(row);
             expect(Math.sign(worth)).toBe(row.title === subject ? 1 : -1);

@@ -1,6 +1,6 @@
 import { isActive } from '@/features/domain/board';
 import { falsifierState } from '@/features/domain/falsifiers';
-import { firstPlaced, rankRows } from '@/features/domain/rank';
+import { firstBy, firstPlaced, rankRows } from '@/features/domain/rank';
 import { ratingAt } from '@/features/domain/ratings';
 import type { Board, Hypothesis } from '@/features/domain/schema';
 import { tallyOf } from '@/features/domain/scores';
@@ -9,19 +9,26 @@ import { namedFirst } from '@/features/domain/whatIf';
 import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
 import { describeFirst } from '@/features/vocabulary/describeWhatIf';
 import type { Words } from '@/features/vocabulary/words';
-import { quoted } from '@/utils/text';
+import { listOf, quoted } from '@/utils/text';
 
 import {
   columnsFavouring,
-  columnsScoring,
   countedColumns,
   decidingRow,
   isNonDiagnostic,
   leadDependencies,
+  pointsAt,
   unratedColumns,
   type Dependency,
 } from './lead';
-import { aboutEvidence, aboutRating, tileAt, type Reason, type ReasonGroup } from './reason';
+import {
+  aboutEvidence,
+  aboutRating,
+  caseAgainst,
+  tileAt,
+  type Reason,
+  type ReasonGroup,
+} from './reason';
 
 /** Everything that "Why?" shows. The case against whoever is first comes before the case for. */
 export function reasonsFor(board: Board, words: Words): ReasonGroup[] {
@@ -37,8 +44,11 @@ export function reasonsFor(board: Board, words: Words): ReasonGroup[] {
   const contested = first.length > 0 && top && second;
 
   return [
-    ...orOneLine(first.map((row) => against(board, row, nameOf(row)))),
-    ...(contested ? [doesBetter(board, second, top), doesBetter(board, top, second)] : []),
+    ...orOneLine(first.map((row) => caseAgainst(board, row, nameOf(row)))),
+    ...(first.length > 2 ? [differences(board, first)] : []),
+    ...(contested && first.length <= 2
+      ? [doesBetter(board, second, top), doesBetter(board, top, second)]
+      : []),
     ...(contested && namedFirst(standing).length > 0 ? [dependencies(board, first, words)] : []),
     {
       title: `Non-diagnostic ${words.allEvidence}`,
@@ -54,24 +64,6 @@ export function reasonsFor(board: Board, words: Words): ReasonGroup[] {
     })),
     { title: 'Falsifiers', reasons: active.map((row) => aboutFalsifier(board, row)) },
   ];
-}
-
-function against(board: Board, row: Hypothesis, name: string): ReasonGroup {
-  const columns = columnsScoring(board, row, 'refutation');
-  // A falsifier counts against it however its cell is rated.
-  const falsifiers = countedColumns(board)
-    .filter((column) => board.evidence[column]?.falsifiesHypothesisIds.includes(row.id))
-    .filter((column) => !columns.includes(column))
-    .map((column): Reason => ({
-      ...aboutRating(board, row, column),
-      leadsTo: { on: 'hypothesis', id: row.id, kind: 'falsifier' },
-    }));
-  return {
-    title: `Against ${name}`,
-    whenEmpty: 'Nothing counts against it so far.',
-    reasons: [...falsifiers, ...columns.map((column) => aboutRating(board, row, column))],
-    whole: true,
-  };
 }
 
 /** Early on most rows tie, with nothing against any of them. */
@@ -94,6 +86,29 @@ function doesBetter(board: Board, row: Hypothesis, other: Hypothesis): ReasonGro
   };
 }
 
+/** A tie of three or more has too many pairs to compare, so each column says whom it favours. */
+function differences(board: Board, first: Hypothesis[]): ReasonGroup {
+  return {
+    title: 'Where those in first place differ',
+    whenEmpty: 'Nothing tells them apart.',
+    reasons: countedColumns(board).flatMap((column) => {
+      const best = firstBy(first, (row) => pointsAt(row, column));
+      const rest = first.filter((row) => !best.includes(row));
+      if (!best[0] || !rest[0]) return [];
+      return {
+        label: aboutEvidence(board, column).label,
+        detail: `Favours ${namesOf(best)} over ${namesOf(rest)}.`,
+        leadsTo: tileAt(board, decidingRow(column, best[0], rest[0]), column).leadsTo,
+      };
+    }),
+  };
+}
+
+function namesOf(rows: Hypothesis[]): string {
+  const names = rows.map(({ title }) => quoted(title));
+  return listOf(names.length > 3 ? [...names.slice(0, 2), `${names.length - 2} others`] : names);
+}
+
 function dependencies(board: Board, first: Hypothesis[], words: Words): ReasonGroup {
   return {
     title: `What the ${first.length > 1 ? 'tie' : 'lead'} depends on`,
@@ -112,13 +127,17 @@ function dependencies(board: Board, first: Hypothesis[], words: Words): ReasonGr
 
 /** A row would only come first, not lead, if that could rest on suggestions or on no rating. */
 function outcomeOf(board: Board, { first, column }: Dependency): string {
+  const ratedElsewhere = (each: Hypothesis): boolean =>
+    tallyOf(board, each).rated > (ratingAt(each.ratings, column) ? 1 : 0);
+  if (!board.hypotheses.filter(isActive).some(ratedElsewhere)) return 'nothing would be rated';
   const [row, tied] = first;
   if (!row || tied) return describeFirst(first);
   const guessed = board.hypotheses.some(
     (each) => isActive(each) && tallyOf(board, each).suggested > 0,
   );
-  const ratedElsewhere = tallyOf(board, row).rated > (ratingAt(row.ratings, column) ? 1 : 0);
-  return ratedElsewhere && !guessed ? describeFirst(first) : `${quoted(row.title)} would be first`;
+  return ratedElsewhere(row) && !guessed
+    ? describeFirst(first)
+    : `${quoted(row.title)} would be first`;
 }
 
 function aboutFalsifier(board: Board, hypothesis: Hypothesis): Reason {
