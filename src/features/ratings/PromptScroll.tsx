@@ -24,6 +24,7 @@ export function PromptScroll({
     <ScrollView
       ref={scroll}
       nestedScrollEnabled
+      persistentScrollbar
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}

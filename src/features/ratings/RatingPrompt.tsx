@@ -12,7 +12,7 @@ import { kindWords } from '@/features/vocabulary/kindWords';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
 
 import { PromptScroll, type OnTurn } from './PromptScroll';
-import { LARGEST_LABEL_SCALE } from './sheetRoom';
+import { LARGEST_LABEL_SCALE, leastTitleHeight } from './sheetRoom';
 
 export function describeSuggestion(value: RatingValue, briefly: boolean): string {
   return `Suggested: ${RATING_LABELS[value]}.${briefly ? '' : ' Tap it to agree.'}`;
@@ -109,7 +109,7 @@ function Part({ label, givesWay, children, onTurn }: PartProps): ReactNode {
   const scale = useTextScale();
   const labelHeight = typeScale.small.line * Math.min(scale, LARGEST_LABEL_SCALE);
   return (
-    <View style={{ flexShrink: givesWay, minHeight: labelHeight + typeScale.heading.line * scale }}>
+    <View style={{ flexShrink: givesWay, minHeight: labelHeight + leastTitleHeight(scale) }}>
       <Text
         variant="small"
         tone="muted"

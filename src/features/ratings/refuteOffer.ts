@@ -12,7 +12,7 @@ export function refuteOffer(board: Board, { hypothesisId, evidenceId }: Cell): s
   if (rating?.value === 'strongAgainst') return undefined;
   const note = ratingNotes?.[evidenceId];
   const now = `Current rating: ${describeRating(rating)}.`;
-  return note ? `${now} Its note would go with that rating: ${quoted(note)}` : now;
+  return note ? `${now} Its note would be erased: ${quoted(note)}` : now;
 }
 
 /** A note gave the reason for the old rating, and would misdescribe this one. */

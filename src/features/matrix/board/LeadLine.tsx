@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     minHeight: size.target,
-    paddingTop: 6,
-    paddingBottom: space.xs,
+    paddingTop: space.sm,
+    paddingBottom: 6,
   },
   bayes: { marginTop: -space.xxs, marginBottom: space.md },
 });

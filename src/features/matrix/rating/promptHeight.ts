@@ -3,7 +3,7 @@ import type { Cell } from '@/features/domain/cells';
 import { falsifierState } from '@/features/domain/falsifiers';
 import type { Board } from '@/features/domain/schema';
 import { tallyOf } from '@/features/domain/scores';
-import { LARGEST_LABEL_SCALE } from '@/features/ratings/sheetRoom';
+import { LARGEST_LABEL_SCALE, leastTitleHeight } from '@/features/ratings/sheetRoom';
 import { kindWords } from '@/features/vocabulary/kindWords';
 
 import { estimateLines } from '../estimateLines';
@@ -23,6 +23,8 @@ export function promptHeight(
   const labelHeight = small.line * Math.min(scale, LARGEST_LABEL_SCALE) + space.md;
   const heightOf = (text: string, type: { size: number; line: number }, room = width): number =>
     text ? estimateLines(text, type.size * scale, room) * type.line * scale : 0;
+  const titleOf = (title: string): number =>
+    Math.max(heightOf(title, heading), leastTitleHeight(scale));
   const boxOf = (falsifier: string): number =>
     BOX.height +
     Math.max(
@@ -33,14 +35,14 @@ export function promptHeight(
   const columns = new Map(
     board.evidence.map(({ id, title, source = '', observedAt = '' }) => [
       id,
-      heightOf(title, heading) + heightOf(source + observedAt, small),
+      titleOf(title) + heightOf(source + observedAt, small),
     ]),
   );
   const rows = new Map(
     board.hypotheses.map((row) => {
       const box = falsifierState(board, row) === 'notSet' ? 0 : boxOf(row.falsifier ?? '');
       const suggestion = tallyOf(board, row).suggested > 0 ? labelHeight - space.md : 0;
-      return [row.id, heightOf(row.title, heading) + box + suggestion];
+      return [row.id, titleOf(row.title) + box + suggestion];
     }),
   );
   const tallest = cells.reduce(
