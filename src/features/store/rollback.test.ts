@@ -152,6 +152,14 @@ test('deleting a restored board takes the damaged form that was quarantined', as
   expect(state().troubles).toEqual([]);
 });
 
+test('a board that format 1 deleted, imported again and then lost comes back', async () => {
+  const counts = Object.entries({ commit: '3', [`deletions:${secretKey}`]: '2' });
+  disk.copy = new Map([...counts, [secretKey, disk.main.get(secretKey)]]);
+  disk.main = new Map(counts);
+  await disk.launch();
+  expect(titles()).toEqual(['Secret']);
+});
+
 describe('a deletion that format 1 recorded in the copy alone', () => {
   test('survives a rollback of the copy', async () => {
     const copy = new Map(disk.copy);

@@ -33,14 +33,14 @@ async function stateIn(file: KeyValueStore, key: string): Promise<string | null 
 }
 
 /** Format 1 had no `NUMBER`. It counted each record's deletions, and the times that it copied. */
-async function copyLedInFormat1(
+async function copyLeadInFormat1(
   main: KeyValueStore,
   copy: KeyValueStore,
   key: string,
-): Promise<boolean> {
+): Promise<number> {
   const lead = async (name: string): Promise<number> =>
     (await numberIn(copy, name)) - (await numberIn(main, name));
-  return ((await lead(DELETED + key)) || (await lead('commit'))) > 0;
+  return (await lead(DELETED + key)) || lead('commit');
 }
 
 /** Makes the two files agree. Resolves to how many records the main one got back. */
@@ -61,10 +61,10 @@ export async function reconcile(
   for (const key of new Set(suspects.filter(policy.isCopied))) {
     const [here, there] = [await stateIn(main, key), await stateIn(copy, key)];
     if (here === there) continue;
-    const copyLeads = ours + theirs > 0 ? theirs > ours : await copyLedInFormat1(main, copy, key);
+    const lead = ours + theirs > 0 ? theirs - ours : await copyLeadInFormat1(main, copy, key);
     // Level files took the same deletions, so between them a record always beats its absence.
-    const lost = here === undefined || (level && here === null);
-    const copyWins = lost || (copyLeads && there !== undefined);
+    const lost = here === undefined || (lead === 0 && here === null);
+    const copyWins = lost || (lead > 0 && there !== undefined);
     const value = (copyWins ? there : here) ?? null;
     if (value === null || policy.isIntact(key, value))
       (copyWins ? toMain : toCopy).push([key, value]);
