@@ -41,6 +41,12 @@ test.each([
     kept('2026-06-01', changed(january)),
     true,
   ],
+  [
+    'a new change, and an old export that was not kept',
+    [changed(july)],
+    { lastExportAt: at(january) },
+    true,
+  ],
   ['an old change, dismissed 29 days ago', [changed(january)], dismissed('2026-06-02'), false],
   ['an old change, dismissed 30 days ago', [changed(january)], dismissed('2026-06-01'), true],
   [

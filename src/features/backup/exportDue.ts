@@ -33,7 +33,7 @@ export function exportRecordOf(contents: Contents, at: string): ExportRecord {
 /** Whether to offer an export: after the first conclusion, and when changes have waited 30 days. */
 export function isExportDue(
   contents: Contents,
-  { keptExport, dismissed }: Pick<Settings, 'keptExport' | 'dismissed'>,
+  { lastExportAt, keptExport, dismissed }: Settings,
   today: Day,
 ): boolean {
   const { summaries, templates } = contents;
@@ -46,13 +46,11 @@ export function isExportDue(
   // A time in the future came from a wrong clock, and may be any age.
   const isRecent = (instant: string = ''): boolean => from <= instant && instant < until;
   if (isRecent(dismissed[OFFERS.regular])) return false;
-  if (!keptExport) {
-    const changes = [
-      ...summaries.map((each) => each.updatedAt),
-      ...templates.map((each) => each.createdAt),
-    ];
-    return !changes.every((instant) => isRecent(instant));
-  }
-  // A board keeps only its latest change, so the wait is counted from the export.
-  return !isRecent(keptExport.at) && keptExport.checksum !== checksumOf(contents);
+  // A board keeps only its latest change, so the wait is counted from any export too.
+  if (keptExport) return !isRecent(keptExport.at) && keptExport.checksum !== checksumOf(contents);
+  return (
+    summaries.some(({ updatedAt }) => !isRecent(updatedAt)) ||
+    templates.some(({ createdAt }) => !isRecent(createdAt)) ||
+    (lastExportAt !== undefined && !isRecent(lastExportAt))
+  );
 }
