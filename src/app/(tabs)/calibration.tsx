@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { UnfinishedImport } from '@/features/backup/UnfinishedImport';
+import { MissingBoards } from '@/features/backup/MissingBoards';
 import { CalibrationScreen } from '@/features/calibration/CalibrationScreen';
 
 export default function CalibrationRoute(): ReactNode {
-  return <CalibrationScreen notices={<UnfinishedImport />} />;
+  return <CalibrationScreen notices={<MissingBoards />} />;
 }

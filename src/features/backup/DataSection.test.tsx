@@ -6,6 +6,7 @@ import { resolve } from '@/features/domain/conclusion';
 import { editOnceSaved, undo } from '@/features/store/edits';
 import { deleteEverything, journal } from '@/features/store/journal';
 import { useJournalState } from '@/features/store/state';
+import { StorageErased } from '@/features/store/storage/keyValue';
 import { backupText, textFile } from '@test/backups';
 import { press } from '@test/drive';
 import versionOne from '@test/fixtures/backup-v1.json';
@@ -122,6 +123,19 @@ test('an export counts as a backup only once the person says that they kept it',
   await press('Yes, I have it');
   expect(screen.queryByTestId('export-kept')).toBeNull();
   expect(screen.queryByTestId('export-nudge')).toBeNull();
+});
+
+test('an import that is cut off by an erasure calls nothing safe, and Calibration warns too', async () => {
+  await choose(backupText());
+  jest.spyOn(journal().boards, 'save').mockImplementationOnce(async () => {
+    useJournalState.setState({ erased: true });
+    throw new StorageErased();
+  });
+  await press('Import');
+  await screen.findByText(/the browser has erased this journal/);
+  expect(screen.queryByText(/is safe/)).toBeNull();
+  await act(async () => router.navigate('/calibration'));
+  expect(await screen.findByTestId('journal-erased')).toBeOnTheScreen();
 });
 
 test.each(['/', '/calibration'])(

@@ -20,10 +20,9 @@ import { DeleteAllSheet } from './DeleteAllSheet';
 import { ExportKept } from './ExportKept';
 import { EVICTION_NOTE } from './ExportNudge';
 import { ImportSheet } from './ImportSheet';
-import { JournalErased } from './JournalErased';
+import { MissingBoards } from './MissingBoards';
 import { startExport, useExportProgress } from './startExport';
 import { UnreadableRecords } from './StoreTrouble';
-import { UnfinishedImport } from './UnfinishedImport';
 import { useImport, type ImportResult } from './useImport';
 
 const RESULTS = {
@@ -55,10 +54,9 @@ export function DataSection(): ReactNode {
   return (
     <>
       {/* Above the rows that they are about, since what follows those may be off the screen. */}
-      {erased && <JournalErased />}
-      {!state && <UnfinishedImport onImport={start} />}
+      {(erased || !state) && <MissingBoards onImport={start} />}
       <Section title="Your data">
-        {state && 'message' in state && (
+        {state && 'message' in state && !erased && (
           <View role="alert" style={styles.notice}>
             <Notice {...RESULTS[state.stage]} message={state.message} onDismiss={close} />
           </View>
@@ -96,7 +94,7 @@ export function DataSection(): ReactNode {
           onPress={() => setDeleting(true)}
         />
       </Section>
-      {!erased && <UnreadableRecords />}
+      <UnreadableRecords />
       <Text variant="small" tone="muted">
         Your journal stays on this device, outside any cloud backup, so an export is your only other
         copy. The file isn&apos;t encrypted. {evictable && EVICTION_NOTE}

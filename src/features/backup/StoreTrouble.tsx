@@ -9,10 +9,9 @@ import { dismissNotice, useSetting } from '@/features/store/settings';
 import { useJournalState } from '@/features/store/state';
 import { plural } from '@/utils/text';
 
-import { JournalErased } from './JournalErased';
 import { isReplaced } from './leftOut';
+import { MissingBoards } from './MissingBoards';
 import { startRawExport } from './startExport';
-import { UnfinishedImport } from './UnfinishedImport';
 
 /** Says which records can't be read, and offers them as they are stored. */
 export function UnreadableRecords({ onDismiss }: { onDismiss?: () => unknown }): ReactNode {
@@ -58,11 +57,9 @@ export function StoreTrouble(): ReactNode {
   const troubles = useJournalState((state) => state.troubles);
   const restored = useJournalState((state) => state.restored);
   const seen = wereSeen(troubles, useSetting('dismissed'));
-  const erased = useJournalState((state) => state.erased);
-  if (erased) return <JournalErased />;
   return (
     <>
-      <UnfinishedImport />
+      <MissingBoards />
       {!seen && <UnreadableRecords onDismiss={() => dismissNotice(NOTICE + troubles.length)} />}
       {restored > 0 && (
         <Notice
