@@ -10,10 +10,8 @@ export async function chooseModel(page: Page, file: Files, button = 'Choose mode
 
 /** Drops the first sentence in use, rewords the first hypothesis and rates its first cell. */
 export async function editDraft(page: Page, hypothesis: string) {
-  await page
-    .getByRole('checkbox', { checked: true })
-    .first()
-    .click({ position: { x: 8, y: 8 } });
+  // By its number, since the middle of a sentence that wraps can lie in another.
+  await page.getByRole('checkbox', { checked: true }).first().locator('span').click();
   const row = page.getByTestId('proposed-hypothesis').first();
   await row.getByRole('button', { name: /^Options for/ }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Edit' }).click();
