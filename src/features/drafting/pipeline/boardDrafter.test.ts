@@ -43,7 +43,7 @@ test('a paragraph becomes a question, rivals and its own sentences', async () =>
   expect(onProgress.mock.calls.map(([each]) => each.hypotheses.length)).toEqual([0, 0, 1, 2, 3, 4]);
 });
 
-test('a why is preferred as the question wherever the model gives it a fair chance', async () => {
+test('a why is preferred as the question where it has a fair chance, but never for a dilemma', async () => {
   const model = standInModel({
     odds: async () => [
       { token: ' What', probability: 0.7 },
@@ -53,6 +53,8 @@ test('a why is preferred as the question wherever the model gives it a fair chan
       prompt.endsWith('Why') ? ' is it sour? Or not' : fixedText(prompt),
   });
   expect((await draft(SITUATION, model)).title).toBe('Why is it sour?');
+  const dilemma = await draft('We keep arguing over whether we should get a goat.', model);
+  expect(dilemma.title).not.toBe('Why is it sour?');
 });
 
 describe('evidence', () => {
@@ -132,6 +134,19 @@ describe('hypotheses', () => {
     });
   });
 
+  it('are not shades of one answer', async () => {
+    const causes = ['The dough is wet', 'The dough is cold', 'The dough is old', 'Salt kills it'];
+    expect((await draft(SITUATION, offering([...causes]))).hypotheses).toEqual([
+      causes[0],
+      causes[1],
+      causes[3],
+    ]);
+    const options = ['move to Leeds', 'move to York', 'sell up and move to York', 'move to Hull'];
+    expect(
+      (await draft('Where should we move to when the lease ends?', offering(options))).hypotheses,
+    ).toEqual(['Move to Leeds', 'Move to York', 'Move to Hull']);
+  });
+
   it('keep an option and its opposite apart', async () => {
     const lines = ['take the job in Berlin', 'not take the job in Berlin'];
     const { hypotheses } = await draft(
@@ -209,8 +224,15 @@ test('a slow device reads less and settles for fewer hypotheses, inside the limi
   expect(prompts[0]).not.toContain('Loaf 59');
 });
 
-test('the trial passes a sound model, fails one that agrees with everything, and rejects on a broken one', async () => {
-  expect(await passesTrial(standInModel(), loading)).toBe(true);
-  expect(await passesTrial(standInModel('weak'), loading)).toBe(false);
-  await expect(passesTrial(standInModel('broken'), loading)).rejects.toThrow();
+describe('the trial', () => {
+  it('passes a sound model, fails one with nothing to say, and rejects on a broken one', async () => {
+    expect(await passesTrial(standInModel(), loading)).toBe(true);
+    expect(await passesTrial(standInModel('weak'), loading)).toBe(false);
+    await expect(passesTrial(standInModel('broken'), loading)).rejects.toThrow();
+  });
+
+  it('fails a model for one wrong sign, whatever else it gets right', async () => {
+    const odds = async (prompt: string) => fixedOdds(prompt.replace('nothing wrong', 'a fault'));
+    expect(await passesTrial(standInModel({ odds }), loading)).toBe(false);
+  });
 });

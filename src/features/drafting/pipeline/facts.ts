@@ -21,9 +21,9 @@ export async function chooseFacts(
   const facts: number[] = [];
   for (const index of statements) {
     const words = sentences[index]?.title ?? '';
-    // A description opens with its problem, which is evidence only where there is little else.
-    const opens = index === 0 && (rivals.kind === 'choice' || statements.length > EVIDENCE.min);
-    if (opens && saysTheSame(words, rivals.title)) continue;
+    // A puzzle opens with its problem, which is evidence only where there is little else.
+    const opens = index === 0 && rivals.kind === 'question' && statements.length > EVIDENCE.min;
+    if ((opens || rivals.kind === 'choice') && saysTheSame(words, rivals.title)) continue;
     const closes = index > 0 && index === sentences.length - 1;
     const inDoubt =
       (opens || closes || MAY_WONDER.test(words)) && wordCount(words) <= MAX_WONDERING_WORDS;

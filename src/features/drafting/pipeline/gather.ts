@@ -23,6 +23,8 @@ interface Gathering {
   maxLength: number;
   /** What a line must not merely repeat. */
   known?: string[];
+  /** A further reason to refuse a line, given those kept. */
+  refuses?: (kept: string[], line: string) => boolean;
   onKept?: (kept: string[]) => void;
 }
 
@@ -41,22 +43,23 @@ export async function ifTimeAllows<T>(
 
 /** Asks for lines until there are enough that are new. It may end with fewer than `min`. */
 export async function gather(run: Run, gathering: Gathering): Promise<string[]> {
-  const { next, min, wanted, maxLength, known = [], onKept } = gathering;
+  const { next, min, wanted, maxLength, known = [], refuses, onKept } = gathering;
   const kept: string[] = [];
   const isNew = (line: string): boolean =>
     /^["“¿¡]?[\p{L}\p{N}]/u.test(line) &&
     /\p{L}/u.test(line) &&
     !echoesAnExample(line, run.description) &&
+    !refuses?.(kept, line) &&
     ![...known, ...kept].some((other) => saysTheSame(other, line));
 
   let misses = 0;
   let temperature = run.temperature;
   // One short will do, sooner than pay for try after try.
-  while (
-    kept.length < wanted &&
-    misses < (kept.length < Math.max(min, wanted - 1) ? MAX_MISSES : 2)
-  ) {
-    const ask = (signal: AbortSignal) => next({ signal, kept: [...kept], temperature });
+  const patience = (): number =>
+    kept.length < Math.max(min, wanted - 1) ? MAX_MISSES : MAX_MISSES / 2;
+  while (kept.length < wanted && misses < patience()) {
+    const ask = (signal: AbortSignal): Promise<string[]> =>
+      next({ signal, kept: [...kept], temperature });
     const lines = await (kept.length < min ? ask(run.signal) : ifTimeAllows(run, ask));
     if (!lines) break;
     const before = kept.length;

@@ -7,7 +7,7 @@ import { chooseFacts } from './facts';
 import { gather, type Run } from './gather';
 import { EVIDENCE, HYPOTHESES } from './limits';
 import { statementsIn, type Sentence } from './sentences';
-import { tidy, wordCount } from './wording';
+import { DILEMMA, isShadeOf, tidy, wordCount } from './wording';
 import type { Writer } from './writer';
 
 const TITLE_LENGTH = TEXT_RULES.boardTitle.max;
@@ -15,7 +15,6 @@ const CHECK_LENGTH = 150;
 /** A shorter question, such as "What is driving it?", leans on the rest of the description. */
 const STANDALONE_WORDS = 7;
 const WHETHER = /\bwhether to\b.*/i;
-const DILEMMA = /\b(?:whether (?:to|I should|we should)|should (?:I|we))\b/i;
 /** Where the hypotheses begin and end on the progress bar. */
 const PROGRESS = { from: 0.3, to: 0.9 };
 
@@ -66,6 +65,8 @@ export async function outline(
     maxLength: TEXT_RULES.hypothesisTitle.max,
     // A fact restated is no answer to a question, but a choice may well name its options.
     known: frame.kind === 'question' ? [title, ...titles(statementsIn(sentences))] : [],
+    // Options often open alike: "Move to Leeds", "Move to York".
+    refuses: (kept, line) => isShadeOf(kept, line, frame.kind === 'question'),
     onKept,
   });
   if (hypotheses.length < HYPOTHESES.min) throw new Error('The model gave too few hypotheses');

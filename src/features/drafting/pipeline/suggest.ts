@@ -4,6 +4,16 @@ import { raterByOdds } from './byOdds';
 import type { BoardToRate, Suggestions } from './contract';
 import { HYPOTHESES } from './limits';
 
+export async function raterFor(
+  model: LanguageModel,
+  board: BoardToRate,
+  signal: AbortSignal,
+): Promise<(fact: string) => Promise<Suggestions>> {
+  return model.kind === 'text'
+    ? raterByOdds(model, board, signal)
+    : raterByForm(model, board, signal);
+}
+
 export async function suggest(
   model: LanguageModel,
   board: BoardToRate,
@@ -20,9 +30,6 @@ export async function suggest(
       ),
     );
   }
-  const rate =
-    model.kind === 'text'
-      ? await raterByOdds(model, board, signal)
-      : raterByForm(model, board, signal);
+  const rate = await raterFor(model, board, signal);
   for (const [index, fact] of facts.entries()) onFact(index, await rate(fact));
 }

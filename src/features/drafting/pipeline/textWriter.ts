@@ -1,7 +1,7 @@
 import type { TextModel } from '../engines/model';
 import { LABELS, LEADS, OPENING, pageOf } from './examples';
 import { logChance } from './odds';
-import { asData } from './wording';
+import { asData, DILEMMA } from './wording';
 import type { Attempt, Rivals, Writer } from './writer';
 
 const LINE_TOKENS = 40;
@@ -25,8 +25,8 @@ export function textWriter(model: TextModel, note: string, seed: number): Writer
     async question(attempt) {
       const prompt = `${OPENING}${LABELS.note} ${asData(note)}\n${LABELS.title}`;
       // "Why am I tired?" has rival answers, where "What should I tell my doctor?" has none.
-      const why = logChance(await model.odds(prompt, attempt.signal), 'Why');
-      const lead = why > Math.log(LIKELY_ENOUGH) ? ' Why' : '';
+      const odds = DILEMMA.test(note) ? [] : await model.odds(prompt, attempt.signal);
+      const lead = logChance(odds, 'Why') > Math.log(LIKELY_ENOUGH) ? ' Why' : '';
       return (await write(prompt + lead, attempt)).map((line) => lead + line);
     },
     async kind(title, signal) {

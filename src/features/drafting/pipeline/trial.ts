@@ -1,7 +1,7 @@
 import type { LanguageModel, Loading } from '../engines/model';
 import { queueFor } from '../engines/queue';
 import type { BoardToRate, Suggestions } from './contract';
-import { suggest } from './suggest';
+import { raterFor } from './suggest';
 
 const BOARD: BoardToRate = {
   question: 'Why will the car not start?',
@@ -28,16 +28,17 @@ export async function passesTrial(
   model: LanguageModel,
   { signal, onProgress }: Loading,
 ): Promise<boolean> {
-  let [found, wrong] = [0, 0];
-  await suggest(queueFor(model).model, BOARD, signal, (fact, suggestions) => {
-    const answers = ANSWERS[fact] ?? [];
-    suggestions.forEach((given, row) => {
-      if (!given) return;
+  const rate = await raterFor(queueFor(model).model, BOARD, signal);
+  let found = 0;
+  for (const [index, fact] of BOARD.facts.entries()) {
+    const answers = ANSWERS[index] ?? [];
+    for (const [row, given] of (await rate(fact)).entries()) {
+      if (!given) continue;
       if (given === answers[row]) found += 1;
       // Evidence for one rival may fairly be counted against the others, and the reverse.
-      else if (answers[row] || answers.includes(given)) wrong += 1;
-    });
-    onProgress((fact + 1) / ANSWERS.length);
-  });
-  return found >= MIN_FOUND && wrong === 0;
+      else if (answers[row] || answers.includes(given)) return false;
+    }
+    onProgress((index + 1) / ANSWERS.length);
+  }
+  return found >= MIN_FOUND;
 }

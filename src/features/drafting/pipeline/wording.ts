@@ -1,5 +1,8 @@
 import { cleanText, foldText } from '@/utils/text';
 
+/** How a choice is put in English. In other languages the model alone judges. */
+export const DILEMMA = /\b(?:whether (?:to|I should|we should)|should (?:I|we))\b/i;
+
 /** The share of their words that two lines must have in common to count as one. */
 const SAME_SHARE = 0.75;
 const DENIAL = /\b(?:no|not|never)\b|n['’]t\b/i;
@@ -19,6 +22,24 @@ export function saysTheSame(a: string, b: string): boolean {
   const [first, second] = [keyWords(a), keyWords(b)];
   const shared = [...first].filter((word) => second.has(word)).length;
   return shared >= SAME_SHARE * (first.size + second.size - shared);
+}
+
+const openingOf = (text: string): string[] =>
+  [...keyWords(text)].filter((word) => !/^(?:i|we|he|she|it|they|am|do|not|been)$/.test(word));
+
+/**
+ * Whether a line is a shade of those before it: one of them with something added, a second that
+ * opens with the same two words, or a third on one subject.
+ */
+export function isShadeOf(earlier: string[], line: string, byOpening: boolean): boolean {
+  const words = keyWords(line);
+  const alike = earlier.filter((other) => DENIAL.test(other) === DENIAL.test(line));
+  const isWithin = (other: string): boolean =>
+    keyWords(other).size > 1 && [...keyWords(other)].every((word) => words.has(word));
+  if (alike.some(isWithin)) return true;
+  const [subject, next] = openingOf(line);
+  const sameSubject = alike.map(openingOf).filter(([first]) => first === subject);
+  return byOpening && (sameSubject.length > 1 || sameSubject.some(([, second]) => second === next));
 }
 
 /** Makes a model's line fit for a title: one capitalised line, cut at a word if too long. */
