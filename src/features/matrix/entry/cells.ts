@@ -11,6 +11,9 @@ export function spreadsheetCells(text: string): string[][] {
   return Papa.parse<string[]>(tidy, { delimiter: '\t', newline: '\n' }).data;
 }
 
+/** A Markdown divider or code fence, which says nothing. */
+export const ORNAMENT = /^\s*(?:[-*_=]{3,}|```\w*)\s*$/;
+
 const RULE_ROW = /^\|?\s*:?-+:?\s*(?:\|\s*:?-+:?\s*)+\|?$/;
 
 /** A Markdown table's rows and the lines around it, or nothing when the text holds none. */
@@ -18,7 +21,7 @@ export function markdownTable(text: string): { rows: string[][]; prose: string[]
   const lines = text
     .split(LINE_BREAK)
     .map((line) => line.trim())
-    .filter(Boolean);
+    .filter((line) => line && !ORNAMENT.test(line));
   const rule = lines.findIndex((line) => RULE_ROW.test(line));
   if (rule < 1 && !lines.every((line) => line.startsWith('|'))) return undefined;
   // A second rule stands under the headings of a second table.

@@ -1,7 +1,7 @@
 import type { RatingValue } from '@/features/domain/ratings';
 import { quoted, textLength } from '@/utils/text';
 
-import { markdownTable, plainTitle, spreadsheetCells } from './cells';
+import { markdownTable, ORNAMENT, plainTitle, spreadsheetCells } from './cells';
 import { isUnreadable, readRating } from './readRating';
 import { withoutBullet } from './splitList';
 import {
@@ -34,7 +34,7 @@ export function readTable(text: string): Table | undefined {
   const markdown = markdownTable(text);
   const rows = (markdown?.rows ?? spreadsheetCells(text))
     .map((cells) => cells.map(plainTitle))
-    .filter((cells) => cells.some(Boolean));
+    .filter((cells) => cells.some(Boolean) && !ORNAMENT.test(cells.join(' ')));
   const top = headingRow(rows);
   const [first, ...below] = top < 0 ? [] : rows.slice(top);
   if (!first || !isTable(first, below)) return undefined;

@@ -1,6 +1,6 @@
 import { LINE_BREAK, textLength } from '@/utils/text';
 
-import { plainTitle, spreadsheetCells } from './cells';
+import { ORNAMENT, plainTitle, spreadsheetCells } from './cells';
 
 /** What can only be a bullet. Word's lower levels are an `o`, a `§` or a private character. */
 const BULLET = /^(?:[•◦▪▫‣⁃●○■□·☐➢➤►❖\uf020-\uf0ff]\s*|[o§](?:\t|\s\s)\s*)/;
@@ -9,7 +9,6 @@ const SIGN = /^([-*+–—>☑✓✔])(?:\s+|$)/;
 const COUNTER =
   /^(?:\d{1,3}(?:\.\d{1,3})*[.)]|\(\d{1,3}\)|\(?(?:[a-zA-Z]|[ivx]{2,4}|[IVX]{2,4})[.)])(?:\s+|$)/;
 const CHECKBOX = /^\[[ xX]?\](?:\s+|$)/;
-const DIVIDER = /^\s*[-*_=]{3,}\s*$/;
 
 export function withoutBullet(text: string): string {
   return text.replace(BULLET, '');
@@ -17,7 +16,7 @@ export function withoutBullet(text: string): string {
 
 /** The items in typed or pasted text, without the markers that only make it a list. */
 export function splitList(text: string): string[] {
-  const lines = linesOf(text).filter((line) => textLength(line) > 0 && !DIVIDER.test(line));
+  const lines = linesOf(text).filter((line) => textLength(line) > 0 && !ORNAMENT.test(line));
   const [only] = lines;
   const items = only !== undefined && lines.length === 1 ? cellsOf(only) : unmarked(joined(lines));
   return items.map((item) => plainTitle(item.replace(CHECKBOX, ''))).filter(Boolean);

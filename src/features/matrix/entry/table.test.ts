@@ -137,6 +137,7 @@ test.each([
     'Evidence\tReliability\tA\tB\tNotes\nRain\tB\tC\tI\t\nSun\tC\tI\tN\t',
     [NO_RATINGS('Reliability'), NO_RATINGS('Notes')],
   ],
+  ['a code fence', '```tsv\n\tA\tB\nRain\tC\tI\nSun\tI\tN\n```', []],
   ['its headings repeated', 'What\tA\tB\nRain\tC\tI\nWhat\tA\tB\nSun\tI\tN', []],
   ['bullets and unseen characters', '\tA\tB\n• Rain\tC\u200b\tI\n• Sun\tI\tN', []],
   [
