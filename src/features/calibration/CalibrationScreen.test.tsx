@@ -26,6 +26,7 @@ test('a year with planted habits has each one named, and each opens its decision
   );
   textOf('lesson-off-board').toHaveTextContent(/4 of 11 misses/);
   textOf('lesson-ruled-out').toHaveTextContent(/2 of 11 misses/);
+  textOf('lesson-unexplained').toHaveTextContent(/2 of 11 misses/);
   textOf('lesson-first-calls').toHaveTextContent(/0\.33, final 0\.29/);
   await screen.findByText('What happened in miss 11.');
   expect(screen.getAllByTestId(/^miss-/)[0]).toHaveTextContent(

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Section } from '@/components/Section';
+import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import { formatBrier } from '@/features/domain/brier';
@@ -13,7 +14,7 @@ import { formatCount, plural } from '@/utils/text';
 
 import { LessonRow } from './LessonRow';
 import { Misses } from './Misses';
-import { describeFirstCalls, followingMoral } from './sentences';
+import { describeFirstCalls, followingConfidence, followingMoral } from './sentences';
 
 function openRecord(id: string): void {
   router.navigate(`/board/${id}/record`);
@@ -29,8 +30,13 @@ function scoreOf(decisions: Decision[]): { figure: string; share: number } {
 /** Counts over the whole record, each of which opens its decisions. */
 export function Lessons({ record }: { record: Decision[] }): ReactNode {
   const words = useWords();
-  const { followed, overrode, misses, offBoard, ruledOut, revised } = lessonsOf(record);
+  const { followed, overrode, misses, offBoard, ruledOut, unexplained, revised } =
+    lessonsOf(record);
   const leaderless = record.length - followed.length - overrode.length;
+  const context = [
+    followingConfidence(followed, overrode),
+    leaderless > 0 && `${plural(leaderless, 'decision')} had no leader.`,
+  ];
   const ofMisses = ({ length }: Decision[]): string =>
     `${formatCount(length)} of ${plural(misses.length, 'miss', 'misses')}`;
   const truth = misses.some(({ board }) => board.kind === 'choice') ? 'answer' : 'truth';
@@ -56,17 +62,21 @@ export function Lessons({ record }: { record: Decision[] }): ReactNode {
           onOpen={openRecord}
           testID="lesson-overrode"
         />
-        <Text variant="small" testID="following-moral" style={styles.moral}>
-          {followingMoral(followed, overrode)}
-          {leaderless > 0 ? ` ${plural(leaderless, 'decision')} had no leader.` : ''}
-        </Text>
+        <Column gap="xxs" style={styles.moral}>
+          <Text variant="small" testID="following-moral">
+            {followingMoral(followed, overrode)}
+          </Text>
+          <Text variant="small" tone="muted">
+            {context.filter(Boolean).join(' ')}
+          </Text>
+        </Column>
       </Section>
       {misses.length > 0 && (
         <Section title={`Where the ${truth} was`}>
           <LessonRow
             label={`The ${truth} was not on your board`}
             figure={ofMisses(offBoard)}
-            meaning={`At check-in you said that none of your ${words.hypotheses} was the answer.`}
+            meaning={`At check-in you said that the ${truth} lay outside your ${words.hypotheses}.`}
             decisions={offBoard}
             onOpen={openRecord}
             testID="lesson-off-board"
@@ -74,11 +84,21 @@ export function Lessons({ record }: { record: Decision[] }): ReactNode {
           <LessonRow
             label="You had ruled it out"
             figure={ofMisses(ruledOut)}
-            meaning={`At check-in you said that the answer was a ${words.hypothesis} that you had ruled out.`}
+            meaning={`At check-in you said that the ${truth} was a ${words.hypothesis} that you had ruled out.`}
             decisions={ruledOut}
             onOpen={openRecord}
             testID="lesson-ruled-out"
           />
+          {unexplained.length > 0 && (
+            <LessonRow
+              label="You did not say"
+              figure={ofMisses(unexplained)}
+              meaning={`These could belong above. If you know the ${truth} by now, open one and edit its outcome.`}
+              decisions={unexplained}
+              onOpen={openRecord}
+              testID="lesson-unexplained"
+            />
+          )}
         </Section>
       )}
       {revised.length > 0 && (

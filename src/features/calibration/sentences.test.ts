@@ -7,15 +7,27 @@ import { summarise } from '@/features/domain/summary';
 import { dayOf } from '@/utils/days';
 
 import { decisionsIn } from './periods';
-import { cameTrueIn, followingMoral, leftOut } from './sentences';
+import { cameTrueIn, followingConfidence, followingMoral, leftOut } from './sentences';
 
 test.each([
   [/more often when you followed/, callsAt(70, 22, 17), callsAt(70, 6, 0)],
   [/more often when you overrode/, callsAt(70, 20, 6), callsAt(70, 12, 12)],
   [/Neither way/, callsAt(70, 22, 17), callsAt(70, 6, 2)],
+  [/confidence foresaw/, callsAt(80, 20, 16), callsAt(15, 8, 1)],
+  [/more often when you followed/, callsAt(80, 22, 17), callsAt(55, 6, 0)],
   [/Too few/, callsAt(70, 100, 100), callsAt(70, 4, 0)],
-])('no moral is drawn from a few: %s', (wording, followed, overrode) => {
+])('no moral is drawn from a few, or from long shots: %s', (wording, followed, overrode) => {
   expect(followingMoral(followed, overrode)).toMatch(wording);
+});
+
+test('long shots that failed are shown with the confidence that they were given', () => {
+  expect(followingConfidence(callsAt(80, 20, 16), callsAt(10, 12, 0))).toBe(
+    'On average you were 80% sure when you followed it, and 10% sure when you overrode it.',
+  );
+  expect(followingConfidence([], callsAt(10, 12, 0))).toMatch(
+    /were 10% sure when you overrode it.$/,
+  );
+  expect(followingConfidence([], [])).toBeUndefined();
 });
 
 test('a choice works out, where a finding comes true', () => {

@@ -24,7 +24,7 @@ export function describeBucket(bucket: Bucket<Decision>): string {
   const { low, high } = hitRateInterval(bucket);
   return (
     `${formatCount(bucket.hits)} of ${formatCount(bucket.count)} ${cameTrueIn(bucket.calls)}, at ` +
-    `${percent(bucket.meanConfidence)} sure on average. The true rate here is likely ` +
+    `${percent(bucket.meanConfidence)} sure on average. The real rate here is likely ` +
     `${Math.round(low)}–${percent(high)}.`
   );
 }
@@ -53,6 +53,14 @@ export function leftOut(summaries: BoardSummary[], today: Day): string | undefin
   return parts.length > 0 ? `Not scored: ${parts.join(', ')}.` : undefined;
 }
 
+/** What to hold each count against: long shots that fail are no fault. */
+export function followingConfidence(followed: Call[], overrode: Call[]): string | undefined {
+  const [first, second] = Object.entries({ followed, overrode })
+    .filter(([, calls]) => calls.length > 0)
+    .map(([verb, calls]) => `${percent(totalsOf(calls).meanConfidence)} sure when you ${verb} it`);
+  return first && `On average you were ${first}${second ? `, and ${second}` : ''}.`;
+}
+
 const FEWEST_TO_COMPARE = 5;
 
 /** One way is said to be ahead only when their 95% intervals don't meet. */
@@ -60,11 +68,16 @@ export function followingMoral(followed: Call[], overrode: Call[]): string {
   if (Math.min(followed.length, overrode.length) < FEWEST_TO_COMPARE) {
     return `Too few to compare: that takes at least ${FEWEST_TO_COMPARE} of each.`;
   }
-  const following = hitRateInterval(totalsOf(followed));
-  const overriding = hitRateInterval(totalsOf(overrode));
-  if (following.low > overriding.high)
-    return 'You have been right more often when you followed it.';
-  if (overriding.low > following.high)
-    return 'You have been right more often when you overrode it.';
-  return 'Neither way is clearly ahead yet.';
+  const following = { verb: 'followed', ...totalsOf(followed) };
+  const overriding = { verb: 'overrode', ...totalsOf(overrode) };
+  const [ahead, behind] =
+    following.hitRate > overriding.hitRate ? [following, overriding] : [overriding, following];
+  if (hitRateInterval(ahead).low <= hitRateInterval(behind).high) {
+    return 'Neither way is clearly ahead yet.';
+  }
+  // Long shots are meant to fail more often, so a gap that was foreseen is no habit.
+  const foreseen = ahead.meanConfidence - behind.meanConfidence;
+  return foreseen > (ahead.hitRate - behind.hitRate) / 2
+    ? 'Your own confidence foresaw most of this gap.'
+    : `You have been right more often when you ${ahead.verb} it.`;
 }

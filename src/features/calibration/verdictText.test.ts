@@ -41,7 +41,7 @@ test.each([
   ],
   [
     '70: 0 of 1',
-    'It is too early to tell. You were 70% sure, and it did not happen. A pattern takes at least 10 decisions.',
+    'It is too early to tell. You were 70% sure, and 0 of 1 came true. A pattern takes at least 10 decisions.',
   ],
 ])('%s reads “%s”', (record, sentences) => {
   expect(read(recordOf(record))).toBe(sentences);

@@ -69,8 +69,9 @@ function describeEnd(calls: Call[], edge: number, fault: Fault, cameTrue: string
 function describeAll(calls: Call[], cameTrue: string): string {
   const { count, hits, meanConfidence, hitRate } = totalsOf(calls);
   const sure = `You were ${percent(meanConfidence)} sure`;
-  if (count === 1) return `${sure}, and it ${hits ? cameTrue : 'did not happen'}.`;
-  return `${sure} on average, and ${formatCount(hits)} of ${formatCount(count)} ${cameTrue}: that is ${percent(hitRate)}.`;
+  const result = `${formatCount(hits)} of ${formatCount(count)} ${cameTrue}`;
+  if (count === 1) return `${sure}, and ${result}.`;
+  return `${sure} on average, and ${result}: that is ${percent(hitRate)}.`;
 }
 
 /** For one call or more. `cameTrue` is what a call does when it is Right. */

@@ -15,10 +15,10 @@ export function truthOf({ hypotheses, conclusion }: Board): Hypothesis | undefin
   return hypotheses.find(({ id }) => id === conclusion?.trueHypothesis);
 }
 
-export function truthOutOfRunning(board: Board): 'offBoard' | 'ruledOut' | undefined {
+export function whereTruthLay(board: Board): 'offBoard' | 'ruledOut' | 'rival' | undefined {
   if (board.conclusion?.trueHypothesis === 'none') return 'offBoard';
   const truth = truthOf(board);
-  return truth && !isActive(truth) ? 'ruledOut' : undefined;
+  return truth && (isActive(truth) ? 'rival' : 'ruledOut');
 }
 
 /** The hypothesis that a call named. One that was deleted and typed in again is the same. */

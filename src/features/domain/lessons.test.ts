@@ -80,6 +80,7 @@ test('misses come surest first, and say where the truth lay', () => {
       checkedIn(called(doubted, [['A', 60]]), 'wrong', 'C'),
       checkedIn(called(doubted, [['B', 95]]), 'wrong', 'none'),
       checkedIn(called(doubted, [['B', 75]]), 'wrong', 'A'),
+      checkedIn(called(doubted, [['B', 55]]), 'wrong'),
       checkedIn(called(doubted, [['A', 99]]), 'right'),
       checkedIn(called(doubted, [['B', 85]]), 'unclear'),
     ),
@@ -91,9 +92,10 @@ test('misses come surest first, and say where the truth lay', () => {
   expect(Object.fromEntries(confidences)).toEqual({
     followed: expect.arrayContaining([60, 99]),
     overrode: expect.arrayContaining([75, 95]),
-    misses: [95, 75, 60],
+    misses: [95, 75, 60, 55],
     offBoard: [95],
     ruledOut: [60],
+    unexplained: [55],
     revised: [],
   });
 });

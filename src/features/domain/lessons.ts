@@ -8,6 +8,8 @@ export interface Lessons {
   misses: Decision[];
   offBoard: Decision[];
   ruledOut: Decision[];
+  /** Misses that don't say where the truth lay. */
+  unexplained: Decision[];
   /** Those that replaced an earlier call. */
   revised: Decision[];
 }
@@ -20,6 +22,7 @@ export function lessonsOf(decisions: Decision[]): Lessons {
     misses: [...missed].reverse().sort((a, b) => b.confidence - a.confidence),
     offBoard: missed.filter(({ board }) => board.forecast?.truth === 'offBoard'),
     ruledOut: missed.filter(({ board }) => board.forecast?.truth === 'ruledOut'),
+    unexplained: missed.filter(({ board }) => !board.forecast?.truth),
     revised: decisions.filter(({ board }) => board.forecast?.firstCall),
   };
 }

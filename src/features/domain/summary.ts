@@ -5,7 +5,7 @@ import { foldText } from '@/utils/text';
 
 import { BOARD_STATUSES, hypothesisOf, statusOf } from './board';
 import { isDue } from './checkInDates';
-import { firstCallOf, followsMatrix, truthOutOfRunning } from './hindsight';
+import { firstCallOf, followsMatrix, whereTruthLay } from './hindsight';
 import { outcomeSchema, type Board } from './schema';
 import { standingOf } from './standing';
 
@@ -35,8 +35,8 @@ export const boardSummarySchema = z.object({
       resolvedAt: z.string().optional(),
       /** Whether it names the leader. Absent where the matrix had none. */
       followed: z.boolean().optional(),
-      /** Where the truth lay, after a miss that left it out of the running. */
-      truth: z.enum(['offBoard', 'ruledOut']).optional(),
+      /** Where the truth lay after a miss, if the person said. */
+      truth: z.enum(['offBoard', 'ruledOut', 'rival']).optional(),
       /** Where there are earlier calls. It has no `hit` until the outcome settles it. */
       firstCall: z.object({ confidence: z.number(), hit: z.boolean().optional() }).optional(),
     })
@@ -71,7 +71,7 @@ export function summarise(board: Board): BoardSummary {
       outcome: conclusion.outcome,
       resolvedAt: conclusion.resolvedAt,
       followed: followsMatrix(board),
-      truth: truthOutOfRunning(board),
+      truth: whereTruthLay(board),
       firstCall: firstCallOf(board),
     },
   };
