@@ -175,7 +175,7 @@ test('A wrong call shows the steel-man, moves the score and can be edited', asyn
   await screenshots(page, 'card-due');
 
   await button(page, 'Reopen').click();
-  await expect(page.getByRole('dialog')).toContainText('would flatter your calibration');
+  await expect(page.getByRole('dialog')).toContainText('could flatter your calibration');
   await expectAccessible(page);
   await screenshots(page, 'reopen');
   await page.getByRole('dialog').getByRole('button', { name: 'Check in' }).click();
@@ -243,6 +243,7 @@ test('Every step holds at 320 px and 200% text', async ({ page }) => {
   await fitsThen('Save', 'forecast');
   await button(page, 'Check in').click();
   await radio(page, 'Unclear').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Ask me later')).not.toBeInViewport();
   await screenshots(page, 'small-outcomes');
   await radio(page, 'Wrong').click();
   await fitsThen('Save', 'check-in');

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { space } from '@/components/theme';
 import { hypothesisOf } from '@/features/domain/board';
 import type { Board, Conclusion, Outcome } from '@/features/domain/schema';
@@ -55,19 +54,6 @@ export function CallStatements({ call, place, past }: CallStatementsProps): Reac
         text={call.preMortem}
       />
     </>
-  );
-}
-
-export function BoardQuestion({ board }: { board: Board }): ReactNode {
-  return (
-    <Column gap="xxs">
-      <Text strong>{board.title}</Text>
-      {board.question ? (
-        <Text variant="small" tone="muted">
-          {board.question}
-        </Text>
-      ) : null}
-    </Column>
   );
 }
 

@@ -6,6 +6,7 @@ import { goBack } from '@/components/goBack';
 import { Notice } from '@/components/Notice';
 import { announce } from '@/components/platform/announce';
 import { Screen } from '@/components/Screen';
+import { useCramped } from '@/components/useCramped';
 import { laterRange, NO_LATER_DATE } from '@/features/domain/checkInDates';
 import { resolve } from '@/features/domain/conclusion';
 import { TEXT_RULES } from '@/features/domain/limits';
@@ -15,8 +16,8 @@ import { editOnceSaved } from '@/features/store/edits';
 import { formatDay } from '@/utils/days';
 import { useToday } from '@/utils/useToday';
 
-import { BoardLink } from './BoardLink';
-import { BoardQuestion, CallRecord, type ConcludedProps } from './CallRecord';
+import { BoardQuestion } from './BoardQuestion';
+import { CallRecord, type ConcludedProps } from './CallRecord';
 import { answersOn, outcomeAnswersSchema, outcomeInput } from './outcomeAnswers';
 import { OutcomeQuestions } from './OutcomeQuestions';
 import { PostponeSheet } from './PostponeSheet';
@@ -35,6 +36,7 @@ export function CheckInForm({
   onLeave = goBack,
 }: CheckInFormProps): ReactNode {
   const today = useToday();
+  const cramped = useCramped();
   const [postponing, setPostponing] = useState(false);
   const form = useForm({
     name: 'check-in',
@@ -57,31 +59,27 @@ export function CheckInForm({
   const { outcome, checkInDate } = conclusion;
   const range = laterRange(today, checkInDate);
   const noteProblem = form.valid ? undefined : 'Shorten the note to save.';
-  const cancel = (): void => {
-    form.discard();
-    onLeave();
-  };
+  const otherWay = outcome ? (
+    <Button label="Cancel" onPress={onLeave} />
+  ) : (
+    <Button
+      label="Ask me later"
+      disabledReason={range ? undefined : NO_LATER_DATE}
+      onPress={() => setPostponing(true)}
+    />
+  );
 
   return (
     <Screen
       title={outcome ? 'Edit outcome' : 'Check-in'}
       onBack={onLeave}
-      actions={<BoardLink boardId={board.id} />}
       footer={
         <>
-          {outcome ? (
-            <Button label="Cancel" onPress={cancel} />
-          ) : (
-            <Button
-              label="Ask me later"
-              disabledReason={range ? undefined : NO_LATER_DATE}
-              onPress={() => setPostponing(true)}
-            />
-          )}
+          {!cramped && otherWay}
           <Button
             label="Save"
             variant="primary"
-            disabledReason={form.values.outcome ? noteProblem : 'Choose an outcome to save.'}
+            disabledReason={form.values.outcome ? noteProblem : 'Choose an outcome.'}
             onPress={form.submit}
           />
         </>
@@ -99,6 +97,7 @@ export function CheckInForm({
         />
       )}
       <OutcomeQuestions board={board} conclusion={conclusion} form={form} />
+      {cramped && otherWay}
       {postponing && range && (
         <PostponeSheet
           {...{ board, conclusion, range }}

@@ -15,9 +15,9 @@ import { awaitingCheckIn } from '@/features/domain/summary';
 import { useSummaries } from '@/features/store/useSummaries';
 import { kindWords } from '@/features/vocabulary/kindWords';
 
-import { BoardLink } from './BoardLink';
+import { BoardQuestion } from './BoardQuestion';
 import { CallHistory } from './CallHistory';
-import { BoardQuestion, CallRecord, type ConcludedProps } from './CallRecord';
+import { CallRecord, type ConcludedProps } from './CallRecord';
 import { NextCheckIn } from './NextCheckIn';
 import { OutcomeRecord } from './OutcomeRecord';
 import { Question } from './Question';
@@ -46,11 +46,7 @@ export function CheckInResult({
   const headlines = { right: itDid, wrong: itDidNot, unclear: 'There was no way to tell' };
 
   return (
-    <Screen
-      title="Check-in"
-      actions={<BoardLink boardId={board.id} />}
-      footer={<Button label="Done" variant="primary" onPress={goBack} />}
-    >
+    <Screen title="Check-in" footer={<Button label="Done" variant="primary" onPress={goBack} />}>
       <Question main title={headlines[outcome]} help={perspective(confidence, outcome)} />
       <Card testID="score-effect">
         {score ? (

@@ -34,8 +34,11 @@ function outcomesIn({ itDid, itDidNot }: KindWords): Choice<Outcome>[] {
   return choices.map((choice) => ({ ...choice, label: OUTCOME_LABELS[choice.value] }));
 }
 
-const NOT_SURE = { value: UNSURE, label: 'Not sure' } as const;
-const APPEARED = [{ value: 'yes', label: 'Yes' }, { value: 'no', label: 'No' }, NOT_SURE] as const;
+const APPEARED = [
+  { value: 'yes', label: 'Yes' },
+  { value: 'no', label: 'No' },
+  { value: UNSURE, label: 'Not sure' },
+] as const;
 
 interface OutcomeQuestionsProps extends ConcludedProps {
   form: Form<OutcomeAnswers>;
@@ -69,7 +72,11 @@ export function OutcomeQuestions({ board, conclusion, form }: OutcomeQuestionsPr
           <Question title={whichWasTrue} help="Optional." />
           <ChoiceList
             label={whichWasTrue}
-            options={[...rivals, { value: 'none', label: 'None of these' }, NOT_SURE]}
+            options={[
+              ...rivals,
+              { value: 'none', label: kind.offBoard },
+              { value: UNSURE, label: kind.noAnswer },
+            ]}
             value={answers.truth}
             onChange={(truth) => onChange({ truth })}
           />

@@ -16,7 +16,6 @@ import type { Board, Hypothesis } from '@/features/domain/schema';
 import { RatingCell } from '@/features/ratings/RatingCell';
 import { describeRating } from '@/features/vocabulary/describeRating';
 import { kindWords } from '@/features/vocabulary/kindWords';
-import { useWords } from '@/features/vocabulary/useWords';
 
 import type { ConcludedProps } from './CallRecord';
 import { Statement } from './Statement';
@@ -56,7 +55,6 @@ function Objections({ board, truth }: { board: Board; truth: Hypothesis }): Reac
 
 /** What the person added at check-in, if anything, and after a miss what misled them. */
 export function OutcomeRecord({ board, conclusion }: ConcludedProps): ReactNode {
-  const words = useWords();
   const { hypothesisId, outcomeNote, falsifierAppeared, trueHypothesis } = conclusion;
   const falsifier =
     falsifierAppeared === undefined ? undefined : hypothesisOf(board, hypothesisId).falsifier;
@@ -72,7 +70,7 @@ export function OutcomeRecord({ board, conclusion }: ConcludedProps): ReactNode 
         />
         <Statement
           label={kindWords(board.kind).truth}
-          text={trueHypothesis === 'none' ? `None of your ${words.hypotheses}` : truth?.title}
+          text={trueHypothesis === 'none' ? 'Something not on the board' : truth?.title}
         />
         {truth && <SteelMan hypothesis={truth} />}
       </Card>

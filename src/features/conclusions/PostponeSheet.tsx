@@ -54,9 +54,7 @@ export function PostponeSheet({
       }
     >
       <Text strong>{`It is set for ${formatDay(current)}.`}</Text>
-      <Text tone="muted">
-        {`Choose how long after ${ahead ? 'that' : 'today'}. Your confidence stays at ${confidence}%, and the first date stays on record.`}
-      </Text>
+      <Text tone="muted">{`How long after ${ahead ? 'that' : 'today'}?`}</Text>
       <CheckInDateField
         value={day}
         onChange={setDay}
@@ -64,6 +62,9 @@ export function PostponeSheet({
         range={range}
         error={problem}
       />
+      <Text variant="small" tone="muted">
+        {`Your confidence stays at ${confidence}%, and the first date stays on record.`}
+      </Text>
     </Sheet>
   );
 }

@@ -5,10 +5,10 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { Board } from '@/features/domain/schema';
 
-import { BoardLink } from './BoardLink';
+import { BoardQuestion } from './BoardQuestion';
 import { CallActions } from './CallActions';
 import { CallHistory } from './CallHistory';
-import { BoardQuestion, CallRecord } from './CallRecord';
+import { CallRecord } from './CallRecord';
 import { backOrBoard } from './navigation';
 import { OutcomeRecord } from './OutcomeRecord';
 
@@ -19,7 +19,6 @@ export function RecordScreen({ board }: { board: Board }): ReactNode {
     <Screen
       title="On the record"
       onBack={() => backOrBoard(id)}
-      actions={<BoardLink boardId={id} />}
       footer={conclusion && <CallActions board={board} conclusion={conclusion} />}
     >
       <BoardQuestion board={board} />

@@ -16,7 +16,7 @@ import type { ConcludedProps } from './CallRecord';
 
 const schema = z.object({ note: z.string() });
 
-const DUE = 'This check-in is due, and withdrawing a call now would flatter your calibration.';
+const DUE = 'This check-in is due, and withdrawing a call now could flatter your calibration.';
 
 interface ReopenSheetProps extends ConcludedProps {
   due: boolean;

@@ -62,7 +62,12 @@ test('choosing another unsets the confidence, and offers the pre-mortem without 
   const onB = choosing(board, onA, b.id);
   expect(onB).toMatchObject({ confidence: undefined, preMortem: '', rightIf: '', reason: '' });
   expect(earlierPreMortem(board, onB)).toEqual({ text: ARGUMENT, about: 'A' });
-  expect(choosing(board, onB, a.id)).toEqual({ ...onA, confidence: undefined });
+  expect(choosing(board, onB, a.id)).toEqual({ ...onA, step: 0, confidence: undefined });
+});
+
+test('one chosen in place of a deleted hypothesis does not resume past its review', () => {
+  const without = deleteHypothesis(board, a.id);
+  expect(resumesAt(without, choosing(without, finished, b.id))).toBe(0);
 });
 
 test('after Reopen, only the same hypothesis starts from what was written', () => {

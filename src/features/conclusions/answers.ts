@@ -73,6 +73,8 @@ export function choosing(board: Board, answers: Answers, hypothesisId: string): 
   return {
     ...answers,
     ...writingOf(before),
+    // Kept answers may have stood further on, and this one's review is still to come.
+    step: 0,
     hypothesisId,
     confidence: undefined,
     passedOver: [...passedOver.filter((each) => each.hypothesisId !== hypothesisId), ...leaving],

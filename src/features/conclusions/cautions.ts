@@ -46,12 +46,13 @@ function rankCaution(board: Board, chosen: Hypothesis, words: Words): Caution | 
     };
   }
   const level = standing.state === 'tied' ? standing.level : [];
-  const rival = level.find((each) => each !== chosen);
+  const [rival, ...more] = level.filter((each) => each !== chosen);
   if (!rival) return undefined;
+  const others = more.length > 0 ? ` or ${plural(more.length, 'other')}` : '';
   return level.includes(chosen)
     ? {
         label: 'Tied for the lead',
-        detail: `The ${words.matrix} does not separate it from ${quoted(rival.title)}.`,
+        detail: `The ${words.matrix} does not separate it from ${quoted(rival.title)}${others}.`,
       }
     : {
         label: 'Not in first place',

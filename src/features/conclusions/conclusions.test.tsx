@@ -168,6 +168,32 @@ describe('check-in', () => {
     });
   });
 
+  test('Cancel saves nothing, and a stray tap on it costs no text', async () => {
+    const board = concluded(damp(), { at: daysAgo(40), outcome: 'right' });
+    await openWith([board], `/board/${board.id}`);
+    await press('Edit outcome');
+    await press(/^Wrong/, 'radio');
+    await type('What happened? (optional)', 'It came back.');
+    await press('Cancel');
+    expect((await stored(board)).conclusion).toEqual(board.conclusion);
+    await press('Edit outcome');
+    expect(screen.getByLabelText('What happened? (optional)')).toHaveDisplayValue('It came back.');
+    expect(radio(/^Right/)).toBeChecked();
+  });
+
+  test.each([
+    [/^None, or not sure/, undefined],
+    [/^Something not on the board/, 'none'],
+  ])('a failed choice tells no better option from a missing one: %s', async (answer, truth) => {
+    const board = concluded({ ...damp(), kind: 'choice' }, { at: daysAgo(30) });
+    await openWith([board], `/board/${board.id}/check-in`);
+    await press(/^Wrong/, 'radio');
+    await press(answer, 'radio');
+    await press('Save');
+    const { conclusion } = await stored(board);
+    expect([conclusion?.outcome, conclusion?.trueHypothesis]).toEqual(['wrong', truth]);
+  });
+
   test('Ask me later forgets the pick and keeps the note', async () => {
     const board = concluded(damp(), { at: daysAgo(30) });
     await openWith([board], `/board/${board.id}/check-in`);

@@ -50,5 +50,5 @@ export function perspective(confidence: number, outcome: Outcome): string | unde
   if (outcome === 'unclear') return undefined;
   const expected = outcome === 'right' ? confidence : 100 - confidence;
   if (expected === 0) return `At ${confidence}%, you had left no room for this.`;
-  return `At ${confidence}%, expect that ${asFrequency(expected)}.`;
+  return `At ${confidence}%, expect this result ${asFrequency(expected)}.`;
 }

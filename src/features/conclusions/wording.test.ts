@@ -37,6 +37,12 @@ test.each<[string[], Board]>([
   expect(cautions.map(({ label }) => label)).toEqual(labels);
 });
 
+test('a tie of three counts both rivals', () => {
+  const board = boardOf({ A: '+', B: '+', C: '+' });
+  const [tie] = cautionsAbout(board, board.hypotheses[0]!, wordsFor(true));
+  expect(tie?.detail).toBe('The matrix does not separate it from “B” or 1 other.');
+});
+
 test('every confidence reads as a frequency of exactly that size', () => {
   expect([70, 25, 95].map(asFrequency)).toEqual(['7 times in 10', '1 time in 4', '19 times in 20']);
   for (let percent = 0; percent <= 100; percent++) {
@@ -79,6 +85,6 @@ test('a lone decision has nothing to be set against', () => {
 });
 
 test('one result is kept in proportion', () => {
-  expect(perspective(80, 'wrong')).toBe('At 80%, expect that 2 times in 10.');
+  expect(perspective(80, 'wrong')).toBe('At 80%, expect this result 2 times in 10.');
   expect(perspective(100, 'wrong')).toMatch(/no room/);
 });

@@ -38,6 +38,9 @@ const FINDING = {
   cameTrue: 'came true',
   /** Follows "Which hypothesis". */
   wasTrue: 'was true?',
+  /** The answer that puts the truth off the board. */
+  offBoard: 'None of these',
+  noAnswer: 'Not sure',
   truth: 'What was true',
   /** Marks one hypothesis. */
   theTruth: 'Turned out true',
@@ -77,6 +80,9 @@ const CHOICE: KindWords = {
   itDidNot: 'It did not work out',
   cameTrue: 'worked out',
   wasTrue: 'would have been better?',
+  // Here "None of these" could as well mean that no option was better.
+  offBoard: 'Something not on the board',
+  noAnswer: 'None, or not sure',
   truth: 'What would have been better',
   theTruth: 'Better in hindsight',
   againstTruth: 'What counted against the better choice',
