@@ -3,7 +3,7 @@ import { called } from '@test/forecasts';
 
 import { conclude, reopen } from '@/features/domain/conclusion';
 import { editEvidence } from '@/features/domain/evidence';
-import { deleteHypothesis, ruleOut } from '@/features/domain/hypotheses';
+import { deleteHypothesis, editHypothesis, ruleOut } from '@/features/domain/hypotheses';
 import type { Board } from '@/features/domain/schema';
 
 import {
@@ -22,6 +22,7 @@ const finished: Answers = {
   ...NO_ANSWERS,
   step: 3,
   hypothesisId: a.id,
+  title: 'A',
   preMortem: ARGUMENT,
   confidence: 0,
   checkInDate: '2026-06-08',
@@ -52,7 +53,7 @@ test('confirming a falsifier covers neither another choice nor later evidence', 
   const once = falsified(board, 0);
   const confirmed = { ...finished, confirmed: warningKey(once, a) };
   expect(resumesAt(once, confirmed)).toBe(3);
-  expect(resumesAt(once, { ...confirmed, hypothesisId: b.id })).toBe(1);
+  expect(resumesAt(once, { ...confirmed, hypothesisId: b.id, title: 'B' })).toBe(1);
   expect(resumesAt(falsified(once, 1), confirmed)).toBe(1);
 });
 
@@ -70,6 +71,14 @@ test('one chosen in place of a deleted hypothesis does not resume past its revie
   expect(resumesAt(without, choosing(without, finished, b.id))).toBe(0);
 });
 
+test('a rewritten hypothesis is chosen again, and keeps its text but not its confidence', () => {
+  const rewritten = editHypothesis(board, a.id, { title: 'Not A' });
+  expect(resumesAt(rewritten, finished)).toBe(0);
+  const again = choosing(rewritten, finished, a.id);
+  expect(again).toMatchObject({ preMortem: ARGUMENT, confidence: undefined, passedOver: [] });
+  expect(resumesAt(rewritten, { ...again, step: 3 })).toBe(3);
+});
+
 test('after Reopen, only the same hypothesis starts from what was written', () => {
   const written = { preMortem: `${ARGUMENT} Again.`, rightIf: 'It rains.', reason: 'It is grey.' };
   const again = { ...written, hypothesisId: a.id, confidence: 60, checkInDate: '2026-07-01' };
@@ -78,10 +87,11 @@ test('after Reopen, only the same hypothesis starts from what was written', () =
     ...NO_ANSWERS,
     ...written,
     hypothesisId: a.id,
+    title: 'A',
   });
 
   const onB = choosing(reopened, NO_ANSWERS, b.id);
-  expect(onB).toEqual({ ...NO_ANSWERS, hypothesisId: b.id });
+  expect(onB).toEqual({ ...NO_ANSWERS, hypothesisId: b.id, title: 'B' });
   expect(earlierPreMortem(reopened, onB)).toEqual({ text: written.preMortem, about: 'A' });
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { falsifyingEvidence, isActive } from '@/features/domain/board';
+import { falsifyingEvidence, hypothesisOf, isActive } from '@/features/domain/board';
 import { checkInDateProblem } from '@/features/domain/checkInDates';
 import type { ConclusionInput } from '@/features/domain/conclusion';
 import { hypothesisCalled } from '@/features/domain/hindsight';
@@ -19,6 +19,8 @@ type Writing = z.infer<typeof writingSchema>;
 export const answersSchema = writingSchema.extend({
   step: z.int().min(0).max(3),
   hypothesisId: z.string().optional(),
+  /** As it read when it was chosen. */
+  title: z.string().optional(),
   /** The `warningKey` that the user confirmed. */
   confirmed: z.string().optional(),
   confidence: z.number().optional(),
@@ -52,8 +54,10 @@ export interface ChosenStepProps extends StepProps {
   chosen: Hypothesis;
 }
 
-export function chosenIn(board: Board, { hypothesisId }: Answers): Hypothesis | undefined {
-  return board.hypotheses.find((each) => each.id === hypothesisId && isActive(each));
+/** One that has been rewritten since may say something else, so it must be chosen again. */
+export function chosenIn(board: Board, { hypothesisId, title }: Answers): Hypothesis | undefined {
+  const chosen = board.hypotheses.find((each) => each.id === hypothesisId && isActive(each));
+  return title === undefined || title === chosen?.title ? chosen : undefined;
 }
 
 function writingOf({ preMortem = '', rightIf = '', reason = '' }: Partial<Writing> = {}): Writing {
@@ -62,13 +66,14 @@ function writingOf({ preMortem = '', rightIf = '', reason = '' }: Partial<Writin
 
 /** A confidence belongs to one hypothesis, and so does the text: each gets back only its own. */
 export function choosing(board: Board, answers: Answers, hypothesisId: string): Answers {
-  const { hypothesisId: left, passedOver } = answers;
-  if (left === hypothesisId) return answers;
+  if (chosenIn(board, answers)?.id === hypothesisId) return answers;
+  const left = answers.hypothesisId;
   const written = writingOf(answers);
   const leaving =
     left && Object.values(written).some(Boolean) ? [{ ...written, hypothesisId: left }] : [];
+  const kept = [...answers.passedOver, ...leaving];
   const before =
-    passedOver.find((each) => each.hypothesisId === hypothesisId) ??
+    kept.find((each) => each.hypothesisId === hypothesisId) ??
     board.earlierCalls?.filter((call) => hypothesisCalled(board, call)?.id === hypothesisId).pop();
   return {
     ...answers,
@@ -76,8 +81,9 @@ export function choosing(board: Board, answers: Answers, hypothesisId: string): 
     // Kept answers may have stood further on, and this one's review is still to come.
     step: 0,
     hypothesisId,
+    title: hypothesisOf(board, hypothesisId).title,
     confidence: undefined,
-    passedOver: [...passedOver.filter((each) => each.hypothesisId !== hypothesisId), ...leaving],
+    passedOver: kept.filter((each) => each.hypothesisId !== hypothesisId),
   };
 }
 
