@@ -209,6 +209,7 @@ for (const [width, height] of [
       for (const choice of await page.getByTestId(/^rate-(?!remaining)/).all()) {
         await expect(choice).toBeInViewport({ ratio: 1 });
       }
+      await expect(page.getByTestId('link-falsifier')).toBeInViewport({ ratio: 1 });
       await hypothesis.evaluate((title) => title.scrollIntoView({ block: 'end' }));
       await page.getByTestId(`rate-${value}`).click();
     }

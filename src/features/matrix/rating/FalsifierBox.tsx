@@ -1,11 +1,17 @@
+import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { shieldLastTap } from '@/components/platform/lastTap';
+import { useTextScale } from '@/components/platform/textSize';
 import { Span, Text } from '@/components/Text';
 import { makeStyles, radius, size, space } from '@/components/theme';
 import type { Board } from '@/features/domain/schema';
 import { PromptScroll, type OnTurn } from '@/features/ratings/PromptScroll';
+import { LARGEST_LABEL_SCALE } from '@/features/ratings/sheetRoom';
 import { describeFalsifier } from '@/features/vocabulary/describeFalsifier';
 import { kindWords } from '@/features/vocabulary/kindWords';
 import { RATING_LABELS } from '@/features/vocabulary/labels';
@@ -44,61 +50,75 @@ export function FalsifierBox({
 }: FalsifierBoxProps): ReactNode {
   const styles = useStyles();
   const words = useWords();
-  const link = (linked: boolean): void => {
+  // At large text the words fill the box, and a button after them would be out of sight.
+  const large = useTextScale() > LARGEST_LABEL_SCALE;
+  const linked = stage !== 'unlinked';
+  const action = linked ? 'Unlink' : `This is it: link this ${words.evidence} as the falsifier`;
+  const toggle = (): void => {
     // The button turns into its opposite.
     shieldLastTap();
-    onLink(linked);
+    onLink(!linked);
   };
 
   return (
-    <PromptScroll
-      onTurn={onTurn}
-      testID="rating-falsifier"
-      style={styles.box}
-      contentContainerStyle={styles.content}
-    >
-      {stage === 'unlinked' ? (
-        <Text variant="small" style={styles.words}>
-          <Span tone="muted">{`${kindWords(kind).wrongIf}: `}</Span>
-          {text}
-        </Text>
-      ) : (
-        <Text
-          variant="small"
-          strong
-          tone="danger"
-          style={stage === 'offering' ? styles.line : styles.words}
-        >
-          {describeFalsifier(stage === 'linkedSetAside' ? 'observedSetAside' : 'observed')}
-        </Text>
+    <View testID="rating-falsifier" style={styles.box}>
+      <PromptScroll
+        onTurn={onTurn}
+        tabIndex={large ? 0 : undefined}
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {stage === 'unlinked' ? (
+          <Text variant="small" style={styles.words}>
+            <Span tone="muted">{`${kindWords(kind).wrongIf}: `}</Span>
+            {text}
+          </Text>
+        ) : (
+          <Text
+            variant="small"
+            strong
+            tone="danger"
+            style={stage === 'offering' ? styles.line : styles.words}
+          >
+            {describeFalsifier(stage === 'linkedSetAside' ? 'observedSetAside' : 'observed')}
+          </Text>
+        )}
+        {stage === 'offering' && (
+          <Button
+            label={`Rate ${RATING_LABELS.strongAgainst}`}
+            variant="danger"
+            compact
+            onPress={onRateStronglyAgainst}
+            style={styles.offer}
+          />
+        )}
+        {!large && (
+          <Button
+            testID="link-falsifier"
+            label={linked ? 'Unlink' : 'This is it'}
+            accessibilityLabel={action}
+            compact
+            onPress={toggle}
+          />
+        )}
+      </PromptScroll>
+      {large && (
+        <View style={styles.beside}>
+          <IconButton
+            testID="link-falsifier"
+            label={action}
+            icon={linked ? Unlink : Link}
+            onPress={toggle}
+          />
+        </View>
       )}
-      {stage === 'offering' && (
-        <Button
-          label={`Rate ${RATING_LABELS.strongAgainst}`}
-          variant="danger"
-          compact
-          onPress={onRateStronglyAgainst}
-          style={styles.offer}
-        />
-      )}
-      <Button
-        testID="link-falsifier"
-        label={stage === 'unlinked' ? 'This is it' : 'Unlink'}
-        accessibilityLabel={
-          stage === 'unlinked'
-            ? `This is it: link this ${words.evidence} as the falsifier`
-            : undefined
-        }
-        compact
-        onPress={() => link(stage === 'unlinked')}
-      />
-    </PromptScroll>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   box: {
-    flexGrow: 0,
+    flexDirection: 'row',
     // It gives way before the titles do.
     flexShrink: 12,
     minHeight: size.target + 2 * space.sm + 2,
@@ -107,6 +127,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.background,
   },
+  scroll: { flex: 1 },
+  beside: { justifyContent: 'center' },
   content: {
     flexDirection: 'row',
     flexWrap: 'wrap',
