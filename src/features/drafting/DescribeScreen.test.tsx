@@ -261,6 +261,23 @@ test('a review outlasts Back, and its suggestions then go on', async () => {
   expect(screen.getByText('Discard this draft?')).toBeOnTheScreen();
 });
 
+test('a half-typed title stays with its item when one above it goes', async () => {
+  await start();
+  await draft();
+  await press('Options for The kitchen slows it');
+  await press('Edit');
+  await type('Title', 'The kitchen is too');
+  act(() => router.replace('/'));
+  await wait(100);
+
+  act(() => router.push('/describe'));
+  await press(`Options for ${DIED}`);
+  await press('Delete');
+  await press('Options for The kitchen slows it');
+  await press('Edit');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('The kitchen is too');
+});
+
 test("a review left by release 1.0 opens with the person's ratings and unsaved text only", async () => {
   await open('/');
   await screen.findByRole('button', { name: 'New board' });

@@ -70,13 +70,13 @@ export function ReviewSheets({ sheet, proposal, onEdit, onOpen }: ReviewSheetsPr
     }
     case 'edit': {
       const { axis, id } = sheet;
-      const at = proposal[axis].findIndex((each) => each.id === id);
+      const item = proposal[axis].find((each) => each.id === id);
       return prompt(
         {
-          name: `proposal-${axis}-${at}`,
+          name: `proposal-${axis}-${item?.format1Place ?? id}`,
           title: `Edit ${axis === 'hypotheses' ? words.hypothesis : words.evidence}`,
           rule: TITLE_RULES[axis],
-          saved: proposal[axis][at]?.title,
+          saved: item?.title,
         },
         (latest, title) => reword(latest, axis, id, title),
       );

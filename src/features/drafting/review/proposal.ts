@@ -10,18 +10,21 @@ import { defaultEvidence, splitSentences, type Sentence } from '../pipeline/sent
 
 export const ratingSchema = z.object({ value: z.enum(RATING_VALUES), suggested: z.boolean() });
 
-const hypothesisSchema = z.object({
+const itemSchema = z.object({
   id: z.string(),
   title: z.string(),
+  /** Its place in a review left by format 1, which kept a half-typed title under that. */
+  format1Place: z.int().optional(),
+});
+
+const hypothesisSchema = itemSchema.extend({
   /** False for what the person wrote or rewrote, which is theirs to rate. */
   takesSuggestions: z.boolean(),
   /** By evidence id. Null where the person cleared the cell, so that it stays clear. */
   cells: z.record(z.string(), ratingSchema.nullable()),
 });
 
-const evidenceSchema = z.object({
-  id: z.string(),
-  title: z.string(),
+const evidenceSchema = itemSchema.extend({
   /** A whole sentence of the description, part of one, the model's question, or a rewording. */
   origin: z.enum(['sentence', 'fragment', 'check', 'person']),
   /** Where in the description it came from. */

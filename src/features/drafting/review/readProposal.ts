@@ -40,6 +40,10 @@ function upgradeEvidence(items: Format1['evidence'], description: string): Propo
   });
 }
 
+function withPlaces<Item>(items: Item[]): (Item & { format1Place: number })[] {
+  return items.map((item, format1Place) => ({ ...item, format1Place }));
+}
+
 /** Only the person's own ratings are kept: no trial stood behind format 1's suggestions. */
 function upgrade(old: Format1, description: string): Proposal {
   const evidence = upgradeEvidence(old.evidence, description);
@@ -51,7 +55,14 @@ function upgrade(old: Format1, description: string): Proposal {
     return { id: newId(), title, takesSuggestions: true, cells: Object.fromEntries(own) };
   });
   const lostSuggestions = old.hypotheses.some(({ cells }) => cells.some((cell) => cell?.suggested));
-  return { ...old, kind: 'question', description, hypotheses, evidence, lostSuggestions };
+  return {
+    ...old,
+    kind: 'question',
+    description,
+    hypotheses: withPlaces(hypotheses),
+    evidence: withPlaces(evidence),
+    lostSuggestions,
+  };
 }
 
 /** Reads a review that was left unsaved. Format 1 kept its description apart from it. */
