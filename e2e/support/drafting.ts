@@ -16,7 +16,7 @@ export async function editDraft(page: Page, hypothesis: string) {
   await row.getByRole('button', { name: /^Options for/ }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('dialog').getByLabel('Title').fill(hypothesis);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   await row
     .getByRole('button', { name: new RegExp(`^${hypothesis}\\.`) })
     .first()

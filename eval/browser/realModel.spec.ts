@@ -12,6 +12,7 @@ import { brokenCopies } from './brokenCopies';
 
 const MODEL = process.env.MODEL ?? '';
 const SLOW = { timeout: 600_000 };
+const MAX_TRIES = 3;
 const MINE = 'The starter is hungry';
 
 test('A trained model outlives bad files, and drafts a board that is concluded', async ({
@@ -57,9 +58,15 @@ test('A trained model outlives bad files, and drafts a board that is concluded',
   lap('Loaded the model');
 
   const create = button(page, 'Create board');
-  await button(page, 'Create from description').click();
-  await expect(create.or(page.getByTestId('draft-error'))).toBeVisible(SLOW);
-  lap((await create.isVisible()) ? 'Opened the review' : 'Failed to draft');
+  const failure = page.getByTestId('draft-error');
+  for (let tries = 1; tries <= MAX_TRIES && !(await create.isVisible()); tries += 1) {
+    await button(page, 'Create from description').click();
+    await expect(create.or(failure)).toBeVisible(SLOW);
+    const opened = await create.isVisible();
+    lap(`${opened ? 'Opened the review' : 'Failed to draft'} on try ${tries}`);
+    // A miss fails the run, which goes on so as to show how the other steps fare.
+    expect.soft(opened, `Try ${tries} opens the review`).toBe(true);
+  }
   await expect(create).toBeVisible();
   const summary = page.getByTestId('suggestion-summary');
   await expect(summary).toBeVisible(SLOW);
