@@ -14,6 +14,7 @@ import { BOARD } from './keys';
 // When this fails, raise INDEX_VERSION and add a line. Changing one leaves stored indexes stale.
 const FINGERPRINTS = {
   2: 'e6e3885391db',
+  3: '2b944246b69e',
 };
 
 test('what the index holds changes only with its version', () => {
