@@ -24,6 +24,12 @@ async function write(database: Database, changes: readonly Change[]): Promise<vo
   await Promise.all(requests);
 }
 
+/** Fails if the connection is lost. A transaction with no request would never reach the browser. */
+async function ping(database: Database): Promise<void> {
+  const { store, done } = database.transaction(RECORDS);
+  await Promise.all([store.count(''), done]);
+}
+
 /**
  * Chromium keeps cleared text in its files until it compacts them, and it compacts when a database
  * is deleted. The first deletion moves its log into a table, the second rewrites the table without
@@ -86,7 +92,7 @@ export async function openIndexedDb(name: string, onErased?: () => void): Promis
     const database = await connection;
     return task(database).catch(async (error: unknown) => {
       // Clearing aborts the calls under way before it tells the page, so find out which this was.
-      await database.count(RECORDS, '').catch(() => reconnect(database));
+      await ping(database).catch(() => reconnect(database));
       await connection;
       throw error;
     });
