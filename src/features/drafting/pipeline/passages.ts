@@ -5,6 +5,7 @@ export interface Passage {
   end: number;
   marker: 'bullet' | 'hash' | undefined;
   followsBlankLine: boolean;
+  indent: number;
 }
 
 const LINE = /[^\r\n\u2028\u2029]+/g;
@@ -14,6 +15,7 @@ const CLOSED = /[.!?…:。！？：؟।]["'”’)*」]*$/;
 /** A line can't end an item on one of these. */
 const DANGLES =
   /(?:[,;，、(]|\b(?:no|not|never|nor|without|any|the|an|of|to|for|from|with|at|by|than|that|if|unless|and|or|but|my|our|is|are|was|were|has|have|had)|n['’]t| a)$/;
+const FOUND_NO = /(?:\bnot|n['’]?t|\bnever) (?:show|find|detect|reveal|see|have|include)$/;
 const CARRIES_ON = /^(?:of|or|nor|than|which|unless|except)\b/;
 /** Text is seldom wrapped narrower than this. */
 const WRAP_WIDTH = 50;
@@ -21,8 +23,8 @@ const WRAP_WIDTH = 50;
 /** In doubt, lines join: two facts in one do less harm than half of a fact. */
 function isWrapped(above: string, line: string, rest: string): boolean {
   if (CLOSED.test(above)) return /\b(?:Dr|Mrs?|Ms|Prof|vs|e\.g|i\.e)\.$/.test(above);
-  if (DANGLES.test(above) || CARRIES_ON.test(line)) return true;
-  const isPunctuated = /[.。](?:\s|$)/.test(rest.split(/\n\s*(?:\n|[-*•])/)[0] ?? '');
+  if (DANGLES.test(above) || FOUND_NO.test(above) || CARRIES_ON.test(line)) return true;
+  const isPunctuated = /\.(?:\s|$)|。/.test(rest.split(/\n\s*(?:\n|[-*•])/)[0] ?? '');
   if (/^[\p{Lu}\p{N}]/u.test(line)) return isPunctuated && above.length >= WRAP_WIDTH;
   return isPunctuated || (/^\p{Lu}/u.test(above) && /^\p{Ll}/u.test(line));
 }
@@ -40,9 +42,10 @@ export function splitPassages(text: string): Passage[] {
     const followsBlankLine = /\n\s*\n/.test(text.slice(last?.end ?? start, start));
     const marker = lead.includes('#') ? 'hash' : lead.trim() ? 'bullet' : undefined;
     const hangs = last?.marker === 'bullet' && lead !== '';
-    const mayContinue = last && last.marker !== 'hash' && !marker && !followsBlankLine;
+    const isApart = followsBlankLine && !(DANGLES.test(above) && /^\p{Ll}/u.test(line));
+    const mayContinue = last && last.marker !== 'hash' && !marker && !isApart;
     if (mayContinue && (hangs || isWrapped(above, line, text.slice(start)))) last.end = end;
-    else passages.push({ start, end, marker, followsBlankLine });
+    else passages.push({ start, end, marker, followsBlankLine, indent: raw.search(/\S/) });
     above = line;
   }
   return passages;

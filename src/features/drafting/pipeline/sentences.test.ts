@@ -16,6 +16,12 @@ test.each([
   'He said "I did not. She did." and left',
   'It worked (twice! or so) and then... stopped',
   'Die Heizung ist am 3. Mai ausgefallen',
+  'There is no evidence that Gen. Smith signed it',
+  'It is not true that Acme Inc. Europe is bankrupt',
+  'No appt. was booked, and no govt. grant is on offer',
+  'The bug is not in user.save() or Vue.Router',
+  "He said 'It broke. The pump failed.' but he lied",
+  'Did it leak? No',
 ])('stays whole: %s', (sentence) => {
   expect(titles(`I snore. ${sentence}. Why?`)).toEqual(['I snore', sentence, 'Why?']);
 });
@@ -41,6 +47,9 @@ test.each([
   'Die Aufnahme zeigte keinen\nklaren Bruch',
   'After three long weeks of tests the clinic has now ruled out\nLyme disease.',
   '- the lab ruled out\n  Lyme disease',
+  'The test did not detect\nCOVID or flu',
+  'the test didnt show\nanaemia',
+  'The scan showed no\n\nfracture of the leg',
 ])('wrapped text is one fact: %j', (text) => {
   expect(titles(text)).toEqual([text.replace(/^- |\.$/g, '').replace(/\s+/g, ' ')]);
 });
@@ -50,6 +59,8 @@ test.each([
   'Job A\n* Pays 90k\n* Good manager\n\nJob B\n* Pays 120k\n* Good manager',
   '## Job A\n\nPays 90k. Good manager.\n\n**Job B:**\nPays 120k\nGood manager',
   '- Job A:\n  - Pays 90k\n  - Good manager\n- Job B:\n  - Pays 120k\n  - Good manager',
+  '- Job A\n  - Pays 90k\n  - Good manager\n- Job B\n  - Pays 120k\n  - Good manager',
+  'Job A\nPays 90k\nGood manager\n\nJob B\nPays 120k\nGood manager',
   'Job A: Pays 90k. Good manager.\nJob B: Pays 120k. Good manager.',
 ])('an item names its heading: %j', (text) => {
   expect(titles(text)).toEqual([
@@ -58,6 +69,18 @@ test.each([
     'Job B: Pays 120k',
     'Job B: Good manager',
   ]);
+});
+
+test.each([
+  ['The blood test did not show\n- anaemia', ['The blood test did not show: anaemia']],
+  ['We ruled out the following.\n- anaemia', ['We ruled out the following: anaemia']],
+  ['If I move to Berlin,\n- I sell the flat', ['If I move to Berlin: I sell the flat']],
+  ['- Not found:\n  - rust\n- It leaks', ['Not found: rust', 'It leaks']],
+  ['Job A:\nPros:\n- pay\nJob B:\n- near', ['Job A: Pros: pay', 'Job B: near']],
+  ['It reboots once a day\n- CPU is idle', ['It reboots once a day', 'CPU is idle']],
+  ['检查没有发现\n骨折。我很痛。', ['检查没有发现 骨折', '我很痛']],
+])('an item has the lead-in that is its own, and no other: %j', (text, expected) => {
+  expect(titles(text)).toEqual(expected);
 });
 
 test('a heading keeps its denial, nests, and ends with its list', () => {

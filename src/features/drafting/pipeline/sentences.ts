@@ -27,6 +27,11 @@ const QUESTION = /[?？؟][!?"'”’)]*$/;
 const COLON = /\s*[:：]$/;
 /** "Job A", alone above a list. */
 const BARE_HEADING = /^[^\s.!?]+(?: [^\s.!?]+){0,2}$/;
+/** Above a list, these govern its items: "The test did not show", "If I move,". */
+const LEAD_IN =
+  /(?:,|\b(?:following|these|below)\.?|(?:\b(?:no|not|never|without|ruled? out|if|unless)|n['’]t)\b[^.!?]{0,30})$/i;
+/** "Job A", alone on its line. */
+const NAMED_OPTION = /^\p{Lu}\p{Ll}+ [A-Z1-9]$/u;
 /** "Job A: pays 90k. Good manager." */
 const INLINE_HEADING = /^([^\s:]+(?: [^\s:]+){0,2}): /;
 
@@ -41,10 +46,22 @@ function piecesOf(text: string, passage: Passage): Piece[] {
     .filter(({ words }) => /[\p{L}\p{N}]/u.test(words));
 }
 
+function hasSublist({ marker, indent }: Passage, next: Passage | undefined): boolean {
+  return marker === 'bullet' && next?.marker === 'bullet' && next.indent > indent;
+}
+
 function isHeading({ words }: Piece, passage: Passage, next: Passage | undefined): boolean {
   if (!next) return false;
   if (passage.marker === 'hash' || COLON.test(words)) return !QUESTION.test(words);
-  return !passage.marker && next.marker === 'bullet' && BARE_HEADING.test(words);
+  const isAboveList = passage.marker ? hasSublist(passage, next) : next.marker === 'bullet';
+  if (isAboveList) return BARE_HEADING.test(words) || LEAD_IN.test(words);
+  return !passage.marker && NAMED_OPTION.test(words);
+}
+
+/** "Cons:" takes the place of "Pros:" and leaves "Job A:" above it. "Job B:" replaces both. */
+function withFresh(headings: string[], fresh: string[]): string[] {
+  const peer = headings.findIndex((each) => each.split(' ')[0] === fresh[0]?.split(' ')[0]);
+  return [...headings.slice(0, peer < 0 ? -fresh.length : peer), ...fresh];
 }
 
 function sentenceOf({ start, end, words }: Piece, headings: string[]): Sentence {
@@ -63,6 +80,8 @@ export function splitSentences(text: string): Sentence[] {
   let headings: string[] = [];
   /** Headings with no item under them yet. */
   let fresh: string[] = [];
+  /** List items that head a list of their own, which ends with its indent. */
+  let parents: { words: string; indent: number }[] = [];
 
   passages.forEach((passage, index) => {
     const leavesList = passages[index - 1]?.marker === 'bullet' && passage.marker !== 'bullet';
@@ -71,16 +90,20 @@ export function splitSentences(text: string): Sentence[] {
     const heading =
       last && isHeading(last, passage, passages[index + 1]) ? pieces.pop() : undefined;
     if (pieces.length > 0) {
-      // "Cons:" takes the place of "Pros:", and leaves "Job A:" above it.
-      if (fresh.length > 0) headings = [...headings.slice(0, -fresh.length), ...fresh];
+      if (fresh.length > 0) headings = withFresh(headings, fresh);
       else if (leavesList || (passage.followsBlankLine && !passage.marker)) headings = [];
       fresh = [];
     }
+    parents = parents.filter(({ indent }) => indent < passage.indent);
+    const above = [...headings, ...parents.map(({ words }) => words)];
     const label = hasLabels ? INLINE_HEADING.exec(pieces[0]?.words ?? '')?.[1] : undefined;
     pieces.forEach((piece, at) =>
-      sentences.push(sentenceOf(piece, label && at > 0 ? [...headings, label] : headings)),
+      sentences.push(sentenceOf(piece, label && at > 0 ? [...above, label] : above)),
     );
-    if (heading) fresh.push(heading.words.replace(COLON, ''));
+    if (!heading) return;
+    const words = heading.words.replace(/\s*[:：,.]$/, '');
+    if (hasSublist(passage, passages[index + 1])) parents.push({ words, indent: passage.indent });
+    else fresh.push(words);
   });
   return sentences;
 }
