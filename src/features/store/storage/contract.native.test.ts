@@ -62,9 +62,30 @@ describe.each([
       ['b'],
     ]);
   });
+
+  test('lets no write overtake a read or a clearing', async () => {
+    const store = await open();
+    const [, read] = await Promise.all([
+      store.write([['a', '1']]),
+      store.get('a'),
+      store.write([['a', '2']]),
+      store.clear(),
+      store.write([['b', '3']]),
+    ]);
+    expect([read, await store.keys()]).toEqual(['1', ['b']]);
+  });
 });
 
 describe('IndexedDB', () => {
+  test('queues one transaction for writes in a row, so that a reload cuts off none', async () => {
+    const store = await openIndexedDb(testId());
+    const transactions = jest.spyOn(IDBDatabase.prototype, 'transaction');
+    await Promise.all(Array.from({ length: 50 }, (_, tap) => store.write([['a', `${tap}`]])));
+    expect(transactions).toHaveBeenCalledTimes(1);
+    transactions.mockRestore();
+    expect(await store.get('a')).toBe('49');
+  });
+
   test('says when its database is deleted, and stores nothing more', async () => {
     const [name, onErased] = [testId(), jest.fn()];
     const store = await openIndexedDb(name, onErased);

@@ -1,4 +1,4 @@
-import { deleteDB, openDB, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB, unwrap, type IDBPDatabase } from 'idb';
 
 import { StorageErased, type Change, type KeyValueStore } from './keyValue';
 
@@ -8,20 +8,21 @@ const RETRY_MS = 100;
 
 type Database = IDBPDatabase<{ [RECORDS]: { key: string; value: string } }>;
 
-async function write(database: Database, changes: readonly Change[]): Promise<void> {
+async function write(database: Database, changes: Iterable<Change>): Promise<void> {
   const transaction = database.transaction(RECORDS, 'readwrite');
-  const requests: Promise<unknown>[] = [transaction.done];
+  // A request that fails aborts the transaction, so none needs a promise of its own.
+  const store = unwrap(transaction).objectStore(RECORDS);
   try {
     for (const [key, value] of changes) {
-      const { store } = transaction;
-      requests.push(value === null ? store.delete(key) : store.put(value, key));
+      if (value === null) store.delete(key);
+      else store.put(value, key);
     }
     // Without this the commit waits for a reply to the page, and a reload would drop it.
     transaction.commit();
   } catch {
     transaction.abort();
   }
-  await Promise.all(requests);
+  await transaction.done;
 }
 
 /** Fails if the connection is lost. A transaction with no request would never reach the browser. */
@@ -59,6 +60,8 @@ async function retrying<T>(task: () => Promise<T>): Promise<T> {
 export async function openIndexedDb(name: string, onErased?: () => void): Promise<KeyValueStore> {
   /** The connection in use, until it is lost or closed. */
   let live: Database | undefined;
+  /** The last call, if it is a write that has not started. */
+  let waiting: { changes: Map<Change[0], Change[1]>; written: Promise<void> } | undefined;
 
   async function connect(): Promise<{ database: Database; isNew: boolean }> {
     let isNew = false;
@@ -89,6 +92,7 @@ export async function openIndexedDb(name: string, onErased?: () => void): Promis
   }
 
   async function using<T>(task: (database: Database) => Promise<T>): Promise<T> {
+    waiting = undefined;
     const database = await connection;
     return task(database).catch(async (error: unknown) => {
       // Clearing aborts the calls under way before it tells the page, so find out which this was.
@@ -98,13 +102,26 @@ export async function openIndexedDb(name: string, onErased?: () => void): Promis
     });
   }
 
+  /** A reload drops the transactions that are still queued, so writes in a row share one. */
+  function writeTogether(changes: readonly Change[]): Promise<void> {
+    const all = waiting?.changes ?? new Map<Change[0], Change[1]>();
+    for (const [key, value] of changes) all.set(key, value);
+    const start = (database: Database): Promise<void> => {
+      waiting = undefined;
+      return write(database, all);
+    };
+    waiting ??= { changes: all, written: using(start) };
+    return waiting.written;
+  }
+
   let connection = connect().then(({ database }) => database);
   await connection;
   return {
     get: (key) => using((database) => database.get(RECORDS, key)),
     keys: () => using((database) => database.getAllKeys(RECORDS)),
-    write: (changes) => using((database) => write(database, changes)),
+    write: writeTogether,
     async clear() {
+      waiting = undefined;
       const before = connection;
       const cleared = before.then(async (database) => {
         await database.clear(RECORDS);
