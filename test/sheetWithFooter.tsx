@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
-// The bottom sheet's own mock leaves out its footer.
+// The bottom sheet's own mock leaves out its footer and its layout.
 
 export default function BottomSheet(props: {
   children: ReactNode;
@@ -16,4 +16,10 @@ export default function BottomSheet(props: {
 
 export function BottomSheetFooter({ children }: { children: ReactNode }) {
   return children;
+}
+
+const layout = { footerHeight: 0, containerOffset: { bottom: 0 } };
+
+export function useBottomSheetInternal() {
+  return { animatedLayoutState: { get: () => layout } };
 }

@@ -79,6 +79,23 @@ test('Back asks before dropping typed text, and Back again returns to it', async
   expect(screen.getByRole('button', { name: 'Options' })).toBeOnTheScreen();
 });
 
+test('a press in a sheet survives a slide of the finger, however its button is measured', () => {
+  openRename();
+  const close = screen.getByRole('button', { name: 'Close' });
+  const measure = (report: (...box: number[]) => void) => report(0, 0, 44, 44, 330, -900);
+  const touch = (pageY: number) => ({
+    persist: () => {},
+    currentTarget: { measure },
+    nativeEvent: { pageX: 350, pageY },
+  });
+  act(() => {
+    close.props.onResponderGrant(touch(500));
+    close.props.onResponderMove(touch(502));
+    close.props.onResponderRelease(touch(502));
+  });
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
 test('a key reaches its field in one render, and renders nothing of the frame', async () => {
   openRename();
   await type('h');

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,8 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { SheetContext } from './sheet/context';
 import { PRESSED_OPACITY } from './theme';
 import { useSinglePress, type PressHandler } from './useSinglePress';
+
+// A phone measures a sheet's buttons through the screen that opened it, and would drop their
+// presses once that has scrolled. The sheet's own drag still cancels a press.
+const WHOLE_SCREEN = 10_000;
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: PressHandler;
@@ -25,6 +30,7 @@ export function Tappable({ onPress, style, ...rest }: TappableProps): ReactNode 
       role="button"
       aria-busy={pending}
       onPress={press}
+      pressRetentionOffset={use(SheetContext) ? WHOLE_SCREEN : undefined}
       style={({ pressed }) => [style, (pressed || pending) && styles.pressed]}
       {...rest}
     />

@@ -5,6 +5,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
 
 import { focusedField } from '../platform/keyboard';
 import type { ChildrenProps } from '../platform/types';
@@ -24,6 +25,17 @@ export function SheetScroll({ children }: ChildrenProps): ReactNode {
   const content = useRef<View>(null);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
   const { animatedLayoutState } = useBottomSheetInternal();
+
+  // The library measures the gap beneath the sheet once, perhaps before the portal has moved it out
+  // of a scrolled screen, and takes that off the keyboard's height. There is never a gap.
+  useAnimatedReaction(
+    () => animatedLayoutState.get().containerOffset,
+    (offset) => {
+      if (!offset.bottom) return;
+      const containerOffset = { ...offset, bottom: 0 };
+      animatedLayoutState.set({ ...animatedLayoutState.get(), containerOffset });
+    },
+  );
 
   const reveal = (): void => {
     const field = focusedField();
