@@ -51,7 +51,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: size.target,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 6,
     borderRadius: radius.md - space.xxs,
     borderWidth: 1,
     borderColor: 'transparent',

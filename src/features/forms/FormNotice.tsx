@@ -20,7 +20,7 @@ export function FormNotice<Values>({ form }: { form: Form<Values> }): ReactNode 
       <Notice
         tone="warning"
         testID="text-not-kept"
-        message="This text is not being kept, and will be lost if the app closes. The device may be out of space."
+        message="This text is not being kept, and will be lost if the app closes."
       />
     );
   }

@@ -49,7 +49,7 @@ export function StartSheet({ template, onClose }: StartSheetProps): ReactNode {
   });
   return (
     <FormSheet
-      title="New board from template"
+      title="Start a board"
       form={form}
       onClose={onClose}
       footer={<Button label="Create board" variant="primary" onPress={form.submit} />}
