@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme, type Tone } from './theme';
 
@@ -14,9 +14,8 @@ interface IconProps {
 /** A picture beside words. Screen readers skip it, so the words must carry the meaning. */
 export function Icon({ icon: Glyph, tone = 'text', size = 20, filled }: IconProps): ReactNode {
   const color = useTheme().colors[tone];
-  return (
-    <View aria-hidden>
-      <Glyph color={color} size={size} fill={filled ? color : 'none'} />
-    </View>
-  );
+  const fill = filled ? color : 'none';
+  return <Glyph aria-hidden color={color} size={size} fill={fill} style={styles.icon} />;
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

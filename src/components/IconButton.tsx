@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Action } from './Button';
 import { Icon } from './Icon';
@@ -11,12 +11,17 @@ interface IconButtonProps extends Action {
   icon: LucideIcon;
   tone?: Tone;
   disabled?: boolean;
+  style?: ViewStyle;
 }
 
 /** A button whose `label` is only spoken. */
-export function IconButton({ icon, label, tone, ...rest }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, tone, style, ...rest }: IconButtonProps): ReactNode {
   return (
-    <Tappable aria-label={label} style={[styles.button, rest.disabled && styles.off]} {...rest}>
+    <Tappable
+      aria-label={label}
+      style={[styles.button, rest.disabled && styles.off, style]}
+      {...rest}
+    >
       <Icon icon={icon} tone={tone} />
     </Tappable>
   );

@@ -26,9 +26,13 @@ export function MenuCard({ title, onMenu, children, ...card }: MenuCardProps): R
         </Text>
         {children}
       </Card>
-      <View style={styles.menu}>
-        <IconButton icon={Ellipsis} tone="muted" label={menuLabel(title)} onPress={onMenu} />
-      </View>
+      <IconButton
+        icon={Ellipsis}
+        tone="muted"
+        label={menuLabel(title)}
+        onPress={onMenu}
+        style={styles.menu}
+      />
     </View>
   );
 }

@@ -12,10 +12,12 @@ import { size, space, useTheme } from './theme';
 interface SearchFieldProps {
   label: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
+  onBlur?: () => void;
 }
 
 /** The input keeps its own text, so that a keystroke need not render it. */
-export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({ label, onChangeText, ...focus }: SearchFieldProps): ReactNode {
   const field = useFieldStyles();
   const { colors } = useTheme();
   const input = useRef<TextInput>(null);
@@ -38,6 +40,7 @@ export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNod
         placeholder={label}
         placeholderTextColor={colors.muted}
         onChangeText={change}
+        {...focus}
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"
@@ -48,9 +51,13 @@ export function SearchField({ label, onChangeText }: SearchFieldProps): ReactNod
         <Icon icon={Search} tone="muted" size={18} />
       </View>
       {filled && (
-        <View style={styles.clear}>
-          <IconButton icon={X} tone="muted" label="Clear search" onPress={clear} />
-        </View>
+        <IconButton
+          icon={X}
+          tone="muted"
+          label="Clear search"
+          onPress={clear}
+          style={styles.clear}
+        />
       )}
     </View>
   );

@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -14,7 +13,7 @@ import { STATUS_LABELS } from '@/features/vocabulary/labels';
 import { useWords } from '@/features/vocabulary/useWords';
 import { useToday } from '@/utils/useToday';
 
-import { dueFirst, hidesNewBoard, withStatus, type StatusFilter } from './arrange';
+import { hidesNewBoard, withStatus, type StatusFilter } from './arrange';
 import { BoardCard } from './BoardCard';
 import { BoardMenu } from './BoardMenu';
 import { DueBanner } from './DueBanner';
@@ -36,11 +35,9 @@ export function BoardList({ summaries, notices }: BoardListProps): ReactNode {
   const [managed, setManaged] = useState<BoardSummary>();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<StatusFilter>('all');
+  const [focused, setFocused] = useState(false);
   const searching = query !== '';
-  const { found, complete } = useBoardSearch(summaries, query);
-  // Most letters leave the same boards, and then the list need not render.
-  const sameIfEqual = useShallow((boards: BoardSummary[]) => boards);
-  const shown = sameIfEqual(withStatus(searching ? found : dueFirst(summaries, today), filter));
+  const { found: shown, complete } = useBoardSearch(withStatus(summaries, filter), query, focused);
 
   // A search or a filter gives way to a new board that it would hide.
   const [seen, setSeen] = useState({ summaries, resets: 0 });
@@ -77,7 +74,12 @@ export function BoardList({ summaries, notices }: BoardListProps): ReactNode {
         renderItem={(summary) => <BoardCard summary={summary} today={today} onMenu={setManaged} />}
         header={
           <>
-            <SearchField label="Search boards" onChangeText={(text) => setQuery(text.trim())} />
+            <SearchField
+              label="Search boards"
+              onChangeText={(text) => setQuery(text.trim())}
+              onFocus={() => setFocused(true)}
+              onBlur={() => setFocused(false)}
+            />
             {/* These make way, so that results start well above a keyboard. */}
             {!searching && <DueBanner summaries={summaries} today={today} />}
             {!searching && notices}

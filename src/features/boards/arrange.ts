@@ -1,13 +1,7 @@
 import type { BoardStatus } from '@/features/domain/board';
-import { dueBoards, type BoardSummary } from '@/features/domain/summary';
-import type { Day } from '@/utils/days';
+import type { BoardSummary } from '@/features/domain/summary';
 
 export type StatusFilter = BoardStatus | 'all';
-
-/** The check-ins that are due, the longest overdue first, and then the rest as they came. */
-export function dueFirst(summaries: BoardSummary[], today: Day): BoardSummary[] {
-  return [...new Set([...dueBoards(summaries, today), ...summaries])];
-}
 
 export function withStatus(summaries: BoardSummary[], filter: StatusFilter): BoardSummary[] {
   return filter === 'all' ? summaries : summaries.filter(({ status }) => status === filter);

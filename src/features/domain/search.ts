@@ -45,7 +45,8 @@ export function createSearch(
     const found = words
       .filter((word, index) => word !== from.words[index])
       .reduce((boards, word) => boards.filter((board) => holds(board, word)), from.found);
-    last = { words, found };
-    return found;
+    // The same array for the same boards, so that most letters render no list.
+    last = { words, found: found.length === from.found.length ? from.found : found };
+    return last.found;
   };
 }

@@ -1,4 +1,4 @@
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { boardOf } from '@test/builders';
 import { PhoneDisk } from '@test/phoneDisk';
@@ -22,7 +22,13 @@ test('a search that could not read every board says so, and finds what it can', 
   onFailure(told);
 
   const { summaries } = useJournalState.getState();
-  const { result } = renderHook(() => useBoardSearch(summaries, 'plaster'));
+  const { result, rerender } = renderHook(
+    (query: string) => useBoardSearch(summaries, query, true),
+    { initialProps: '' },
+  );
+  await act(() => new Promise((read) => setTimeout(read)));
+  expect(told).not.toHaveBeenCalled();
+  rerender('plaster');
   await waitFor(() => expect(result.current.complete).toBe(true));
   expect(result.current.found).toMatchObject([{ id: sound.id }]);
   expect(told.mock.calls).toEqual([[expect.stringMatching('some may be missing')]]);

@@ -12,12 +12,20 @@ export interface BoardSearch {
   complete: boolean;
 }
 
-/** Those of `summaries` that hold every word of `query`. A blank query reads nothing. */
-export function useBoardSearch(summaries: BoardSummary[], query: string): BoardSearch {
+/**
+ * Those of `summaries` that hold every word of `query`. A blank query reads nothing, unless a
+ * search is `expected`, so that its first letter need not wait.
+ */
+export function useBoardSearch(
+  summaries: BoardSummary[],
+  query: string,
+  expected: boolean,
+): BoardSearch {
   const all = useJournalState((state) => state.summaries);
   const searching = query.trim() !== '';
-  const ids = useMemo(() => (searching ? all.map(({ id }) => id) : undefined), [searching, all]);
-  const { texts, current } = useTextsOf(ids);
+  const reading = searching || expected;
+  const ids = useMemo(() => (reading ? all.map(({ id }) => id) : undefined), [reading, all]);
+  const { texts, current } = useTextsOf(ids, searching);
   // It remembers its last matches, so it must outlast the query.
   const search = useMemo(() => createSearch(summaries, texts), [summaries, texts]);
   return { found: search(query), complete: !searching || current };
