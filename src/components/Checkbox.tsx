@@ -13,7 +13,6 @@ interface CheckboxProps {
   detail?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
-  disabled?: boolean;
   accessibilityLabel?: string;
   testID?: string;
 }
@@ -31,12 +30,7 @@ export function Checkbox({ label, detail, value, onChange, ...rest }: CheckboxPr
       <View style={[styles.box, value && styles.checked]}>
         {value && <Icon icon={Check} tone="onAccent" size={16} />}
       </View>
-      <Labelled
-        label={label}
-        detail={detail}
-        strong={false}
-        tone={rest.disabled ? 'muted' : 'text'}
-      />
+      <Labelled label={label} detail={detail} strong={false} />
     </Tappable>
   );
 }

@@ -15,7 +15,6 @@ export interface Choice<Value extends string> extends Option<Value> {
   detail?: string;
   /** Takes the place of the radio mark. */
   icon?: LucideIcon;
-  trailing?: ReactNode;
   disabled?: boolean;
 }
 
@@ -51,7 +50,6 @@ export function ChoiceList<Value extends string>({
               detail={option.detail}
               tone={option.disabled ? 'muted' : 'text'}
             />
-            {option.trailing}
           </Tappable>
         );
       })}

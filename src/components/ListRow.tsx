@@ -19,7 +19,6 @@ export interface ListRowProps {
   danger?: boolean;
   /** Disables the row and shows why in place of `detail`. */
   disabledReason?: string;
-  accessibilityLabel?: string;
   testID?: string;
 }
 
@@ -31,7 +30,6 @@ export function ListRow({
   trailing,
   danger,
   disabledReason,
-  accessibilityLabel,
   testID,
 }: ListRowProps): ReactNode {
   const tone = disabledReason ? 'muted' : danger ? 'danger' : undefined;
@@ -44,13 +42,7 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Tappable
-      onPress={onPress}
-      disabled={Boolean(disabledReason)}
-      aria-label={accessibilityLabel}
-      testID={testID}
-      style={rowStyle}
-    >
+    <Tappable onPress={onPress} disabled={Boolean(disabledReason)} testID={testID} style={rowStyle}>
       {content}
     </Tappable>
   ) : (

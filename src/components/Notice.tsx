@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, type Action } from './Button';
 import { Card } from './Card';
@@ -51,9 +51,13 @@ export function Notice({
         {action && <Button variant="quiet" compact style={styles.action} {...action} />}
       </Column>
       {onDismiss && (
-        <View style={styles.dismiss}>
-          <IconButton icon={X} tone="muted" label="Dismiss" onPress={onDismiss} />
-        </View>
+        <IconButton
+          icon={X}
+          tone="muted"
+          label="Dismiss"
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
       )}
     </Card>
   );

@@ -1,10 +1,9 @@
-import { use, type ReactNode, type Ref } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
-  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -19,7 +18,6 @@ const WHOLE_SCREEN = 10_000;
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: PressHandler;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
 }
 
 /** The base of all that can be pressed: a button by default, which dims under the finger. */
