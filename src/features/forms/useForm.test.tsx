@@ -85,6 +85,16 @@ test('a value saved later wins in its own field, and in no other', async () => {
   expect(shown()).toEqual(['Saved later', 'Typed note', '']);
 });
 
+test('text from release 1.0, which names no saved value, comes back and yields to a later one', async () => {
+  disk.main.set('draft:example', JSON.stringify({ version: 1, data: { title: 'Old typing' } }));
+  await disk.launch();
+  render(<Example />);
+  await act(() => new Promise((stored) => setTimeout(stored)));
+  expect(shown()).toEqual(['Old typing', '', '']);
+  await restart(<Example saved={{ title: 'Saved later' }} />);
+  expect(shown()).toEqual(['Saved later', '', '']);
+});
+
 test('a form that moves to another subject leaves its text with the first', async () => {
   render(<Example name="first" />);
   await type('note', 'About the first');
