@@ -7,14 +7,14 @@ export const SITUATION =
 export function fixedText(prompt: string): string {
   const hypothesis = /\n- (.*) \($/.exec(prompt)?.[1];
   if (hypothesis) return `${/\w{4,}/.exec(hypothesis) ?? hypothesis})`;
-  const draft = prompt.slice(prompt.lastIndexOf('Note:'));
+  const draft = prompt.slice(prompt.lastIndexOf('assistant\n'));
   const label = draft.slice(draft.lastIndexOf('\n') + 1);
   if (label === 'Question:') return ' Why is the sourdough flat?';
   if (label === 'To check:') {
     const checks = [' Is the pay higher?', ' Is the team growing?', ' How long is the commute?'];
     return checks[draft.split('To check:').length - 2] ?? '';
   }
-  const lines = draft.includes('\nOptions:')
+  const lines = draft.includes('\nActions')
     ? [' Go', ' Stay put', ' Ask around', ' Wait a year']
     : [
         ' The starter has died',
@@ -29,7 +29,8 @@ export function fixedText(prompt: string): string {
 export function fixedOdds(prompt: string): { token: string; probability: number }[] {
   const sure = (token: string) => [{ token, probability: 0.9 }];
   if (prompt.endsWith('" is')) return sure(/decide[^"]*" is$/.test(prompt) ? ' the' : ' a');
-  const lines = prompt.slice(prompt.lastIndexOf('\n\n')).split('\n');
+  if (!/, so we can.*$/.test(prompt)) return [];
+  const lines = prompt.slice(prompt.lastIndexOf('assistant\n')).split('\n');
   const [fact = '', ending] = lines.pop()?.toLowerCase().split(', so we can') ?? [];
   const related = lines.find(
     (line) =>

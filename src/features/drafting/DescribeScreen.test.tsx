@@ -216,7 +216,7 @@ test('things to check are never rated by the model, and can be edited and delete
     'The pay is higher if I stay put',
     'To check: How long is the commute?',
   ]);
-  expect(hypotheses.map(({ ratings }) => ratings)).toEqual(Array(4).fill('..'));
+  expect(hypotheses.map(({ ratings }) => ratings)).toEqual(Array(3).fill('..'));
 });
 
 test('without a model, the sentences become evidence and the rest is left', async () => {

@@ -111,7 +111,12 @@ describe("Apple's model", () => {
 
   it('drafts through one-property schemas', async () => {
     const hypotheses = ['The yeast died', 'It proves briefly', 'Rye drinks more', 'Chlorine'];
-    const generate = answering(['Why is it flat?'], hypotheses, ['no fact']);
+    const generate = answering(
+      ['Why is it flat?'],
+      hypotheses.slice(0, 3),
+      ['no fact'],
+      hypotheses.slice(3),
+    );
     expect(await drafterOn(generate).draft(SITUATION, signal)).toEqual({
       title: 'Why is it flat?',
       kind: 'question',
@@ -121,11 +126,11 @@ describe("Apple's model", () => {
     });
     expect(generate.mock.calls[1]?.[1]).toMatchObject({
       topK: 40,
-      schema: { required: ['answers'], properties: { answers: { minItems: 4, maxItems: 4 } } },
+      schema: { required: ['answers'], properties: { answers: { minItems: 3, maxItems: 3 } } },
     });
     // The native side refuses anything else.
     expect(generate.mock.calls.map(([messages]) => messages.at(-1)?.role)).toEqual(
-      Array(3).fill('user'),
+      Array(4).fill('user'),
     );
   });
 

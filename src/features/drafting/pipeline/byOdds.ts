@@ -2,14 +2,15 @@ import type { TextModel } from '../engines/model';
 import type { BoardToRate, Suggestions } from './contract';
 import { OPENING } from './examples';
 import { logChance } from './odds';
-import { ENDINGS, LINK, RATING_EXAMPLES } from './ratingExamples';
+import { ENDINGS, LINK, RATING_EXAMPLES, requestFor } from './ratingExamples';
 import { chancesOf, listWithTopics } from './topics';
+import { replyTo } from './turns';
 import { asData } from './wording';
 
 /** The models are too quick to rule things out, so the other endings weigh more. */
 const WEIGHTS = { for: 2, against: 1, neither: 3 };
 /** By how much one sign's chance must exceed the other's. */
-const MARGIN = 0.12;
+const MARGIN = 0.15;
 /** They are also too sure of their first pick, and this power gives the second a hearing. */
 const FLATTEN = 2 / 3;
 /** Stands for the chance that the model has none of the topics in mind. */
@@ -27,7 +28,7 @@ export async function raterByOdds(
   signal: AbortSignal,
 ): Promise<(fact: string) => Promise<Suggestions>> {
   // Following on from the draft's examples keeps them cached for "Draft again".
-  const opening = `${OPENING}${RATING_EXAMPLES[kind]}${asData(question)}\n`;
+  const opening = [OPENING, ...RATING_EXAMPLES[kind], replyTo(requestFor(question))].join('');
   const { page, topics } = await listWithTopics(model, opening, hypotheses, signal);
   const endings = ENDINGS[kind];
 

@@ -1,109 +1,105 @@
-import type { DraftKind } from './contract';
-import type { Rivals } from './writer';
+import { exchange } from './turns';
+import type { Frame, Rivals } from './writer';
 
 interface Example extends Rivals {
   /** Words that give the example away. */
   subject: RegExp;
   note: string;
+  missed?: string;
   checks?: string[];
   /** Sentences of the note, and what each is. */
   sorted?: [string, 'a fact' | 'the question' | 'only a guess'][];
 }
 
 // Their subjects are uncommon, so that an echo of one can be told from a real answer.
+// A cause is a name, because a model that writes a sentence tends to copy one from the note.
 const EXAMPLES: Example[] = [
   {
-    subject: /\bcoro\b|cantante|choir/i,
+    subject: /\bcoro\b|repertorio|choir/i,
     note: 'viene poca gente al coro desde que ensayamos los lunes',
     title: '¿Por qué viene poca gente al coro?',
     kind: 'question',
-    hypotheses: [
-      'Los lunes no convienen a los cantantes',
-      'La música es demasiado difícil',
-      'El director del coro cae mal',
-      'Se han ido a otro coro',
-    ],
+    hypotheses: ['Mal horario', 'Repertorio difícil', 'Competencia de otro coro'],
+  },
+  {
+    subject: /\bvase|replica/i,
+    note: 'A dealer offered me a Ming vase. The glaze looks too even. It has no papers.',
+    title: 'Is the vase genuine?',
+    kind: 'question',
+    hypotheses: ['Genuine Ming vase', 'Deliberate forgery', 'Honest replica'],
   },
   {
     subject: /canoe|kayak|paddl/i,
     note: 'I need to make up my mind about buying a kayak. My canoe is heavy.',
     title: 'Should I buy a kayak?',
     kind: 'choice',
-    hypotheses: [
-      'Buy a kayak now',
-      'Keep the canoe and buy nothing',
-      'Rent a kayak for one summer first',
-      'Join a paddling club that lends boats',
-    ],
+    hypotheses: ['Buy a kayak', 'Keep the canoe'],
+    missed: 'Rent a kayak for one summer first',
     sorted: [['I need to make up my mind about buying a kayak', 'the question']],
     checks: ['How many days did I paddle last year?', 'Do I have room to store a kayak?'],
   },
   {
+    subject: /\bloom\b|weav/i,
+    note: 'I could sell the loom, store it or give it to my niece. It fills the hall.',
+    title: 'What should I do with the loom?',
+    kind: 'choice',
+    hypotheses: ['Sell the loom', 'Put it in storage', 'Give it to my niece'],
+    missed: 'Lend it to a weaving school',
+  },
+  {
     subject: /\bclock|pendulum|mainspring/i,
-    note: 'My antique clock keeps stopping. A marble rolls off its shelf. It was oiled last week. My wife suspects the children. I want some ideas before I call a repairer.',
+    note: 'My antique clock keeps stopping. A marble rolls off its shelf. It ticks unevenly. Its case is unchanged. My wife suspects the children. I want some ideas before I call a repairer.',
     title: 'Why does my clock keep stopping?',
     kind: 'question',
-    hypotheses: [
-      'The clock is not standing level',
-      'The children play with the pendulum',
-      'The wrong oil has gummed up the works',
-      'The mainspring is worn out',
-    ],
+    hypotheses: ['Sloping shelf', 'Meddling by the children', 'Worn mainspring'],
     sorted: [
       ['My antique clock keeps stopping', 'the question'],
       ['A marble rolls off its shelf', 'a fact'],
       ['My wife suspects the children', 'only a guess'],
-      ['It was oiled last week', 'a fact'],
+      ['Its case is unchanged', 'a fact'],
     ],
   },
 ];
 
 /** The lines of a worked example. A draft is written under the same labels. */
 export const LABELS = {
-  note: 'Note:',
   title: 'Question:',
+  otherCourse: 'A quite different course:',
+  otherCauses: 'Possibilities, each of a different kind:',
   check: 'To check:',
   sorted: (sentence: string): string => `"${sentence}" is`,
 };
 
-/** What leads in to each hypothesis. Each has a part to play, so that no two come out alike. */
-export const LEADS: Record<DraftKind, string[]> = {
-  question: [
-    'Most likely hidden cause:\n1.',
-    'Rival causes:\n2.',
-    '3.',
-    'A quite different cause:\n4.',
-  ],
-  choice: [
-    'Options:\n1. I could',
-    'The opposite:\n2. I could',
-    'A third way:\n3. I could',
-    'Not yet thought of:\n4. I could',
-  ],
-};
+/** "Who took it?" and "Is it real?" are not answered by a cause. */
+const ASKS_NO_CAUSE = /^(?:who|where|when|is|are|was|were|do|does|did|has|have|will)\b/i;
 
-/** The start of a worked example, as far as the hypotheses that it has so far. */
-export function pageOf(note: string, { title, kind, hypotheses }: Rivals): string {
-  const lines = hypotheses.map((line, index) => {
-    const words = kind === 'choice' ? line.charAt(0).toLowerCase() + line.slice(1) : line;
-    return `${LEADS[kind][index]} ${words}\n`;
-  });
-  return `${LABELS.note} ${note}\n${LABELS.title} ${title}\n${lines.join('')}`;
+function headingOf({ title, kind }: Frame): string {
+  if (kind === 'choice') return 'Actions that you are choosing between:';
+  return ASKS_NO_CAUSE.test(title)
+    ? 'Three competing answers, of which only one can be true:'
+    : 'Three competing root causes, each of a different kind, including any that you suspect:';
 }
 
-function written({ note, sorted = [], checks = [], ...rivals }: Example): string {
+export const numbered = (lines: string[], before = 0): string =>
+  lines.map((line, index) => `${before + index + 1}. ${line}\n`).join('');
+
+/** A question, and the hypotheses that it has so far. */
+export const listOf = (rivals: Rivals): string =>
+  `${LABELS.title} ${rivals.title}\n${headingOf(rivals)}\n${numbered(rivals.hypotheses)}`;
+
+function replyOf({ missed, sorted = [], checks = [], ...rivals }: Example): string {
   return [
-    pageOf(note, rivals),
+    listOf(rivals),
+    missed ? `${LABELS.otherCourse}\n${numbered([missed], rivals.hypotheses.length)}` : '',
     ...sorted.map(([words, sort]) => `${LABELS.sorted(words)} ${sort}\n`),
     ...checks.map((line) => `${LABELS.check} ${line}\n`),
-    '\n',
   ].join('');
 }
 
-/** Opens every prompt unchanged, so that llama.cpp reads it once, while the person types. */
-export const OPENING = `An expert gives four rival answers to each note, in its language. They include any that the note suggests. No two overlap, and none just repeats a symptom.
+export const WORKED_EXAMPLES = EXAMPLES.map((each) => ({ note: each.note, reply: replyOf(each) }));
 
-${EXAMPLES.map(written).join('')}`;
+/** Opens every prompt unchanged, so that llama.cpp reads it once, while the person types. */
+export const OPENING = WORKED_EXAMPLES.map(({ note, reply }) => exchange(note, reply)).join('');
 
 /** A small model sometimes carries on about an example's subject instead of the person's. */
 export function echoesAnExample(line: string, description: string): boolean {

@@ -3,7 +3,7 @@ import { saysTheSame, tidy } from './wording';
 import type { Attempt } from './writer';
 
 /** How much bolder the model gets after a try that added nothing. */
-const BOLDER = 0.4;
+const BOLDER = 0.25;
 const MAX_TEMPERATURE = 1.2;
 const MAX_MISSES = 4;
 
@@ -16,7 +16,7 @@ export interface Run {
   signal: AbortSignal;
 }
 
-interface Gathering {
+export interface Gathering {
   next: (attempt: Attempt) => Promise<string[]>;
   min: number;
   wanted: number;
@@ -52,23 +52,22 @@ export async function gather(run: Run, gathering: Gathering): Promise<string[]> 
     !refuses?.(kept, line) &&
     ![...known, ...kept].some((other) => saysTheSame(other, line));
 
+  let refused: string[] = [];
   let misses = 0;
-  let temperature = run.temperature;
-  // One short will do, sooner than pay for try after try.
-  const patience = (): number =>
-    kept.length < Math.max(min, wanted - 1) ? MAX_MISSES : MAX_MISSES / 2;
-  while (kept.length < wanted && misses < patience()) {
+  while (kept.length < wanted && misses < MAX_MISSES) {
+    const temperature = Math.min(MAX_TEMPERATURE, run.temperature + BOLDER * refused.length);
     const ask = (signal: AbortSignal): Promise<string[]> =>
-      next({ signal, kept: [...kept], temperature });
-    const lines = await (kept.length < min ? ask(run.signal) : ifTimeAllows(run, ask));
-    if (!lines) break;
+      next({ signal, kept: [...kept], refused, temperature });
+    const answer = await (kept.length < min ? ask(run.signal) : ifTimeAllows(run, ask));
+    if (!answer?.length) break;
+    const lines = answer.map((each) => tidy(each, maxLength));
     const before = kept.length;
-    for (const line of lines.map((each) => tidy(each, maxLength))) {
+    for (const line of lines) {
       if (kept.length < wanted && isNew(line)) kept.push(line);
     }
     const missed = kept.length === before;
     misses += Number(missed);
-    temperature = missed ? Math.min(MAX_TEMPERATURE, temperature + BOLDER) : run.temperature;
+    refused = missed ? [...refused, ...lines] : [];
     onKept?.([...kept]);
   }
   return kept;

@@ -5,11 +5,13 @@ export const DILEMMA = /\b(?:whether (?:to|I should|we should)|should (?:I|we))\
 
 /** The share of their words that two lines must have in common to count as one. */
 const SAME_SHARE = 0.75;
-const DENIAL = /\b(?:no|not|never)\b|n['’]t\b/i;
+export const DENIAL = /\b(?:no|not|never)\b|n['’]t\b/i;
 
 /** Longer words stand in for the meaningful ones in any language; CJK goes by character. */
-function keyWords(text: string): Set<string> {
-  const words = foldText(text).match(/[\u3040-\u9fff]|[^\s\p{P}\u3040-\u9fff]+/gu) ?? [];
+export function keyWords(text: string): Set<string> {
+  // The "A" of "Job A" is no article.
+  const labelled = text.replace(/\w A\b|^A$/g, '$&A');
+  const words = foldText(labelled).match(/[\u3040-\u9fff]|[^\s\p{P}\u3040-\u9fff]+/gu) ?? [];
   return new Set(
     words.filter(
       (word) => !/^(?:the|an?|is|are|was|were|has|have|too|of|to|why|what|my|our)$/.test(word),
@@ -22,24 +24,6 @@ export function saysTheSame(a: string, b: string): boolean {
   const [first, second] = [keyWords(a), keyWords(b)];
   const shared = [...first].filter((word) => second.has(word)).length;
   return shared >= SAME_SHARE * (first.size + second.size - shared);
-}
-
-const openingOf = (text: string): string[] =>
-  [...keyWords(text)].filter((word) => !/^(?:i|we|he|she|it|they|am|do|not|been)$/.test(word));
-
-/**
- * Whether a line is a shade of those before it: one of them with something added, a second that
- * opens with the same two words, or a third on one subject.
- */
-export function isShadeOf(earlier: string[], line: string, byOpening: boolean): boolean {
-  const words = keyWords(line);
-  const alike = earlier.filter((other) => DENIAL.test(other) === DENIAL.test(line));
-  const isWithin = (other: string): boolean =>
-    keyWords(other).size > 1 && [...keyWords(other)].every((word) => words.has(word));
-  if (alike.some(isWithin)) return true;
-  const [subject, next] = openingOf(line);
-  const sameSubject = alike.map(openingOf).filter(([first]) => first === subject);
-  return byOpening && (sameSubject.length > 1 || sameSubject.some(([, second]) => second === next));
 }
 
 /** Makes a model's line fit for a title: one capitalised line, cut at a word if too long. */

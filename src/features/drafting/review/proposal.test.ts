@@ -147,3 +147,12 @@ test('a review from format 1 loses its suggestions, and nothing else passes as a
   ]);
   expect(nextRequest(read)?.board.facts).toEqual(['Two is so']);
 });
+
+test.each([
+  ['The pay is double. Should I go?', 'choice'],
+  ["I can't decide whether to stay or go. The pay is double.", 'choice'],
+  ['The car clicks. Why will it not start?', 'question'],
+  ['The car clicks. The battery is new.', 'question'],
+])('without a model, "%s" is a %s', (description, kind) => {
+  expect(proposalWithoutModel(description).kind).toBe(kind);
+});

@@ -6,6 +6,7 @@ import type { BoardSeed } from '@/features/domain/seed';
 import { newId } from '@/utils/ids';
 
 import type { DraftBoard } from '../pipeline/contract';
+import { plainKindOf } from '../pipeline/frame';
 import { defaultEvidence, splitSentences, type Sentence } from '../pipeline/sentences';
 
 export const ratingSchema = z.object({ value: z.enum(RATING_VALUES), suggested: z.boolean() });
@@ -87,9 +88,10 @@ export function proposalWithoutModel(description: string): Proposal {
   const questions = sentences.filter(
     ({ isQuestion, title }) => isQuestion && !textProblem(TEXT_RULES.boardTitle, title),
   );
+  const title = questions.at(-1)?.title ?? '';
   return proposalOf(description, {
-    title: questions.at(-1)?.title ?? '',
-    kind: 'question',
+    title,
+    kind: plainKindOf(title || description) ?? 'question',
     hypotheses: [],
     sentences: defaultEvidence(sentences),
     checks: [],
