@@ -6,9 +6,10 @@ import { exportRecordOf, isExportDue, OFFERS } from './exportDue';
 
 const at = (day: string) => dateOf(day).toISOString();
 const board = boardOf({ H1: '+', H2: '-' });
-const changed = (day: string) => summarise({ ...board, updatedAt: at(day) });
+const changed = (day: string, made = day) =>
+  summarise({ ...board, createdAt: at(made), updatedAt: at(day) });
 const decided = (day: string) =>
-  summarise({ ...concluded(board, { at: dateOf(day) }), updatedAt: at(day) });
+  summarise({ ...concluded(board, { at: dateOf(day) }), createdAt: at(day), updatedAt: at(day) });
 const kept = (day: string, ...summaries: BoardSummary[]) => ({
   keptExport: exportRecordOf({ summaries, templates: [] }, at(day)),
 });
@@ -19,6 +20,8 @@ test.each([
   ['an empty journal', [], kept(january, changed(january)), false],
   ['a change 29 days old', [changed('2026-06-02')], {}, false],
   ['a change 30 days old', [changed('2026-06-01'), changed(july)], {}, true],
+  ['a board 29 days old, changed today', [changed(july, '2026-06-02')], {}, false],
+  ['a board 30 days old, changed today', [changed(july, '2026-06-01')], {}, true],
   ['the first conclusion', [decided(july)], {}, true],
   ['the first conclusion, after an export', [decided(july)], kept(july, changed(july)), true],
   [

@@ -48,9 +48,9 @@ export function isExportDue(
   if (isRecent(dismissed[OFFERS.regular])) return false;
   // A board keeps only its latest change, so the wait is counted from any export too.
   if (keptExport) return !isRecent(keptExport.at) && keptExport.checksum !== checksumOf(contents);
+  // With no export, each has waited since it was made, however lately it was edited.
   return (
-    summaries.some(({ updatedAt }) => !isRecent(updatedAt)) ||
-    templates.some(({ createdAt }) => !isRecent(createdAt)) ||
+    [...summaries, ...templates].some(({ createdAt }) => !isRecent(createdAt)) ||
     (lastExportAt !== undefined && !isRecent(lastExportAt))
   );
 }

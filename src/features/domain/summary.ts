@@ -14,6 +14,7 @@ export const boardSummarySchema = z.object({
   id: z.string(),
   title: z.string(),
   status: z.enum(BOARD_STATUSES),
+  createdAt: z.string(),
   updatedAt: z.string(),
   kind: z.literal('choice').optional(),
   /** A call was withdrawn by Reopen, whether or not another has replaced it. */
@@ -48,7 +49,7 @@ export type BoardSummary = z.infer<typeof boardSummarySchema>;
 export type ForecastSummary = BoardSummary & Required<Pick<BoardSummary, 'forecast'>>;
 
 export function summarise(board: Board): BoardSummary {
-  const { id, title, question, updatedAt, hypotheses, conclusion } = board;
+  const { id, title, question, createdAt, updatedAt, hypotheses, conclusion } = board;
   const standing = conclusion
     ? ({ state: 'leader', leader: hypothesisOf(board, conclusion.hypothesisId) } as const)
     : standingOf(board);
@@ -56,6 +57,7 @@ export function summarise(board: Board): BoardSummary {
     id,
     title,
     status: statusOf(board),
+    createdAt,
     updatedAt,
     kind: board.kind,
     reopened: board.earlierCalls?.length || board.lastPreMortem ? true : undefined,

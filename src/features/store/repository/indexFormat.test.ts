@@ -15,6 +15,7 @@ import { BOARD } from './keys';
 const FINGERPRINTS = {
   2: 'e6e3885391db',
   3: '2b944246b69e',
+  4: '1b71c8ef1568',
 };
 
 test('what the index holds changes only with its version', () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { decode, encode } from './format';
 
 /** Raise it whenever the index would hold something else for the same board. */
-export const INDEX_VERSION = 3;
+export const INDEX_VERSION = 4;
 
 export function encodeIndex(entries: unknown[]): string {
   return encode({ indexVersion: INDEX_VERSION, entries });
