@@ -99,9 +99,7 @@ test('A backup imports, exports the same, and Delete all leaves no text behind',
     await page.getByTestId('delete-all-confirm').click();
     await expect(page.getByTestId('toast')).toContainText('All data deleted');
 
-    // Only the device's own settings may be written again.
-    const left = (await storedValues(page)).filter((text) => !text.includes('"aiAvailable"'));
-    expect(left).toEqual([]);
+    expect(await storedValues(page)).toEqual([]);
     const elsewhere = await page.evaluate(async () => ({
       databases: (await indexedDB.databases()).length,
       webStorage: localStorage.length + sessionStorage.length,

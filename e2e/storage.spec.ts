@@ -134,6 +134,8 @@ test('a full disk is reported, and what was typed can be saved later', async ({
   await button(page, 'Create board').click();
   await expect(page.getByTestId('toast')).toContainText("Couldn't save");
   await expect(title).toHaveValue('Kept through a full disk');
+  // What the device can run does not depend on a write.
+  await expect(page.getByText('Describe my situation')).toBeVisible();
 
   await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
   await button(page, 'Create board').click();

@@ -1,13 +1,13 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
-import { updateSettings } from '@/features/store/settings';
+import { setAiAvailable } from '@/features/store/journal';
 import { onForeground } from '@/utils/lifecycle';
 
 import { device } from './device/device';
 import { followAppState } from './device/inFront';
 
 function probe(): void {
-  void updateSettings({ aiAvailable: device.canRunModel() });
+  setAiAvailable(device.canRunModel());
 }
 
 /**
@@ -15,7 +15,8 @@ function probe(): void {
  * away, and follows whether a model may be loaded just now.
  */
 export function useAiAvailability(): void {
-  useEffect(probe, []);
+  // Before the first paint, so that no screen shifts to make room for what it allows.
+  useLayoutEffect(probe, []);
   useEffect(() => onForeground(probe), []);
   useEffect(followAppState, []);
 }

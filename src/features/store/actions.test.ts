@@ -12,7 +12,7 @@ import { deleteHypothesis } from '@/features/domain/hypotheses';
 import { createBoard, deleteBoard, putBoards, readBoards } from './boards';
 import { editOnceSaved, editAtOnce, redo, undo } from './edits';
 import { onFailure } from './failures';
-import { checkpoint, deleteEverything, journal } from './journal';
+import { checkpoint, deleteEverything, journal, setAiAvailable } from './journal';
 import { holdBoard, loadBoard } from './loadedBoards';
 import { updateSettings } from './settings';
 import { useJournalState } from './state';
@@ -273,7 +273,8 @@ describe('deleting', () => {
 
   test('everything leaves only what describes the device', async () => {
     await saveAsTemplate(board, 'Secret template');
-    await updateSettings({ plainEnglish: true, aiAvailable: true });
+    setAiAvailable(true);
+    await updateSettings({ plainEnglish: true });
     disk.main.set('setAside:1:templates', 'Secret');
     expect(await deleteEverything()).toBe(true);
     await disk.launch();

@@ -24,11 +24,23 @@ interface OpenJournal {
 }
 
 let current: OpenJournal | undefined;
+let detected: Pick<Settings, 'aiAvailable'> | undefined;
 
 /** For the store's own actions. No screen is mounted before the journal is open. */
 export function journal(): OpenJournal {
   if (!current) throw new Error('The journal is not open');
   return current;
+}
+
+function showSettings(settings: Settings): void {
+  useJournalState.setState({ settings: { ...settings, ...detected } });
+}
+
+/** It describes the device, so it needs no write: neither a full disk nor Delete all undoes it. */
+export function setAiAvailable(aiAvailable: boolean): void {
+  detected = { aiAvailable };
+  const { settings } = useJournalState.getState();
+  if (settings.aiAvailable !== aiAvailable) showSettings(settings);
 }
 
 /** `onProgress` hears of any boards that must be read to bring the index up to date. */
@@ -54,7 +66,7 @@ export async function openJournal(storage: DeviceStorage, onProgress?: OnProgres
     settings: new SavedValue(
       settings ?? DEFAULT_SETTINGS,
       (value) => records.write(SETTINGS_KEY, value),
-      (value) => setState({ settings: value }),
+      showSettings,
     ),
     templates: new SavedValue(
       templates ?? [],
@@ -87,15 +99,12 @@ export async function checkpoint(): Promise<void> {
 /** Clears every record, unsaved form and undo step, the safety copy and whatever was quarantined. */
 export function deleteEverything(): Promise<boolean> {
   return attempt(async () => {
-    const { storage, store, settings, loaded } = journal();
+    const { storage, store, loaded } = journal();
     if (useJournalState.getState().erased) throw new StorageErased();
-    const { aiAvailable } = settings.latest;
     store.end();
     loaded.clear();
     // After a failure too, so that the screens show whatever is left.
     await store.clear().finally(() => openJournal({ ...storage, restored: 0 }));
-    // This describes the device, not the user.
-    if (aiAvailable) await journal().settings.set({ ...DEFAULT_SETTINGS, aiAvailable }, 'atOnce');
     return true;
   }, false);
 }

@@ -85,7 +85,7 @@ test.each<[string, Action]>([
 
 test('a setting changed during Delete all brings no other back', async () => {
   await new PhoneDisk({ settings: { plainEnglish: true } }).launch();
-  await Promise.all([deleteEverything(), updateSettings({ aiAvailable: true })]);
+  await Promise.all([deleteEverything(), updateSettings({ strictBayes: true })]);
   expect(state().settings.plainEnglish).toBe(false);
 });
 
