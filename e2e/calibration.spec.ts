@@ -56,7 +56,7 @@ test('450 real forecasts get no verdict, and no board is read until one is opene
   const verdict = page.getByTestId('verdict');
 
   await expect(verdict).toContainText('61% sure on average, and 244 of 450 came true');
-  await expect(verdict.getByTestId('verdict-none')).toContainText('No pattern stands out yet.');
+  await expect(verdict.getByTestId('verdict-none')).toContainText('No pattern stands out yet');
   await expect(page.getByTestId('brier')).toHaveText('0.22');
   await expect(page.getByTestId('bucket-7')).toContainText('55% right · n=91');
   await screenshots(page, 'calibration');

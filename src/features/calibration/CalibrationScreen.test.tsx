@@ -1,6 +1,6 @@
 import { ARGUMENT, boardOf, concluded, daysAfter } from '@test/builders';
 import { press } from '@test/drive';
-import { callsAt, plantedYear, resolvedBoards } from '@test/forecasts';
+import { called, callsAt, checkedIn, plantedYear, resolvedBoards } from '@test/forecasts';
 import { openWith } from '@test/openWith';
 import { screen, within } from 'expo-router/testing-library';
 
@@ -24,9 +24,10 @@ test('a year with planted habits has each one named, and each opens its decision
   textOf('following-moral').toHaveTextContent(
     'You have been right more often when you followed it.',
   );
-  textOf('lesson-off-board').toHaveTextContent(/4 of 11 misses/);
-  textOf('lesson-ruled-out').toHaveTextContent(/2 of 11 misses/);
-  textOf('lesson-unexplained').toHaveTextContent(/2 of 11 misses/);
+  textOf('lesson-off-board').toHaveTextContent(/4 of 11/);
+  textOf('lesson-ruled-out').toHaveTextContent(/2 of 11/);
+  textOf('lesson-passed-over').toHaveTextContent(/3 of 11/);
+  textOf('lesson-unexplained').toHaveTextContent(/2 of 11/);
   textOf('lesson-first-calls').toHaveTextContent(/0\.33, final 0\.29/);
   await screen.findByText('What happened in miss 11.');
   expect(screen.getAllByTestId(/^miss-/)[0]).toHaveTextContent(
@@ -58,6 +59,17 @@ test('a record with no habit is given none, and a period leaves the verdict alon
   textOf('following-moral').toHaveTextContent(/^Too few to compare/);
   textOf('lesson-off-board').toBeDisabled();
   await screen.findAllByText(ARGUMENT);
+});
+
+test('the headline denies no habit that a lesson names', async () => {
+  const boards = (title: string, outcome: 'right' | 'wrong') =>
+    Array.from({ length: 6 }, () =>
+      checkedIn(called(boardOf({ A: '+', B: '-' }), [[title, 50]]), outcome),
+    );
+  await openWith([...boards('A', 'right'), ...boards('B', 'wrong')], '/calibration');
+  await press('Lessons', 'radio');
+  textOf('following-moral').toHaveTextContent(/right more often when you followed it/);
+  textOf('verdict-none').toHaveTextContent(/^No pattern stands out yet in your confidence/);
 });
 
 test("on a check-in's own day, it is due and not overdue", async () => {

@@ -30,16 +30,25 @@ function scoreOf(decisions: Decision[]): { figure: string; share: number } {
 /** Counts over the whole record, each of which opens its decisions. */
 export function Lessons({ record }: { record: Decision[] }): ReactNode {
   const words = useWords();
-  const { followed, overrode, misses, offBoard, ruledOut, unexplained, revised } =
-    lessonsOf(record);
+  const {
+    followed,
+    overrode,
+    misses,
+    wrong,
+    offBoard,
+    ruledOut,
+    passedOver,
+    unexplained,
+    revised,
+  } = lessonsOf(record);
   const leaderless = record.length - followed.length - overrode.length;
   const context = [
     followingConfidence(followed, overrode),
     leaderless > 0 && `${plural(leaderless, 'decision')} had no leader.`,
   ];
-  const ofMisses = ({ length }: Decision[]): string =>
-    `${formatCount(length)} of ${plural(misses.length, 'miss', 'misses')}`;
-  const truth = misses.some(({ board }) => board.kind === 'choice') ? 'answer' : 'truth';
+  const ofWrong = ({ length }: Decision[]): string =>
+    `${formatCount(length)} of ${formatCount(wrong.length)}`;
+  const truth = wrong.some(({ board }) => board.kind === 'choice') ? 'answer' : 'truth';
   const first = firstCalls(record);
   const scores = `${first.length > 0 ? formatBrier(first) : 'None settled'}, final ${formatBrier(record)}`;
 
@@ -71,11 +80,11 @@ export function Lessons({ record }: { record: Decision[] }): ReactNode {
           </Text>
         </Column>
       </Section>
-      {misses.length > 0 && (
-        <Section title={`Where the ${truth} was`}>
+      {wrong.length > 0 && (
+        <Section title={`After Wrong: where the ${truth} was`}>
           <LessonRow
             label={`The ${truth} was not on your board`}
-            figure={ofMisses(offBoard)}
+            figure={ofWrong(offBoard)}
             meaning={`At check-in you said that the ${truth} lay outside your ${words.hypotheses}.`}
             decisions={offBoard}
             onOpen={openRecord}
@@ -83,16 +92,24 @@ export function Lessons({ record }: { record: Decision[] }): ReactNode {
           />
           <LessonRow
             label="You had ruled it out"
-            figure={ofMisses(ruledOut)}
+            figure={ofWrong(ruledOut)}
             meaning={`At check-in you said that the ${truth} was a ${words.hypothesis} that you had ruled out.`}
             decisions={ruledOut}
             onOpen={openRecord}
             testID="lesson-ruled-out"
           />
+          <LessonRow
+            label="You passed it over"
+            figure={ofWrong(passedOver)}
+            meaning={`At check-in you said that the ${truth} was another ${words.hypothesis} that was still standing.`}
+            decisions={passedOver}
+            onOpen={openRecord}
+            testID="lesson-passed-over"
+          />
           {unexplained.length > 0 && (
             <LessonRow
               label="You did not say"
-              figure={ofMisses(unexplained)}
+              figure={ofWrong(unexplained)}
               meaning={`These could belong above. If you know the ${truth} by now, open one and edit its outcome.`}
               decisions={unexplained}
               onOpen={openRecord}

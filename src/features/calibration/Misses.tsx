@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { ShowMore } from '@/components/ShowMore';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import type { Decision } from '@/features/domain/calibration';
+import type { Call, Decision } from '@/features/domain/calibration';
 import { useBoardTexts } from '@/features/store/useBoardTexts';
 import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
 
@@ -36,21 +36,20 @@ function Excerpt({ label, text, testID }: ExcerptProps): ReactNode {
   );
 }
 
-function MissBadge({ confidence }: { confidence: number }): ReactNode {
-  const label = `${confidence}% · ${OUTCOME_LABELS.wrong}`;
-  if (confidence < 50) return <Badge label={`${label}, as you expected`} />;
-  return <Badge label={label} tone="danger" />;
+function MissBadge({ confidence, hit }: Call): ReactNode {
+  if (hit) return <Badge label={`Only ${confidence}%, yet ${OUTCOME_LABELS.right}`} />;
+  return <Badge label={`${confidence}% · ${OUTCOME_LABELS.wrong}`} tone="danger" />;
 }
 
 function MissCards({ misses, onOpen }: MissesProps): ReactNode {
   const texts = useBoardTexts(misses.map(({ board }) => board.id));
-  return misses.map(({ board: { id, title, leader }, confidence }) => (
+  return misses.map(({ board: { id, title, leader }, confidence, hit }) => (
     <Card key={id} onPress={() => onOpen(id)} testID={`miss-${id}`}>
       <Row wrap style={styles.heading}>
         <Text strong style={styles.title}>
           {title}
         </Text>
-        <MissBadge confidence={confidence} />
+        <MissBadge confidence={confidence} hit={hit} />
       </Row>
       <Excerpt label="Your call" text={leader} />
       <Excerpt label="You feared" text={texts?.get(id)?.preMortem} testID="feared" />
@@ -67,9 +66,7 @@ export function Misses({ misses, onOpen }: MissesProps): ReactNode {
         Your misses, surest first
       </Text>
       {misses.length === 0 && (
-        <Text tone="muted">
-          None yet. Each will show here, its pre-mortem beside what happened.
-        </Text>
+        <Text tone="muted">None yet. A call that goes against your own odds will show here.</Text>
       )}
       <ShowMore items={misses} first={FIRST_PAGE}>
         {(shown) => <MissCards misses={shown} onOpen={onOpen} />}

@@ -37,7 +37,7 @@ test.each([
   ],
   [
     '10: 0 of 12',
-    'No pattern stands out yet. You were 10% sure on average, and 0 of 12 came true: that is 0%.',
+    'No pattern stands out yet in your confidence. You were 10% sure on average, and 0 of 12 came true: that is 0%.',
   ],
   [
     '70: 0 of 1',
@@ -49,7 +49,7 @@ test.each([
 
 test('real forecasts are not praised for want of a fault', () => {
   expect(read(WNBA_FORECASTS)).toBe(
-    'No pattern stands out yet. You were 61% sure on average, and 244 of 450 came true: that is 54%.',
+    'No pattern stands out yet in your confidence. You were 61% sure on average, and 244 of 450 came true: that is 54%.',
   );
 });
 

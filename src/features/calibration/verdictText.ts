@@ -92,5 +92,5 @@ export function verdictText(calls: Call[], cameTrue: string): VerdictText {
         headline: 'It is too early to tell.',
         detail: `${soFar} A pattern takes at least ${FEWEST_FOR_VERDICT} decisions.`,
       }
-    : { kind: 'none', headline: 'No pattern stands out yet.', detail: soFar };
+    : { kind: 'none', headline: 'No pattern stands out yet in your confidence.', detail: soFar };
 }

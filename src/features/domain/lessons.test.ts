@@ -93,11 +93,31 @@ test('misses come surest first, and say where the truth lay', () => {
     followed: expect.arrayContaining([60, 99]),
     overrode: expect.arrayContaining([75, 95]),
     misses: [95, 75, 60, 55],
+    wrong: expect.arrayContaining([95, 75, 60, 55]),
     offBoard: [95],
     ruledOut: [60],
+    passedOver: [75],
     unexplained: [55],
     revised: [],
   });
+});
+
+test('a long shot is a miss when it comes true, and not when it fails', () => {
+  const { misses, offBoard } = lessonsOf(
+    decisionsOf(
+      checkedIn(called(finding, [['A', 20]]), 'wrong', 'none'),
+      checkedIn(called(finding, [['A', 10]]), 'right'),
+      checkedIn(called(finding, [['A', 50]]), 'wrong'),
+      checkedIn(called(finding, [['A', 50]]), 'right'),
+      checkedIn(called(finding, [['A', 80]]), 'wrong'),
+    ),
+  );
+  expect(misses).toMatchObject([
+    { confidence: 10 },
+    { confidence: 80 },
+    { confidence: 50, hit: false },
+  ]);
+  expect(offBoard).toMatchObject([{ confidence: 20 }]);
 });
 
 test('what counted against a hypothesis comes strongest first, without what was set aside', () => {
