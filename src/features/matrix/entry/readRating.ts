@@ -31,6 +31,15 @@ export function readRating(cell: string): RatingValue | undefined {
   return BY_SPELLING.get(spelling(cell));
 }
 
+/** Answers such as Y and N, or 1 and 0, whose no would pass for Neutral. */
+export function isYesOrNo(cells: string[]): boolean {
+  const hasYes = cells.some((cell) => /^(?:y|yes|1)$/i.test(cell));
+  return (
+    hasYes &&
+    cells.map(readRating).every((value) => !value || value === 'neutral' || value === 'na')
+  );
+}
+
 /** Neither a rating nor the lack of one. */
 export function isUnreadable(cell: string): boolean {
   return !['', 'unrated'].includes(spelling(cell)) && !readRating(cell);

@@ -2,7 +2,7 @@ import type { RatingValue } from '@/features/domain/ratings';
 import { quoted, textLength } from '@/utils/text';
 
 import { markdownTable, ORNAMENT, plainTitle, spreadsheetCells } from './cells';
-import { isUnreadable, readRating } from './readRating';
+import { isUnreadable, isYesOrNo, readRating } from './readRating';
 import { withoutBullet } from './splitList';
 import {
   ABOUT_EVIDENCE,
@@ -79,7 +79,7 @@ function columnFault(title: string, cells: string[], at: number, side: number): 
   if (textLength(title) === 0) return `Column ${at + 1} has no heading.`;
   const [ratings, others] = [cells.filter(readRating).length, cells.filter(isUnreadable).length];
   const isAboutEvidence = ABOUT_EVIDENCE.test(title) && (others > 0 || ratings === 0);
-  if (at < side || isAboutEvidence || others > STRAY_RATING * ratings) {
+  if (at < side || isAboutEvidence || isYesOrNo(cells) || others > STRAY_RATING * ratings) {
     return `The column ${quoted(title)} does not hold ratings.`;
   }
   return undefined;
@@ -91,16 +91,23 @@ function tableOf(heading: string[], body: string[][], leftOut: string[], firstRo
     return !fault;
   };
   const side = titleColumn(heading, body);
-  const rows = body.filter(
+  const titled = body.filter(
     (row, index) =>
       !repeatsHeadings(heading, row) && isSound(rowFault(row.slice(side), firstRow + index)),
   );
   const width = body.reduce((most, row) => Math.max(most, row.length), heading.length);
   const columns = Array.from({ length: width }, (_, at) => at).filter((at) => {
     const title = heading[at] ?? '';
-    const cells = rows.map((row) => row[at] ?? '');
+    const cells = titled.map((row) => row[at] ?? '');
     if (at === side || (at < side ? isMargin(cells) : !title && !cells.some(Boolean))) return false;
     return isSound(columnFault(title, cells, at, side));
+  });
+  // A table that is to be swapped has its answers in a row.
+  const rows = titled.filter((row) => {
+    const isAnswers = columns.length > 1 && isYesOrNo(columns.map((at) => row[at] ?? ''));
+    return isSound(
+      isAnswers ? `The row ${quoted(row[side] ?? '')} does not hold ratings.` : undefined,
+    );
   });
 
   const ratings = rows.map((row) =>

@@ -137,6 +137,22 @@ test.each([
     'Evidence\tReliability\tA\tB\tNotes\nRain\tB\tC\tI\t\nSun\tC\tI\tN\t',
     [NO_RATINGS('Reliability'), NO_RATINGS('Notes')],
   ],
+  [
+    'a column of Y and N',
+    'What\tChecked\tA\tB\nRain\tY\tC\tI\nSun\tN\tI\tN',
+    [NO_RATINGS('Checked')],
+  ],
+  ['a column of 1 and 0', 'What\tA\tB\tKey\nRain\tC\tI\t0\nSun\tI\tN\t1', [NO_RATINGS('Key')]],
+  [
+    'Y and N before the titles',
+    'Seen\tWhat\tA\tB\nN\tRain\tC\tI\nyes\tSun\tI\tN',
+    [NO_RATINGS('Seen')],
+  ],
+  [
+    'a row of Y and N',
+    '\tA\tB\nChecked\tY\tN\nRain\tC\tI\nSun\tI\tN',
+    ['The row “Checked” does not hold ratings.'],
+  ],
   ['a code fence', '```tsv\n\tA\tB\nRain\tC\tI\nSun\tI\tN\n```', []],
   ['its headings repeated', 'What\tA\tB\nRain\tC\tI\nWhat\tA\tB\nSun\tI\tN', []],
   ['bullets and unseen characters', '\tA\tB\n• Rain\tC\u200b\tI\n• Sun\tI\tN', []],
@@ -169,6 +185,13 @@ test('a trimmed copy keeps its first heading, however short some rows are', () =
 
 test('codes are the titles where a table has no others', () => {
   expect(readTable('\tSource\tA\nE1\tAnn\tC\nE2\tBob\tI').down).toEqual(['E1', 'E2']);
+});
+
+test('Neutral throughout is kept, even beside a column of Y and N', () => {
+  expect(readTable('\tChecked\tA\tB\nRain\tY\tN\tN\nSun\tN\tN\tC')).toMatchObject({
+    across: ['A', 'B'],
+    down: ['Rain', 'Sun'],
+  });
 });
 
 test('a column of ratings is kept whatever its heading', () => {

@@ -1,4 +1,4 @@
-import { isUnreadable, readRating } from './readRating';
+import { isUnreadable, isYesOrNo, readRating } from './readRating';
 
 /** What the column of titles is headed. */
 const CORNER = /^(?:(?:evidence|observations?|hypothes[ie]s)\W*)+$/i;
@@ -44,11 +44,15 @@ export function isMargin(cells: string[]): boolean {
 export function titleColumn(heading: string[], body: string[][]): number {
   const columns = heading.map((_, at) => body.map((row) => row[at] ?? ''));
   const firstRated = columns.findIndex(
-    (cells) => cells.filter(readRating).length > cells.filter(isUnreadable).length,
+    (cells) =>
+      !isYesOrNo(cells) && cells.filter(readRating).length > cells.filter(isUnreadable).length,
   );
   const places = columns.map((_, at) => at).filter((at) => firstRated < 0 || at < firstRated);
   const worded = places.filter(
-    (at) => !isMargin(columns[at] ?? []) && !ABOUT_EVIDENCE.test(heading[at] ?? ''),
+    (at) =>
+      !isMargin(columns[at] ?? []) &&
+      !isYesOrNo(columns[at] ?? []) &&
+      !ABOUT_EVIDENCE.test(heading[at] ?? ''),
   );
   const headed = worded.find((at) => CORNER.test(heading[at] ?? ''));
   return headed ?? worded[0] ?? places.find((at) => columns[at]?.some(Boolean)) ?? 0;
