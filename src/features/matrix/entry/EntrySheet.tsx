@@ -24,6 +24,8 @@ import { useEntry } from './useEntry';
 
 /** Two lines: a table is read in its preview, which needs the room. */
 const FOLDED_HEIGHT = 68;
+/** With less than this beside it, Add details takes a line of its own. */
+const ADDED_WIDTH = 110;
 
 /** Takes one title after another, or a pasted list or table. */
 export function EntrySheet({
@@ -83,9 +85,9 @@ export function EntrySheet({
       }
     >
       {last && (
-        <Row>
+        <Row wrap>
           <Icon icon={CircleCheck} tone="accent" size={18} />
-          <Column fill>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: ADDED_WIDTH * scale }}>
             <Text variant="small" numberOfLines={2}>
               {added.length > 1
                 ? `${added.length} added. Last: ${last.title}`
@@ -103,7 +105,7 @@ export function EntrySheet({
       <TextField
         ref={field}
         testID="entry-text"
-        label="Title"
+        label={table ? 'Table' : 'Title'}
         placeholder={kind.placeholder(board)}
         hint={table ? undefined : 'Add one after another, or paste a list or a rated table.'}
         multiline

@@ -37,10 +37,11 @@ export function useEntry(kind: EntryKind, board: Board, show: (shown: boolean) =
     owner: { board: board.id },
     schema,
     saved: BLANK,
+    // Titles only: a table's problem shows as soon as it is pasted.
+    hasProblem: (values) => entryProblem(kind, board, splitList(values.text)),
   });
   const { text, isSwapped } = form.values;
   const [countAtStart] = useState(kind.itemsOf(board).length);
-  const [tried, setTried] = useState(false);
   // The second half of a double tap arrives before the emptied field has rendered.
   const taken = useRef(false);
   useEffect(() => {
@@ -55,8 +56,7 @@ export function useEntry(kind: EntryKind, board: Board, show: (shown: boolean) =
 
   const add = async (): Promise<void> => {
     if (taken.current || (!text.trim() && added.length > 0)) return;
-    setTried(problem !== undefined);
-    if (problem) return;
+    if (table ? problem : !form.check()) return;
     taken.current = true;
     form.discard();
     if (table) show(false);
@@ -69,7 +69,7 @@ export function useEntry(kind: EntryKind, board: Board, show: (shown: boolean) =
     if (table) show(true);
   };
 
-  const urgent = tried || table || titles.length > 1 || kind.roomProblem(board, 1);
+  const urgent = form.tried || table || titles.length > 1 || kind.roomProblem(board, 1);
   return {
     form,
     titles,
