@@ -118,7 +118,7 @@ test('the pass holds rows and choices still, visits suggestions, skips and undoe
   await expect(page.getByTestId('rating-hypothesis')).toHaveText('H2');
   await expectOrder(page, ['H1', 'H2']);
   await button(page, 'Skip').click();
-  await expect(page.getByTestId('pass-progress')).toHaveText('2 left · Observation 2 of 2');
+  await expect(page.getByRole('progressbar')).toHaveAccessibleName('2 left · Observation 2 of 2');
   await expect(page.getByTestId('rating-evidence')).toHaveText(long);
   await expect(page.getByTestId('rating-evidence')).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
@@ -262,6 +262,8 @@ test('a failed write takes the pass back to its cell, with the note', async ({ p
 
 test('Why? leads to a cell, whose rating re-ranks the rows', async ({ page }) => {
   await openBoard(page, boardOf({ H1: '0 + + .', H2: '0 + - 0' }));
+  // The link never wraps without the word before it.
+  expect(await page.getByTestId('why').textContent()).toContain('3.\u00a0Why?');
   await button(page, 'The lead depends on observation 3. Why?').click();
   await page
     .getByRole('group', { name: /^Unrated for/ })

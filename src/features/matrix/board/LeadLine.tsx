@@ -33,7 +33,7 @@ export function LeadLine({ matrix, beside }: { matrix: Matrix; beside?: ReactNod
           style={styles.lead}
         >
           <Text variant="small" tone="muted" numberOfLines={board ? undefined : 1}>
-            {board ? `${leadLine(board, words)} ` : 'Ranks wait while you rate.'}
+            {board ? `${leadLine(board, words)}\u00a0` : 'Ranks wait while you rate.'}
             {board && (
               <Span strong tone="accent">
                 Why?

@@ -11,6 +11,8 @@ import type { Matrix } from '../matrixStore';
 
 /** A longer question is folded to three lines until it is tapped. */
 const LONG_QUESTION = 200;
+/** Past this text size, a title alone fills a small phone. */
+const LARGEST_TITLE_SCALE = 1.5;
 
 export interface TitleBlockProps {
   matrix: Matrix;
@@ -24,7 +26,7 @@ export function TitleBlock({ matrix, record, lesson }: TitleBlockProps): ReactNo
   const question = useStore(matrix, ({ board }) => board.question);
   return (
     <View style={styles.block}>
-      <Text variant="title" level={2}>
+      <Text variant="title" level={2} maxFontSizeMultiplier={LARGEST_TITLE_SCALE}>
         {title}
       </Text>
       {question && <Question text={question} />}

@@ -1,5 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -19,6 +19,7 @@ import { passIn } from './passActions';
 
 export function PassHeader({ matrix, onUndo }: { matrix: Matrix; onUndo: () => void }): ReactNode {
   const words = useWords();
+  const labelId = useId();
   const labelScale = Math.min(useTextScale(), LARGEST_LABEL_SCALE);
   const canUndo = useStore(matrix, (state) => passIn(state)?.lastStep !== undefined);
   const progress = (state: MatrixState): string | undefined => {
@@ -30,9 +31,10 @@ export function PassHeader({ matrix, onUndo }: { matrix: Matrix; onUndo: () => v
   };
   return (
     <Row gap="xs">
-      <Column fill gap="xs">
+      {/* Named by its words: a numeric value would render two more components at each tap. */}
+      <Column fill gap="xs" accessible role="progressbar" aria-labelledby={labelId}>
         <View style={{ height: typeScale.small.line * labelScale }}>
-          <View testID="pass-header" style={StyleSheet.absoluteFill}>
+          <View id={labelId} testID="pass-header" style={StyleSheet.absoluteFill}>
             <Text
               testID="pass-progress"
               variant="small"

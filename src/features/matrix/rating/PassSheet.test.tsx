@@ -72,6 +72,15 @@ test('rows keep their places through a pass, while scores and flags are live', a
   expect(titles()).toEqual(['B, options', 'A, options']);
 });
 
+test('the progress bar tells a screen reader how far the pass is', async () => {
+  await openMatrix(boardOf({ A: '. . . .' }));
+  await press('Rate 4 left');
+  await tapId('rate-for');
+  expect(
+    screen.getByRole('progressbar', { name: '3 left · Observation 2 of 4' }),
+  ).toBeOnTheScreen();
+});
+
 test('only a second tap on the same choice within 150 ms is dropped', async () => {
   const board = boardOf({ A: '. . . . .' });
   await openMatrix(board);
