@@ -51,7 +51,7 @@ export function ImportSheet({ state, onConfirm, onClose }: ImportSheetProps): Re
         </>
       }
     >
-      <Text tone="muted">Exported {formatDayOf(plan.exportedAt)}. Nothing has changed yet.</Text>
+      <Text tone="muted">Exported {formatDayOf(plan.exportedAt)}. Nothing is imported yet.</Text>
       <Card>
         {previewLines(plan).map((line, index) => (
           <Text key={line} strong={index === 0}>

@@ -1,5 +1,7 @@
+import { ruleOut } from '@/features/domain/hypotheses';
 import { wordsFor } from '@/features/vocabulary/words';
 import { backupText, textFile, type EditableBackup } from '@test/backups';
+import { ARGUMENT, boardOf, NOW } from '@test/builders';
 
 import { boardDifferences, lossesIn, templateDifferences } from './compareCopies';
 import { readBackup } from './format/readBackup';
@@ -52,7 +54,7 @@ test.each<[number, Edit, string[], string[]]>([
   [
     OPEN,
     (b) => delete b.evidence[1].setAside,
-    ['Evidence with other details: “It is 16 °C indoors overnight”'],
+    ['Evidence set aside only here: “It is 16 °C indoors overnight”'],
     [],
   ],
   [OPEN, (b) => b.evidence.reverse(), ['Only the order, dates or other small details differ'], []],
@@ -107,5 +109,13 @@ test("a template's differences follow the vocabulary", async () => {
     'Stars only here: “Conditions changed”',
     'Stars only in the backup: “A”, “B”, “C” and 2 more',
     'Stars with other details: “A part wore out”',
+  ]);
+});
+
+test('a hypothesis that only one copy has ruled out is named as that', () => {
+  const device = boardOf({ A: '+', B: '-' });
+  const backup = ruleOut(device, device.hypotheses[1].id, ARGUMENT, NOW);
+  expect(boardDifferences({ device, backup }, wordsFor(true))).toEqual([
+    'Hypotheses ruled out only in the backup: “B”',
   ]);
 });

@@ -1,5 +1,5 @@
-import { hypothesisOf } from '@/features/domain/board';
-import type { Board, Conclusion, Hypothesis } from '@/features/domain/schema';
+import { hypothesisOf, isActive } from '@/features/domain/board';
+import type { Board, Conclusion, Evidence, Hypothesis } from '@/features/domain/schema';
 import type { Template } from '@/features/domain/template';
 import { OUTCOME_LABELS } from '@/features/vocabulary/labels';
 import type { Words } from '@/features/vocabulary/words';
@@ -23,10 +23,20 @@ function ofBoth<Item, Part>(
   return { device: part(device), backup: part(backup) };
 }
 
+/** A state that takes an item out of the ranking, and so is more than a detail. */
+interface Mark<Item> {
+  name: string;
+  isOn: (item: Item) => boolean;
+}
+
+const RULED_OUT: Mark<Hypothesis> = { name: 'ruled out', isOn: (row) => !isActive(row) };
+const SET_ASIDE: Mark<Evidence> = { name: 'set aside', isOn: ({ setAside }) => Boolean(setAside) };
+
 function listDifferences<Item extends { title: string }>(
   label: string,
   lists: Copies<Item[]>,
   keyOf: (item: Item) => string,
+  mark?: Mark<Item>,
 ): Line[] {
   const { device, backup } = ofBoth(
     lists,
@@ -34,14 +44,24 @@ function listDifferences<Item extends { title: string }>(
   );
   const onlyHere = lists.device.filter((item) => !backup.has(keyOf(item)));
   const onlyThere = lists.backup.filter((item) => !device.has(keyOf(item)));
-  const edited = lists.device.filter((item) => !isSameData(item, backup.get(keyOf(item)) ?? item));
+  const inBackup = (item: Item): Item => backup.get(keyOf(item)) ?? item;
+  const edited = lists.device.filter((item) => !isSameData(item, inBackup(item)));
+  const how = (item: Item): string =>
+    mark && mark.isOn(item) !== mark.isOn(inBackup(item))
+      ? `${mark.name} only ${mark.isOn(item) ? 'here' : 'in the backup'}`
+      : 'with other details';
   const named = (which: string, items: Item[]): Line =>
     items.length > 0 &&
     `${label} ${which}: ${firstFew(items.map(({ title }) => shortQuote(title)))}`;
   return [
     named('only here', onlyHere),
     named('only in the backup', onlyThere),
-    named('with other details', edited),
+    ...[...new Set(edited.map(how))].map((way) =>
+      named(
+        way,
+        edited.filter((item) => how(item) === way),
+      ),
+    ),
   ];
 }
 
@@ -110,7 +130,7 @@ function orElse(lines: Line[]): string[] {
 /** What differs between two copies of a board, a line for each kind of thing. */
 export function boardDifferences(copies: Copies<Board>, words: Words): string[] {
   const { device, backup } = copies;
-  const unrated = ({ ratings, ratingNotes, ...row }: Hypothesis): typeof row => row;
+  const unrated = ({ ratingNotes, ...row }: Hypothesis): Hypothesis => ({ ...row, ratings: '' });
   const hypotheses = ofBoth(copies, (board) => board.hypotheses.map(unrated));
   const evidence = ofBoth(copies, (board) => board.evidence);
   const cells = countDifferingCells(copies);
@@ -119,8 +139,8 @@ export function boardDifferences(copies: Copies<Board>, words: Words): string[] 
     device.question !== backup.question && 'The question differs',
     device.description !== backup.description && 'The description differs',
     device.kind !== backup.kind && `A choice only ${device.kind ? 'here' : 'in the backup'}`,
-    ...listDifferences(words.Hypotheses, hypotheses, ({ id }) => id),
-    ...listDifferences(words.AllEvidence, evidence, ({ id }) => id),
+    ...listDifferences(words.Hypotheses, hypotheses, ({ id }) => id, RULED_OUT),
+    ...listDifferences(words.AllEvidence, evidence, ({ id }) => id, SET_ASIDE),
     cells > 0 && plural(cells, 'rating differs', 'ratings differ'),
     ...recordDifferences(copies),
   ]);
