@@ -263,7 +263,7 @@ test('a failed write takes the pass back to its cell, with the note', async ({ p
 test('Why? leads to a cell, whose rating re-ranks the rows', async ({ page }) => {
   await openBoard(page, boardOf({ H1: '0 + + .', H2: '0 + - 0' }));
   // The link never wraps without the word before it.
-  expect(await page.getByTestId('why').textContent()).toContain('3.\u00a0Why?');
+  expect(await page.getByTestId('why').textContent()).toContain('observation\u00a03.\u00a0Why?');
   await button(page, 'The lead depends on observation 3. Why?').click();
   await page
     .getByRole('group', { name: /^Unrated for/ })

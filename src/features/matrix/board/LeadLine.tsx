@@ -11,6 +11,11 @@ import { inRun, type Matrix } from '../matrixStore';
 import { useBayesRule } from '../useShowsBayes';
 import { bayesLines, leadLine } from '../why/leadLine';
 
+/** The link wraps with a word, since alone it dangles and after a number it reads as a list item. */
+function beforeLink(line: string): string {
+  return `${line.replace(/ (?=\d+\.$)/, '\u00a0')}\u00a0`;
+}
+
 /**
  * How firm the lead is. Through a run of ratings it says that the ranking waits, and keeps its
  * height, so that it neither contradicts the rows nor moves them.
@@ -33,7 +38,7 @@ export function LeadLine({ matrix, beside }: { matrix: Matrix; beside?: ReactNod
           style={styles.lead}
         >
           <Text variant="small" tone="muted" numberOfLines={board ? undefined : 1}>
-            {board ? `${leadLine(board, words)}\u00a0` : 'Ranks wait while you rate.'}
+            {board ? beforeLink(leadLine(board, words)) : 'Ranks wait while you rate.'}
             {board && (
               <Span strong tone="accent">
                 Why?
