@@ -9,7 +9,7 @@ const NO_CAUSE =
   /\b(?:unchanged|no (?:\w+ )?changes?|the same$|unknown|unspecified|unidentified|unrelated|normal$|fine$)\b/i;
 /** These say nothing that evidence could count against. */
 const NO_ANSWER =
-  /^(?:yes|no|maybe|both|neither|other|someone else)$|^(?:none\b|something else|other (?:reason|cause|factor)|I do(?:n['’]t| not) know)|\bof the above\b/i;
+  /^(?:yes|no|maybe|both|neither|other|someone else)$|^(?:none\b|something else|other (?:reason|cause|factor|condition)|I do(?:n['’]t| not) know)|\bof the above\b/i;
 const STEM_LENGTH = 5;
 
 const stemOf = (word: string): string => word.replace(/s$/, '').slice(0, STEM_LENGTH);
