@@ -54,6 +54,18 @@ test('nothing is suggested where it is torn between the signs', async () => {
   expect(await rate({ can, '(': { damp: 0.9 } })).toEqual(NONE);
 });
 
+test.each([
+  ['yes', 'for'],
+  ['no', 'against'],
+])('where it is torn, a %s that it gives to no rival decides', async (answer, sign) => {
+  const torn = { can: { ' rule': 0.6, ' suspect': 0.3 }, '(': { damp: 0.9 } };
+  const even = { ' yes': 0.2, ' no': 0.2 };
+  const leaning = { ...even, [` ${answer}`]: 0.6 };
+  const [first, ...rest] = await rate({ ...torn, 'damp?\nA: A fact, so': leaning, so: even });
+  expect([first, rest]).toEqual([sign, NONE.slice(1)]);
+  expect(await rate({ ...torn, so: leaning })).toEqual(NONE);
+});
+
 test('nothing is suggested where it has no hypothesis in mind, or no odds', async () => {
   const even = { damp: 0.2, mice: 0.2, wind: 0.2, pipes: 0.2, birds: 0.2 };
   expect(await rate({ can: { ' rule': 0.6, ' say': 0.3 }, '(': even })).toEqual(NONE);

@@ -42,3 +42,6 @@ export function wordCount(text: string): number {
 
 /** Breaks up anything that the tokenizer could read as one of the model's own markers. */
 export const asData = (text: string): string => text.replace(/([<[])(?=\S)/g, '$1 ');
+
+/** A person's sentence, as the start of a longer one. */
+export const asClause = (text: string): string => asData(text).replace(/[.!]+$/, '');
