@@ -9,7 +9,6 @@ import { REDO_KEYS, UNDO_KEY } from './keys/keyMeanings';
 import { useKeys } from './keys/useKeys';
 import { MatrixPage } from './MatrixPage';
 import { useMatrix, type Matrix } from './matrixStore';
-import { hasCell } from './rating/cellFacts';
 import { PassSheet } from './rating/PassSheet';
 import { SheetHost } from './SheetHost';
 
@@ -46,8 +45,8 @@ export function MatrixScreen({ boardId, record, lesson }: MatrixScreenProps): Re
 
 /** The pass reads the store part by part. Any other sheet is given the whole board. */
 function OpenSheet({ matrix }: { matrix: Matrix }): ReactNode {
-  const subject = useStore(matrix, ({ board, sheet, cell }) =>
-    sheet?.on === 'pass' ? cell && hasCell(board, cell) && 'pass' : sheet && board,
+  const subject = useStore(matrix, ({ board, sheet, facts }) =>
+    sheet?.on === 'pass' ? facts && 'pass' : sheet && board,
   );
   if (!subject) return null;
   if (subject === 'pass') return <PassSheet matrix={matrix} />;

@@ -6,6 +6,7 @@ import type { Board, Hypothesis } from '@/features/domain/schema';
 import { tallyOf, type Tally } from '@/features/domain/scores';
 import { useJournalState } from '@/features/store/state';
 
+import { cellFacts, hasCell, type CellFacts } from './rating/cellFacts';
 import { rowsOf, sameHeadings, type Row } from './rows';
 import { cellBeingRated, createSheets, type MatrixSheet, type Sheets } from './sheets';
 import { viewsByKey, type Readable } from './viewsByKey';
@@ -19,6 +20,8 @@ export interface MatrixState {
   sheet: MatrixSheet | undefined;
   /** The cell being rated. */
   cell: Cell | undefined;
+  /** Of that cell, for as long as it is on the board. */
+  facts: CellFacts | undefined;
   /** Cells are being rated by key. */
   typing: boolean;
 }
@@ -47,6 +50,7 @@ function stateOf({ board, sheet, typing }: Sources, before?: MatrixState): Matri
     rows: unchanged ? before.rows : rowsOf(board, before?.rows, holdStill),
     sheet,
     cell,
+    facts: cell && hasCell(board, cell) ? cellFacts(board, cell) : undefined,
     typing,
   };
 }

@@ -16,7 +16,6 @@ import { UNDO_KEY } from '../keys/keyMeanings';
 import { useKeys } from '../keys/useKeys';
 import { Live } from '../Live';
 import type { Matrix, MatrixState } from '../matrixStore';
-import { factsIn } from './cellFacts';
 import { FalsifierBox, falsifierStage } from './FalsifierBox';
 import { NotedSheet } from './NotedSheet';
 import type { Move } from './pass';
@@ -42,18 +41,16 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
   const today = useToday();
   const [actions] = useState(() => passActions(matrix));
   const kind = useStore(matrix, ({ board }) => board.kind);
-  const savedNote = useStore(matrix, (state) => factsIn(state)?.note);
+  const savedNote = useStore(matrix, ({ facts }) => facts?.note);
   const [asked, setAsked] = useState<Cell>();
-  const noteCell = useStore(matrix, (state) => {
-    const { cell } = state;
-    const shown = cell && (cell === asked || factsIn(state)?.note || hasUnsavedNote(boardId, cell));
+  const noteCell = useStore(matrix, ({ cell, facts }) => {
+    const shown = cell && (cell === asked || facts?.note || hasUnsavedNote(boardId, cell));
     return shown ? cell : undefined;
   });
 
-  const rating = useStore(matrix, (state) => {
-    const current = factsIn(state)?.rating;
-    return current?.suggested && !noteCell ? undefined : current;
-  });
+  const rating = useStore(matrix, ({ facts }) =>
+    facts?.rating?.suggested && !noteCell ? undefined : facts?.rating,
+  );
   const suggestion = useSuggestion(matrix);
 
   const { width } = useWindowDimensions();
@@ -78,17 +75,15 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
     return arrow !== undefined || key === UNDO_KEY;
   });
 
-  const source = (state: MatrixState): string | undefined => {
-    const facts = factsIn(state);
-    return facts && describeSource(facts.evidence, today);
-  };
+  const source = ({ facts }: MatrixState): string | undefined =>
+    facts && describeSource(facts.evidence, today);
   return (
     <NotedSheet
       {...{ boardId, kind, rating, noteCell, savedNote }}
       header={<PassHeader matrix={matrix} onUndo={actions.takeBack} />}
       suggestion={rating ? undefined : suggestion}
       paging={{ height, onCell, onEvidence }}
-      evidence={<Live matrix={matrix} text={(state) => factsIn(state)?.evidence.title} />}
+      evidence={<Live matrix={matrix} text={({ facts }) => facts?.evidence.title} />}
       source={<Live matrix={matrix} text={source} />}
       hypothesis={<HypothesisTitle matrix={matrix} />}
       falsifier={(rate) => (
@@ -111,8 +106,8 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
 
 /** It also has each new cell read aloud. */
 function HypothesisTitle({ matrix }: { matrix: Matrix }): ReactNode {
-  const title = useStore(matrix, (state) => factsIn(state)?.hypothesis.title);
-  const evidence = useStore(matrix, (state) => factsIn(state)?.evidence.title);
+  const title = useStore(matrix, ({ facts }) => facts?.hypothesis.title);
+  const evidence = useStore(matrix, ({ facts }) => facts?.evidence.title);
   const suggested = useStore(matrix, suggestionIn);
   const offer = suggested ? `. ${describeSuggestion(suggested, true)}` : '';
   useAnnouncement(title && `${title}, ${evidence}${offer}`);
@@ -128,10 +123,7 @@ interface PassFalsifierProps {
 }
 
 function PassFalsifier({ matrix, ...box }: PassFalsifierProps): ReactNode {
-  const stage = useStore(matrix, (state) => {
-    const facts = factsIn(state);
-    return facts && falsifierStage(facts);
-  });
-  const text = <Live matrix={matrix} text={(state) => factsIn(state)?.hypothesis.falsifier} />;
+  const stage = useStore(matrix, ({ facts }) => facts && falsifierStage(facts));
+  const text = <Live matrix={matrix} text={({ facts }) => facts?.hypothesis.falsifier} />;
   return stage && <FalsifierBox stage={stage} text={text} {...box} />;
 }

@@ -27,11 +27,6 @@ export function cellFacts(board: Board, { hypothesisId, evidenceId }: Cell): Cel
   };
 }
 
-/** Of the cell being rated, if there is one. */
-export function factsIn({ board, cell }: { board: Board; cell?: Cell }): CellFacts | undefined {
-  return cell && hasCell(board, cell) ? cellFacts(board, cell) : undefined;
-}
-
 /** A failed write can take back a row or a column while its sheet is open. */
 export function hasCell({ hypotheses, evidence }: Board, cell: Cell): boolean {
   return (

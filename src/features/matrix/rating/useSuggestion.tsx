@@ -7,11 +7,9 @@ import { describeSuggestion, type LiveSuggestion } from '@/features/ratings/Rati
 
 import { Live } from '../Live';
 import type { Matrix, MatrixState } from '../matrixStore';
-import { factsIn } from './cellFacts';
 
-export function suggestionIn(state: MatrixState): RatingValue | undefined {
-  const rating = factsIn(state)?.rating;
-  return rating?.suggested ? rating.value : undefined;
+export function suggestionIn({ facts }: MatrixState): RatingValue | undefined {
+  return facts?.rating?.suggested ? facts.rating.value : undefined;
 }
 
 function levelIn(state: MatrixState): number {
