@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useWindowSetup } from './platform/useWindowSetup';
 import { Shell } from './Shell';
@@ -26,7 +25,7 @@ interface UiProviderProps {
   children: ReactNode;
 }
 
-/** All that the components need around them, once, at the root. */
+/** All that the components need around them, once, at the root. The router gives the safe area. */
 export function UiProvider({ ready = true, children }: UiProviderProps): ReactNode {
   const theme = useColorScheme() === 'dark' ? themes.dark : themes.light;
   const shown = useAppFonts() && ready;
@@ -38,16 +37,14 @@ export function UiProvider({ ready = true, children }: UiProviderProps): ReactNo
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
-      <SafeAreaProvider>
-        <ThemeContext value={theme}>
-          <ThemeProvider value={navigationTheme(theme)}>
-            <StatusBar style="auto" />
-            <TapShield>
-              <Shell>{shown && children}</Shell>
-            </TapShield>
-          </ThemeProvider>
-        </ThemeContext>
-      </SafeAreaProvider>
+      <ThemeContext value={theme}>
+        <ThemeProvider value={navigationTheme(theme)}>
+          <StatusBar style="auto" />
+          <TapShield>
+            <Shell>{shown && children}</Shell>
+          </TapShield>
+        </ThemeProvider>
+      </ThemeContext>
     </GestureHandlerRootView>
   );
 }

@@ -47,10 +47,8 @@ export function SheetFrame({ swipeToClose, onSwipedAway }: SheetFrameProps): Rea
       footerComponent={Footer}
       onClose={onSwipedAway}
     >
-      <SheetScroll>
-        <View style={[styles.content, { paddingBottom: space.lg + insets.bottom }]}>
-          <Content />
-        </View>
+      <SheetScroll style={[styles.content, { paddingBottom: space.lg + insets.bottom }]}>
+        <Content />
       </SheetScroll>
     </BottomSheet>
   );

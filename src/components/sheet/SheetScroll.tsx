@@ -4,11 +4,10 @@ import {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { View, type ScrollView, type ViewProps } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 
 import { focusedField } from '../platform/keyboard';
-import type { ChildrenProps } from '../platform/types';
 import { space } from '../theme';
 
 /** A sheet changes its height over many frames. */
@@ -20,7 +19,7 @@ const CLEARANCE = space.xxl;
  * Keeps the focused field in view. The keyboard shortens a tall sheet from below, and neither
  * system knows of the buttons that are pinned over its end.
  */
-export function SheetScroll({ children }: ChildrenProps): ReactNode {
+export function SheetScroll(props: Pick<ViewProps, 'style' | 'children'>): ReactNode {
   const scroll = useRef<ScrollView & BottomSheetScrollViewMethods>(null);
   const content = useRef<View>(null);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -59,7 +58,7 @@ export function SheetScroll({ children }: ChildrenProps): ReactNode {
       onLayout={revealOnceSettled}
       onContentSizeChange={revealOnceSettled}
     >
-      <View ref={content}>{children}</View>
+      <View ref={content} {...props} />
     </BottomSheetScrollView>
   );
 }

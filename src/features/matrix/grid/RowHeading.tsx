@@ -33,19 +33,17 @@ export function RowHeading({ matrix, row, readOnly, bayes }: RowHeadingProps): R
     <View testID={`hypothesis-${id}`} style={styles.heading}>
       <RankMark rank={place.rank} tied={place.tied} leading={place.leading} />
       <View style={styles.words}>
-        <View style={styles.titleLine}>
-          <Tappable
-            testID={`row-menu-${id}`}
-            aria-label={`${title}, ${readOnly ? 'details' : 'options'}`}
-            onPress={() => sheets.open({ on: 'hypothesis', id, kind: 'details' })}
-            style={styles.menu}
-          >
-            <Text strong tone={tone} style={styles.title}>
-              {title}
-            </Text>
-            <Icon icon={Ellipsis} tone="muted" />
-          </Tappable>
-        </View>
+        <Tappable
+          testID={`row-menu-${id}`}
+          aria-label={`${title}, ${readOnly ? 'details' : 'options'}`}
+          onPress={() => sheets.open({ on: 'hypothesis', id, kind: 'details' })}
+          style={styles.menu}
+        >
+          <Text strong tone={tone} style={styles.title}>
+            {title}
+          </Text>
+          <Icon icon={Ellipsis} tone="muted" />
+        </Tappable>
         <RowScores matrix={matrix} id={id} active={active} bayes={bayes} />
         <RowMarkers matrix={matrix} row={row} />
         {!active && (
@@ -76,13 +74,13 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', paddingRight: GUTTER, paddingBottom: space.sm },
   words: { flex: 1 },
   // The button reaches down behind the scores, to be as tall as a thumb needs.
-  titleLine: { marginBottom: 1 - TITLE_PADDING.bottom },
   menu: {
     flexDirection: 'row',
     gap: space.sm,
     minHeight: size.target,
     paddingTop: TITLE_PADDING.top,
     paddingBottom: TITLE_PADDING.bottom,
+    marginBottom: 1 - TITLE_PADDING.bottom,
   },
   title: { flex: 1 },
   steelMan: { marginTop: space.xs },
