@@ -109,11 +109,11 @@ export function createDraftingStore(
           end(failure);
         }
       },
-      async suggest(board, signal, onFact) {
+      async suggest(board, signal, onFact, onProgress) {
         const { drafter, rates } = await ready(signal);
         if (!rates) throw new Error('The model has not passed its trial');
         try {
-          await drafter.suggest(board, signal, onFact);
+          await drafter.suggest(board, signal, onFact, onProgress);
         } catch (error) {
           if (!signal.aborted) checked = closeIfBroken();
           throw error;

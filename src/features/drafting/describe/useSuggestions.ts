@@ -12,17 +12,22 @@ export function useSuggestions(
   { form, receive }: ReviewControl,
   suggest: BoardDrafter['suggest'],
   allowed: boolean,
-): Pick<SuggestionState, 'status' | 'retry'> {
+): Pick<SuggestionState, 'status' | 'done' | 'retry'> {
   const { proposal } = form.values;
   const request = allowed && proposal ? nextRequest(proposal) : undefined;
   const [round, setRound] = useState(0);
   const [stopped, setStopped] = useState(false);
+  const [done, setDone] = useState(0);
 
   // Edits don't restart a round, since its answers find their cells by id.
   const ask = useLatest(async (signal: AbortSignal) => {
     if (!request) return;
-    await suggest(request.board, signal, (fact, suggestions) =>
-      receive((latest) => withSuggestions(latest, request, fact, suggestions)),
+    await suggest(
+      request.board,
+      signal,
+      (fact, suggestions) =>
+        receive((latest) => withSuggestions(latest, request, fact, suggestions)),
+      setDone,
     );
   });
 
@@ -38,9 +43,10 @@ export function useSuggestions(
     return () => {
       run.abort();
       setStopped(false);
+      setDone(0);
     };
   }, [ask, kind, round]);
 
   const status = stopped ? 'stopped' : 'running';
-  return { status: request ? status : 'idle', retry: () => setRound(round + 1) };
+  return { status: request ? status : 'idle', done, retry: () => setRound(round + 1) };
 }

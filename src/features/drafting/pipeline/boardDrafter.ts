@@ -47,7 +47,7 @@ export function createBoardDrafter(
 
   return {
     isSound,
-    suggest: (board, signal, onFact) => suggest(model, board, signal, onFact),
+    suggest: (...request) => suggest(model, ...request),
     async prepare(loading) {
       if (model.kind === 'text') readingSpeed = await readOpening(model, loading);
     },

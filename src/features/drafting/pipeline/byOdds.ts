@@ -1,4 +1,4 @@
-import type { TextModel } from '../engines/model';
+import type { Loading, TextModel } from '../engines/model';
 import type { BoardToRate, Suggestions } from './contract';
 import { OPENING } from './examples';
 import { logChance } from './odds';
@@ -27,10 +27,11 @@ const sum = (values: number[]): number => values.reduce((total, value) => total 
 export async function raterByOdds(
   model: TextModel,
   board: BoardToRate,
-  signal: AbortSignal,
+  reading: Loading,
 ): Promise<(fact: string) => Promise<Suggestions>> {
   const { question, kind, hypotheses } = board;
-  const secondOpinions = await yesOrNoOdds(model, board, signal);
+  const { signal } = reading;
+  const secondOpinions = await yesOrNoOdds(model, board, reading);
   // Following on from the draft's examples keeps them cached for "Draft again".
   const opening = [OPENING, ...RATING_EXAMPLES[kind], replyTo(requestFor(question))].join('');
   const { page, topics } = await listWithTopics(model, opening, hypotheses, signal);

@@ -46,6 +46,7 @@ export interface BoardDrafter {
     board: BoardToRate,
     signal: AbortSignal,
     onFact: (fact: number, suggestions: Suggestions) => void,
+    onProgress?: (fraction: number) => void,
   ) => Promise<void>;
   /** After a rejection: false if the engine has broken or is stuck, and must be loaded again. */
   isSound: () => Promise<boolean>;

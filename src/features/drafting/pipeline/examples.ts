@@ -100,12 +100,12 @@ function replyOf({ missed, sorted = [], checks = [], ...rivals }: Example): stri
 export const WORKED_EXAMPLES = EXAMPLES.map((each) => ({ note: each.note, reply: replyOf(each) }));
 
 /** Handed over bare, a note that holds an instruction gets obeyed. */
-export const quoted = (note: string): string => `A note: "${note}"\nWhat troubles its writer?`;
+export const askAbout = (note: string): string => `A note: "${note}"\nWhat troubles its writer?`;
 
 /** Opens every prompt unchanged, so that llama.cpp reads it once, while the person types. */
-export const OPENING = WORKED_EXAMPLES.map(({ note, reply }) => exchange(quoted(note), reply)).join(
-  '',
-);
+export const OPENING = WORKED_EXAMPLES.map(({ note, reply }) =>
+  exchange(askAbout(note), reply),
+).join('');
 
 /** A small model sometimes carries on about an example's subject instead of the person's. */
 export function echoesAnExample(line: string, description: string): boolean {

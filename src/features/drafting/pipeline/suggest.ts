@@ -4,21 +4,15 @@ import { raterByOdds } from './byOdds';
 import type { BoardToRate, Suggestions } from './contract';
 import { HYPOTHESES } from './limits';
 
-export async function raterFor(
-  model: LanguageModel,
-  board: BoardToRate,
-  signal: AbortSignal,
-): Promise<(fact: string) => Promise<Suggestions>> {
-  return model.kind === 'text'
-    ? raterByOdds(model, board, signal)
-    : raterByForm(model, board, signal);
-}
+/** Of the time, for a model that reads the whole board before it answers for any fact. */
+const READING_SHARE = 2 / 3;
 
 export async function suggest(
   model: LanguageModel,
   board: BoardToRate,
   signal: AbortSignal,
   onFact: (fact: number, suggestions: Suggestions) => void,
+  onProgress?: (fraction: number) => void,
 ): Promise<void> {
   const { facts, hypotheses } = board;
   // A lone hypothesis has no rival to be told apart from.
@@ -30,6 +24,16 @@ export async function suggest(
       ),
     );
   }
-  const rate = await raterFor(model, board, signal);
-  for (const [index, fact] of facts.entries()) onFact(index, await rate(fact));
+  let read = 0;
+  const onRead = (fraction: number): void => {
+    read = fraction * READING_SHARE;
+    onProgress?.(read);
+  };
+  const rate = await (model.kind === 'text'
+    ? raterByOdds(model, board, { signal, onProgress: onRead })
+    : raterByForm(model, board, signal));
+  for (const [index, fact] of facts.entries()) {
+    onFact(index, await rate(fact));
+    onProgress?.(read + ((1 - read) * (index + 1)) / facts.length);
+  }
 }

@@ -1,5 +1,5 @@
 import type { TextModel } from '../engines/model';
-import { LABELS, listOf, numbered, OPENING, quoted } from './examples';
+import { askAbout, LABELS, listOf, numbered, OPENING } from './examples';
 import { HYPOTHESES } from './limits';
 import { logChance } from './odds';
 import { isMentioned } from './rivalry';
@@ -15,7 +15,7 @@ const SURELY_NO_FACT = 0.5;
 /** Has llama.cpp write the next worked example, a line at a time. */
 export function textWriter(model: TextModel, note: string, seed: number): Writer {
   let calls = 0;
-  const afterNote = (rest: string): string => OPENING + replyTo(quoted(note)) + asData(rest);
+  const afterNote = (rest: string): string => OPENING + replyTo(askAbout(note)) + asData(rest);
 
   async function write(prompt: string, attempt: Attempt, lead = ''): Promise<string[]> {
     const { signal, temperature } = attempt;

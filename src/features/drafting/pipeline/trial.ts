@@ -1,7 +1,7 @@
 import type { LanguageModel, Loading } from '../engines/model';
 import { queueFor } from '../engines/queue';
 import type { BoardToRate, Suggestions } from './contract';
-import { raterFor } from './suggest';
+import { suggest } from './suggest';
 
 const BOARD: BoardToRate = {
   question: 'Why will the car not start?',
@@ -28,17 +28,16 @@ export async function passesTrial(
   model: LanguageModel,
   { signal, onProgress }: Loading,
 ): Promise<boolean> {
-  const rate = await raterFor(queueFor(model).model, BOARD, signal);
-  let found = 0;
-  for (const [index, fact] of BOARD.facts.entries()) {
-    const answers = ANSWERS[index] ?? [];
-    for (const [row, given] of (await rate(fact)).entries()) {
+  let [found, wrong] = [0, 0];
+  const mark = (fact: number, suggestions: Suggestions): void => {
+    const answers = ANSWERS[fact] ?? [];
+    for (const [row, given] of suggestions.entries()) {
       if (!given) continue;
       if (given === answers[row]) found += 1;
       // Evidence for one rival may fairly be counted against the others, and the reverse.
-      else if (answers[row] || answers.includes(given)) return false;
+      else if (answers[row] || answers.includes(given)) wrong += 1;
     }
-    onProgress((index + 1) / ANSWERS.length);
-  }
-  return found >= MIN_FOUND;
+  };
+  await suggest(queueFor(model).model, BOARD, signal, mark, onProgress);
+  return wrong === 0 && found >= MIN_FOUND;
 }

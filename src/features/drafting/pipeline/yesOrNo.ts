@@ -1,4 +1,4 @@
-import type { TextModel } from '../engines/model';
+import type { Loading, TextModel } from '../engines/model';
 import type { BoardToRate, DraftKind } from './contract';
 import { OPENING } from './examples';
 import { logChance } from './odds';
@@ -44,7 +44,7 @@ const midSentence = (text: string): string =>
 export async function yesOrNoOdds(
   model: TextModel,
   { question, kind, hypotheses, facts }: BoardToRate,
-  signal: AbortSignal,
+  { signal, onProgress }: Loading,
 ): Promise<Map<string, number[]>> {
   const asking = (hypothesis: string, fact: string): string =>
     `Q: ${ASKS[kind]} ${midSentence(asClause(hypothesis))}?\nA: ${asClause(fact)}, so`;
@@ -53,11 +53,13 @@ export async function yesOrNoOdds(
   );
   const page = `${OPENING}${examples.join('')}${asData(question)}\n`;
   const byFact = new Map(facts.map((fact): [string, number[]] => [fact, []]));
+  let asked = 0;
   // A hypothesis at a time, so that each is read once.
   for (const hypothesis of hypotheses) {
     for (const [fact, column] of byFact) {
       const odds = await model.odds(page + asking(hypothesis, fact), signal);
       column.push(logChance(odds, 'yes') - logChance(odds, 'no'));
+      onProgress(++asked / (hypotheses.length * byFact.size));
     }
   }
   return byFact;

@@ -7,12 +7,14 @@ import { LOADING } from '../messages';
 import { Problem } from '../Problem';
 import { Progress } from '../Progress';
 import type { Proposal } from './proposal';
-import { countCells, shareAnswered } from './suggestions';
+import { countCells } from './suggestions';
 
 export interface SuggestionState {
   status: 'idle' | 'running' | 'stopped';
   /** From 0 to 1 while the model loads. */
   loaded?: number;
+  /** From 0 to 1 while it suggests. */
+  done: number;
   /** False once the model has failed its trial. */
   rates: boolean;
   retry: () => void;
@@ -34,6 +36,7 @@ export function SuggestionStatus({
   proposal,
   status,
   loaded,
+  done,
   rates,
   retry,
 }: SuggestionState & { proposal: Proposal }): ReactNode {
@@ -51,7 +54,7 @@ export function SuggestionStatus({
       <>
         <Progress
           label={loaded === undefined ? 'Suggesting ratings' : LOADING}
-          fraction={loaded ?? shareAnswered(proposal)}
+          fraction={loaded ?? done}
         />
         <Text variant="small" tone="muted">
           You needn&apos;t wait: what is unrated when you create the board is left to you.

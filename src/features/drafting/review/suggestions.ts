@@ -68,9 +68,3 @@ export function countCells({ hypotheses, evidence }: Proposal): {
     unrated: all.filter((cell) => !cell).length,
   };
 }
-
-/** The share of the facts that the model has had its say on. */
-export function shareAnswered({ evidence }: Proposal): number {
-  const facts = evidence.filter(isFact);
-  return facts.filter(({ answered }) => answered).length / Math.max(facts.length, 1);
-}
