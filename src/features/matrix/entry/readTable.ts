@@ -85,6 +85,12 @@ function columnFault(title: string, cells: string[], at: number, side: number): 
   return undefined;
 }
 
+/** A table that is to be swapped has its yes-or-no answers in a row. */
+function answersFault(title: string, cells: string[]): string | undefined {
+  const isAnswers = cells.length > 1 && isYesOrNo(cells);
+  return isAnswers ? `The row ${quoted(title)} does not hold ratings.` : undefined;
+}
+
 function tableOf(heading: string[], body: string[][], leftOut: string[], firstRow: number): Table {
   const isSound = (fault: string | undefined): boolean => {
     if (fault) leftOut.push(fault);
@@ -102,13 +108,8 @@ function tableOf(heading: string[], body: string[][], leftOut: string[], firstRo
     if (at === side || (at < side ? isMargin(cells) : !title && !cells.some(Boolean))) return false;
     return isSound(columnFault(title, cells, at, side));
   });
-  // A table that is to be swapped has its answers in a row.
-  const rows = titled.filter((row) => {
-    const isAnswers = columns.length > 1 && isYesOrNo(columns.map((at) => row[at] ?? ''));
-    return isSound(
-      isAnswers ? `The row ${quoted(row[side] ?? '')} does not hold ratings.` : undefined,
-    );
-  });
+  const cellsOf = (row: string[]): string[] => columns.map((at) => row[at] ?? '');
+  const rows = titled.filter((row) => isSound(answersFault(row[side] ?? '', cellsOf(row))));
 
   const ratings = rows.map((row) =>
     columns.map((at) => {
