@@ -5,7 +5,7 @@ import { memoryStore } from '@test/memoryStore';
 import { forceCloseDatabase } from 'fake-indexeddb';
 import { deleteDB } from 'idb';
 
-import { openIndexedDb } from './indexedDb';
+import { openIndexedDb } from './indexedDb.web';
 import { StorageErased } from './keyValue';
 import { openMmkv } from './mmkv';
 import { withSafetyCopy } from './safetyCopy';

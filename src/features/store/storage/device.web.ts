@@ -1,5 +1,5 @@
-import { claimJournal } from './browserLock';
-import { openIndexedDb } from './indexedDb';
+import { claimJournal } from './browserLock.web';
+import { openIndexedDb } from './indexedDb.web';
 import { UnsupportedHost, type OpenDeviceStorage } from './keyValue';
 
 const NAME = 'hypothesis-decision-log';
