@@ -25,8 +25,8 @@ export function MatrixScreen({ boardId, record, lesson }: MatrixScreenProps): Re
   const focused = useIsFocused();
   const matrix = useMatrix(boardId);
 
-  useKeys((key) => {
-    if (matrix.getState().sheet || !focused) return false;
+  useKeys('screen', (key) => {
+    if (!focused) return false;
     const undoing = key === UNDO_KEY && canStep(boardId, 'past');
     const redoing = REDO_KEYS.includes(key) && canStep(boardId, 'future');
     if (!undoing && !redoing) return false;

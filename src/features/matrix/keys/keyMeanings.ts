@@ -2,6 +2,7 @@ import { RATING_VALUES, type RatingValue } from '@/features/domain/ratings';
 
 /** Takes a name such as `3`, `ArrowLeft` or `Mod+z`, and returns whether it used the key. */
 export type KeyHandler = (key: string) => boolean;
+export type KeyOwner = 'screen' | 'sheet';
 
 export const UNDO_KEY = 'Mod+z';
 export const REDO_KEYS = ['Mod+Shift+z', 'Mod+y'];

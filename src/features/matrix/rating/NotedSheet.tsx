@@ -78,8 +78,8 @@ export function NotedSheet({
     form.discard();
     onClose();
   });
-  useKeys((key) => {
-    const value = clearing ? undefined : ratingForKey(key);
+  useKeys('sheet', (key) => {
+    const value = ratingForKey(key);
     if (value) rate(value, 'key');
     return value !== undefined;
   });

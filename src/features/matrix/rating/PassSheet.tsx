@@ -68,7 +68,7 @@ export function PassSheet({ matrix }: { matrix: Matrix }): ReactNode {
       ({ cell }, before) => cell?.evidenceId !== before.cell?.evidenceId && listener(),
     );
 
-  useKeys((key) => {
+  useKeys('sheet', (key) => {
     const arrow = ARROWS[key];
     if (arrow) actions.move(arrow);
     if (key === UNDO_KEY) actions.takeBack();
