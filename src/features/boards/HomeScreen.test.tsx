@@ -137,3 +137,11 @@ test('a form makes way for another screen without a question, and keeps its text
   await press('Rename');
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Half typed');
 });
+
+test('an unknown address leads home', async () => {
+  const app = await openHome();
+  await act(async () => router.push('/nowhere'));
+  expect(screen.getByText('There is nothing at this address')).toBeOnTheScreen();
+  await press('Go to your boards');
+  expect(app.getPathname()).toBe('/');
+});

@@ -281,3 +281,23 @@ describe('the record', () => {
     expect(screen.getByTestId('reopen-confirm')).toBeDisabled();
   });
 });
+
+test.each([
+  ['check-in', 'Nothing to check in on yet', damp()],
+  ['conclude', 'This board is already concluded', concluded(damp())],
+  ['conclude', 'Not ready to conclude', boardOf({ Gutter: '+' })],
+])('a link to %s that says “%s” leads to the board', async (page, title, board) => {
+  const app = await openWith([board], `/board/${board.id}/${page}`);
+  await screen.findByText(title);
+  await press('Open the star chart');
+  expect(app.getPathname()).toBe(`/board/${board.id}`);
+});
+
+test('one check-in leads on to the next that is due', async () => {
+  const [first, second] = [40, 30].map((days) => concluded(damp(), { at: daysAgo(days) }));
+  const app = await openWith([first, second], `/board/${first.id}/check-in`);
+  await press(/^Right/, 'radio');
+  await press('Save');
+  await press(/^Your next check-in is due today/);
+  expect(app.getPathname()).toBe(`/board/${second.id}/check-in`);
+});

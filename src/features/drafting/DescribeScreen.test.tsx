@@ -351,3 +351,11 @@ test('garbage gives the error and no board, and the sentences can still be used'
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(5);
   expect(screen.getByTestId('proposed-title')).toHaveTextContent('What is going on?');
 });
+
+test('a failed draft leads on to a blank board', async () => {
+  await start(standInModel('garbage'));
+  await draft();
+  await press('Start blank');
+  await type('Title', 'Flat bread');
+  expect(await createBoard()).toMatchObject({ title: 'Flat bread', origin: 'blank', evidence: [] });
+});

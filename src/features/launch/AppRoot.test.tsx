@@ -83,3 +83,14 @@ test.each([
   await heading(title);
   expect(screen.getByRole('button', { name: 'Go to your boards' })).toBeEnabled();
 });
+
+test('a listed board that turns out to be damaged says so, in place of Rename', async () => {
+  const records = [...storedRecords({ boards: [board] }), [`hypotheses:${board.id}`, 'garbled']];
+  opening.mockResolvedValueOnce(storageOf(records));
+  renderRouter('./src/app');
+  await heading('Boards');
+  await press('Options for Damp wall');
+  await press('Rename');
+  expect(await screen.findByText(/^This board could not be read/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Title')).toBeNull();
+}, 300_000);

@@ -2,12 +2,14 @@ import { ARGUMENT, boardOf, concluded, NOW } from '@test/builders';
 import { press, type } from '@test/drive';
 import { latest as latestOf, openMatrix, tapId } from '@test/matrix';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { rateCell } from '@/features/domain/cells';
 import { setFalsifierLink } from '@/features/domain/falsifiers';
 import { ruleOut } from '@/features/domain/hypotheses';
 import { undo } from '@/features/store/edits';
-import { deleteEverything, journal } from '@/features/store/journal';
+import { deleteEverything, journal, setAiAvailable } from '@/features/store/journal';
+import { updateSettings } from '@/features/store/settings';
 
 // With a cold cache this compiles nearly every screen.
 jest.setTimeout(300_000);
@@ -279,4 +281,33 @@ test('the menu changes the kind, renames and saves a template, after a conclusio
   await press('Save as template');
   await press('Save');
   expect(journal().templates.latest).toMatchObject([{ name: 'Which flat?' }]);
+});
+
+test('at large text, one Add button leads to both forms', async () => {
+  const latest = await show(boardOf({ Pipe: '+' }));
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } }));
+  for (const [form, title] of [
+    ['add-hypothesis', 'Roof'],
+    ['add-evidence', 'Rain'],
+  ]) {
+    await press('Add');
+    await tapId(form);
+    await type('Title', title);
+    await tapId('entry-confirm');
+    await press('Close');
+  }
+  expect(rowsOf(latest())).toEqual(rowsOf(boardOf({ Pipe: '+ .', Roof: '. .' })));
+});
+
+test('priors are typed in the editor, and scaled as its hints say', async () => {
+  const board = boardOf({ Pipe: '0', Roof: '0' });
+  await show(board);
+  await act(() => updateSettings({ strictBayes: true }));
+  act(() => setAiAvailable(true));
+  await openRow(board, 0);
+  await press('Edit');
+  await type('Prior for Roof', '0.125');
+  expect(screen.getByText('Will be 0.2')).toBeOnTheScreen();
+  await press('Save');
+  expect(screen.getByTestId(`posterior-${board.hypotheses[1].id}`)).toHaveTextContent('20.0%');
 });
